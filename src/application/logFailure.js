@@ -1,0 +1,7 @@
+/**
+ * Logs that `operation` failed. The error's message is omitted, because it can
+ * quote a notification's content, as `JSON.parse` errors do.
+ */
+export function logFailure(operation, error) {
+  console.warn(`${operation} failed with ${error?.code ?? error?.name}`);
+}

@@ -1,0 +1,80 @@
+const sharedColors = {
+  primary: '#2563eb',
+  onPrimary: '#ffffff',
+  danger: '#dc2626',
+  collected: '#3b82f6',
+  hidden: '#f59e0b',
+  allowed: '#10b981',
+  scrim: 'rgba(2, 6, 23, 0.6)',
+};
+
+const scales = {
+  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
+  radius: { sm: 8, md: 12, lg: 16, pill: 999 },
+  touchTarget: 48,
+  typography: {
+    display: { fontSize: 36, lineHeight: 42, fontWeight: '700' },
+    title: {
+      fontSize: 26,
+      lineHeight: 32,
+      fontWeight: '700',
+      letterSpacing: -0.4,
+    },
+    heading: { fontSize: 21, lineHeight: 27, fontWeight: '700' },
+    strong: { fontSize: 15, lineHeight: 21, fontWeight: '700' },
+    label: { fontSize: 15, lineHeight: 21, fontWeight: '500' },
+    body: { fontSize: 14, lineHeight: 20 },
+    caption: { fontSize: 13, lineHeight: 18 },
+    overline: {
+      fontSize: 12,
+      lineHeight: 16,
+      fontWeight: '700',
+      letterSpacing: 0.6,
+      textTransform: 'uppercase',
+    },
+  },
+};
+
+export const darkTheme = {
+  ...scales,
+  isDark: true,
+  colors: {
+    ...sharedColors,
+    background: '#0f172a',
+    card: '#1e293b',
+    border: '#334155',
+    text: '#f8fafc',
+    secondary: '#cbd5e1',
+    muted: '#94a3b8',
+    link: '#93c5fd',
+    tint: '#1e3a8a',
+    error: '#f87171',
+    errorTint: '#450a0a',
+    success: '#6ee7b7',
+    successTint: '#064e3b',
+    warning: '#fcd34d',
+    warningTint: '#452a06',
+  },
+};
+
+export const lightTheme = {
+  ...scales,
+  isDark: false,
+  colors: {
+    ...sharedColors,
+    background: '#f1f5f9',
+    card: '#ffffff',
+    border: '#dbe3ed',
+    text: '#0f172a',
+    secondary: '#334155',
+    muted: '#566579',
+    link: '#1d4ed8',
+    tint: '#dbeafe',
+    error: '#b91c1c',
+    errorTint: '#fee2e2',
+    success: '#065f46',
+    successTint: '#d1fae5',
+    warning: '#854d0e',
+    warningTint: '#fef3c7',
+  },
+};
