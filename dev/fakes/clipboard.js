@@ -1,0 +1,3 @@
+export const createFakeClipboard = phone => ({
+  copyText: text => phone.recordOutput('copy', text),
+});

@@ -1,0 +1,5 @@
+export const createFakeHaptics = phone => ({
+  triggerImpact() {
+    phone.hapticCount += 1;
+  },
+});

@@ -1,0 +1,72 @@
+import { DEFAULT_SMS_APP } from '../data/apps';
+import { assertNoFault } from '../simulator/assertions';
+import { findChildren, removeNotification } from '../simulator/statusBar';
+
+export function createFakeListener(phone, getAppIcon) {
+  const { appProcess, installedPackages, statusBar } = phone;
+
+  function resolveSource(packageName, key) {
+    if (!installedPackages.has(packageName)) {
+      return 'unavailable';
+    }
+    return appProcess.contentIntentKeys.has(key) ? 'thread' : 'app';
+  }
+
+  return {
+    onPosted: handler => appProcess.addHandler('posted', handler),
+    onRemoved: handler => appProcess.addHandler('removed', handler),
+    onStatusChanged: handler => appProcess.addHandler('statusChanged', handler),
+
+    async cancel(key, postedAt) {
+      assertNoFault(phone.state.faults, 'cancel');
+      const notification = statusBar.get(key);
+      if (!phone.isConnected()) {
+        return 'disconnected';
+      }
+      if (notification === undefined) {
+        return 'absent';
+      }
+      if (notification.postedAt !== postedAt) {
+        return 'superseded';
+      }
+      if (findChildren(phone, notification).length > 0) {
+        return 'has_children';
+      }
+      removeNotification(phone, notification);
+      appProcess.queueRemoval(notification);
+      return 'cancelled';
+    },
+
+    async getActiveNotifications() {
+      const payloads = phone.isConnected() ? [...statusBar.values()] : [];
+      payloads.forEach(appProcess.storeContentIntent);
+      return payloads;
+    },
+
+    async openSource(packageName, key) {
+      const result = resolveSource(packageName, key);
+      phone.recordOutput('source', { packageName, key, result });
+      return result;
+    },
+
+    getAccessStatus: async () => phone.getAccessStatus(),
+    isAccessGranted: async () => phone.isConnected(),
+    openAccessSettings: async () => phone.showSystemPage('access'),
+
+    // Android may ignore the request, as it does while the fault is enabled.
+    requestRebind: async () =>
+      phone.recordOutput('rebind', phone.getAccessStatus()),
+
+    getAppIcon: async packageName =>
+      installedPackages.has(packageName) ? getAppIcon(packageName) : null,
+
+    clearCaches: async () => appProcess.contentIntentKeys.clear(),
+
+    getDefaultSmsApp: async () =>
+      installedPackages.has(DEFAULT_SMS_APP.packageName)
+        ? DEFAULT_SMS_APP
+        : null,
+
+    getInstalledPackages: async () => [...installedPackages],
+  };
+}

@@ -1,0 +1,66 @@
+const omitById = (notifications, id) =>
+  notifications.filter(notification => notification.id !== id);
+
+const replaceById = (notifications, notification) => [
+  ...omitById(notifications, notification.id),
+  notification,
+];
+
+/** Displays `notification`; Android drops it without the permission. */
+export function displayLocalNotification(phone, notification) {
+  if (phone.isGranted('notifications')) {
+    const displayed = phone.state.localNotifications;
+    phone.updateState({
+      localNotifications: replaceById(displayed, notification),
+    });
+  }
+}
+
+export function dismissLocalNotification(phone, id) {
+  phone.updateState({
+    localNotifications: omitById(phone.state.localNotifications, id),
+  });
+}
+
+export function scheduleLocalNotification(phone, notification, firesAt) {
+  phone.updateState({
+    scheduledNotifications: replaceById(phone.state.scheduledNotifications, {
+      ...notification,
+      firesAt,
+    }),
+  });
+}
+
+export function createFakeLocalNotifications(phone) {
+  const { appProcess, state } = phone;
+  return {
+    display: async notification =>
+      displayLocalNotification(phone, notification),
+
+    displayOngoing: async (notification, { action, timeoutMs }) =>
+      displayLocalNotification(phone, {
+        ...notification,
+        isOngoing: true,
+        action,
+        expiresAt: timeoutMs === null ? null : phone.getTime() + timeoutMs,
+      }),
+
+    dismiss: async id => dismissLocalNotification(phone, id),
+
+    scheduleDaily: async (notification, firesAt) =>
+      scheduleLocalNotification(phone, notification, firesAt),
+
+    getScheduledTime: async id =>
+      state.scheduledNotifications.find(trigger => trigger.id === id)
+        ?.firesAt ?? null,
+
+    cancelScheduled: async id =>
+      phone.updateState({
+        scheduledNotifications: omitById(state.scheduledNotifications, id),
+      }),
+
+    onAction: handler => appProcess.addHandler('action', handler),
+    onOpened: handler => appProcess.addHandler('opened', handler),
+    getInitialUrl: async () => appProcess.initialUrl,
+  };
+}

@@ -1,0 +1,3 @@
+export const createFakeShare = phone => ({
+  shareText: async ({ message }) => phone.recordOutput('share', message),
+});

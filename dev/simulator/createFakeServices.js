@@ -1,0 +1,37 @@
+import manifest from '../../package.json';
+import { createFakeAppState } from '../fakes/appState';
+import { createFakeBackgroundJob } from '../fakes/backgroundJob';
+import { createFakeClipboard } from '../fakes/clipboard';
+import { createFakeContacts } from '../fakes/contacts';
+import { createFakeHaptics } from '../fakes/haptics';
+import { createFakeLinking } from '../fakes/linking';
+import { createFakeListener } from '../fakes/listener';
+import { createFakeLocalNotifications } from '../fakes/localNotifications';
+import { createFakeLocation } from '../fakes/location';
+import { createFakePermissions } from '../fakes/permissions';
+import { createFakeShare } from '../fakes/share';
+
+/** Creates the services of the current app process, except `storage`. */
+export function createFakeServices(phone, { getAppIcon, hasPermissionPrompt }) {
+  const { platform } = phone;
+  const isAndroid = platform === 'android';
+  return {
+    listener: isAndroid ? createFakeListener(phone, getAppIcon) : null,
+    localNotifications: isAndroid ? createFakeLocalNotifications(phone) : null,
+    contacts: isAndroid ? createFakeContacts(phone) : null,
+    backgroundJob: isAndroid ? createFakeBackgroundJob(phone) : null,
+    clock: { getTime: phone.getTime },
+    appState: createFakeAppState(phone),
+    permissions: createFakePermissions(phone, hasPermissionPrompt),
+    location: createFakeLocation(phone),
+    share: createFakeShare(phone),
+    clipboard: createFakeClipboard(phone),
+    haptics: createFakeHaptics(phone),
+    linking: createFakeLinking(phone),
+    appInfo: {
+      version: manifest.version,
+      packageName: 'app.afterbell',
+      platform,
+    },
+  };
+}
