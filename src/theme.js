@@ -5,12 +5,28 @@ const sharedColors = {
   collected: '#3b82f6',
   hidden: '#f59e0b',
   allowed: '#10b981',
+  highlight: '#fde68a',
+  onBright: '#0f172a',
   scrim: 'rgba(2, 6, 23, 0.6)',
 };
 
+/** The colour names of each tone of a pill or a banner. */
+export const TONES = {
+  neutral: { foreground: 'secondary', background: 'border' },
+  info: { foreground: 'link', background: 'tint' },
+  success: { foreground: 'success', background: 'successTint' },
+  warning: { foreground: 'warning', background: 'warningTint' },
+  error: { foreground: 'error', background: 'errorTint' },
+};
+
+/** The timing configuration of every animation. */
+export const TRANSITION = { duration: 180 };
+
 const scales = {
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
-  radius: { sm: 8, md: 12, lg: 16, pill: 999 },
+  radius: { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 },
+  opacity: { pressed: 0.6, disabled: 0.4 },
+  shadow: '0 6px 20px rgba(2, 6, 23, 0.3)',
   touchTarget: 48,
   typography: {
     display: { fontSize: 36, lineHeight: 42, fontWeight: '700' },
@@ -25,6 +41,9 @@ const scales = {
     label: { fontSize: 15, lineHeight: 21, fontWeight: '500' },
     body: { fontSize: 14, lineHeight: 20 },
     caption: { fontSize: 13, lineHeight: 18 },
+    captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
+    small: { fontSize: 12, lineHeight: 16 },
+    badge: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
     overline: {
       fontSize: 12,
       lineHeight: 16,
@@ -54,6 +73,9 @@ export const darkTheme = {
     successTint: '#064e3b',
     warning: '#fcd34d',
     warningTint: '#452a06',
+    inverse: '#e2e8f0',
+    onInverse: '#0f172a',
+    inverseLink: '#1d4ed8',
   },
 };
 
@@ -76,5 +98,8 @@ export const lightTheme = {
     successTint: '#d1fae5',
     warning: '#854d0e',
     warningTint: '#fef3c7',
+    inverse: '#1e293b',
+    onInverse: '#f8fafc',
+    inverseLink: '#93c5fd',
   },
 };
