@@ -1,0 +1,81 @@
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useTheme from '../../src/hooks/useTheme';
+import { MAP_COLORS, createBasemapLayer } from './createBasemapLayer';
+import MapMarker from './MapMarker';
+
+const MAP_OPTIONS = {
+  attributionControl: false,
+  zoomControl: false,
+  preferCanvas: true,
+  // A zoom animation ends in a timer that throws if the map is removed first.
+  zoomAnimation: false,
+  trackResize: false,
+  zoomSnap: 0.25,
+  minZoom: 12,
+  maxZoom: 19,
+};
+
+const CONTAINER_STYLE = { height: '100%', background: 'none' };
+
+/** The preview's `MapView`: Leaflet over a bundled basemap, with no network. */
+const MapView = ({
+  center: { lat, lon },
+  radiusM,
+  pins,
+  onPinPress,
+  onPress,
+}) => {
+  const colors = MAP_COLORS[useTheme().isDark ? 'dark' : 'light'];
+  const containerRef = useRef(null);
+  const fittedRadiusRef = useRef(null);
+  const [map, setMap] = useState(null);
+  const [width, setWidth] = useState(0);
+
+  const pickPoint = useEffectEvent(({ latlng }) =>
+    onPress?.({ lat: latlng.lat, lon: latlng.wrap().lng }),
+  );
+
+  useEffect(() => {
+    const leafletMap = L.map(containerRef.current, MAP_OPTIONS);
+    leafletMap.on('click', event => pickPoint(event));
+    setMap(leafletMap);
+    return () => leafletMap.remove();
+  }, []);
+
+  // A screen that is not in front has no width, so its map waits.
+  useEffect(() => {
+    if (!map || width === 0) {
+      return;
+    }
+    map.invalidateSize();
+    if (fittedRadiusRef.current === radiusM) {
+      map.panTo([lat, lon]);
+    } else {
+      fittedRadiusRef.current = radiusM;
+      map.fitBounds(L.latLng(lat, lon).toBounds(2 * radiusM));
+    }
+  }, [lat, lon, map, radiusM, width]);
+
+  useEffect(() => {
+    const layer = map && createBasemapLayer(colors).addTo(map);
+    return () => layer?.remove();
+  }, [colors, map]);
+
+  return (
+    <View
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.ground }]}
+    >
+      <div ref={containerRef} style={CONTAINER_STYLE} />
+      {map &&
+        pins.map(pin => (
+          <MapMarker key={pin.id} map={map} pin={pin} onPress={onPinPress} />
+        ))}
+    </View>
+  );
+};
+
+export default memo(MapView);

@@ -1,0 +1,67 @@
+import { memo, useRef, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import {
+  projectPoint,
+  unprojectOffset,
+} from '../../domain/places/plotProjection';
+import Touchable from '../Touchable';
+import DistanceRings from './DistanceRings';
+import MapPin, { PIN_SIZE } from './MapPin';
+
+/** A `MapView` that needs no map provider: pins on distance rings, north up. */
+const PinPlot = ({ center, radiusM, pins, onPinPress, onPress }) => {
+  const plotRef = useRef(null);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const dpPerM = Math.max(0, Math.min(width, height) - 16) / (2 * radiusM);
+
+  const pickPoint = ({ nativeEvent: { pageX, pageY } }) =>
+    plotRef.current.measure((_x, _y, pageWidth, pageHeight, left, top) => {
+      const x = pageX - left - pageWidth / 2;
+      const y = pageY - top - pageHeight / 2;
+      onPress(unprojectOffset({ x, y }, center, dpPerM));
+    });
+
+  return (
+    <View
+      ref={plotRef}
+      onLayout={event => setSize(event.nativeEvent.layout)}
+      style={styles.plot}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress && pickPoint}
+        style={StyleSheet.absoluteFill}
+      >
+        <DistanceRings {...{ width, height, radiusM, dpPerM }} />
+      </Pressable>
+      {pins.map(pin => {
+        const { x, y } = projectPoint(pin, center, dpPerM);
+        const offset = { transform: [{ translateX: x }, { translateY: y }] };
+        const marker = <MapPin icon={pin.icon} isSelected={pin.isSelected} />;
+        return pin.label ? (
+          <Touchable
+            key={pin.id}
+            aria-label={pin.label}
+            onPress={() => onPinPress(pin.id)}
+            style={[styles.pin, offset]}
+          >
+            {marker}
+          </Touchable>
+        ) : (
+          <View key={pin.id} style={[styles.pin, styles.inert, offset]}>
+            {marker}
+          </View>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  plot: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  pin: { position: 'absolute', width: PIN_SIZE, height: PIN_SIZE },
+  inert: { pointerEvents: 'none' },
+});
+
+export default memo(PinPlot);
