@@ -5,3 +5,12 @@
 export function logFailure(operation, error) {
   console.warn(`${operation} failed with ${error?.code ?? error?.name}`);
 }
+
+/** Dispatches `thunk` and logs its failure instead of rejecting. */
+export async function dispatchLogged(dispatch, operation, thunk) {
+  try {
+    await dispatch(thunk);
+  } catch (error) {
+    logFailure(operation, error);
+  }
+}

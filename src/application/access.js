@@ -1,0 +1,50 @@
+import { accessStatusChanged, appsChecked } from '../store/deviceSlice';
+import { snackbarShown } from '../store/snackbarSlice';
+import { sweepNotifications } from './capture/captureNotification';
+import { logFailure } from './logFailure';
+
+/** Resolves to the listener's access status. */
+export const refreshAccessStatus =
+  () =>
+  async (dispatch, getState, { listener }) => {
+    const status = await listener.getAccessStatus();
+    dispatch(accessStatusChanged(status));
+    return status;
+  };
+
+export const handleAccessChange = status => async dispatch => {
+  dispatch(accessStatusChanged(status));
+  if (status === 'connected') {
+    await dispatch(sweepNotifications());
+  }
+};
+
+export const openAccessSettings =
+  () =>
+  (dispatch, getState, { listener }) =>
+    listener.openAccessSettings().catch(error => {
+      logFailure('openAccessSettings', error);
+      const message = 'Open Settings and search for “Notification access”.';
+      dispatch(snackbarShown({ message }));
+    });
+
+/** Binding takes a moment; the listener reports the new status itself. */
+export const reconnectListener =
+  () =>
+  (dispatch, getState, { listener }) =>
+    listener.requestRebind().catch(error => logFailure('requestRebind', error));
+
+export const refreshInstalledApps =
+  () =>
+  async (dispatch, getState, { listener }) => {
+    const { rules } = getState();
+    const [installedPackages, defaultSmsApp] = await Promise.all([
+      listener.getInstalledPackages(),
+      listener.getDefaultSmsApp(),
+    ]);
+    const installed = new Set(installedPackages);
+    const uninstalledPackages = rules
+      .map(rule => rule.packageName)
+      .filter(packageName => !installed.has(packageName));
+    dispatch(appsChecked({ defaultSmsApp, uninstalledPackages }));
+  };

@@ -1,0 +1,74 @@
+import { createStore } from '../store/createStore';
+import { handleAccessChange } from './access';
+import {
+  cancelOrphanedSummary,
+  captureNotification,
+  sweepNotifications,
+} from './capture/captureNotification';
+import { createCaptureMemory } from './capture/createCaptureMemory';
+import { handleNotificationAction } from './focus';
+import { dispatchLogged } from './logFailure';
+import { refreshDevice } from './refreshDevice';
+import { applyRetention } from './retention';
+import { startEffects } from './startEffects';
+
+/**
+ * Builds the store, starts loading it and subscribes to `services`, without
+ * rendering, so that the UI and headless tasks share one runtime.
+ *
+ * `ready` and `retryLoad()` resolve when start-up has ended, also after a
+ * failed load; `state.storageStatus.loadStatus` has the outcome.
+ */
+export function createRuntime(services) {
+  const { appState, backgroundJob, listener, localNotifications } = services;
+  const captureMemory = createCaptureMemory();
+  const { store, persistence } = createStore(
+    { ...services, captureMemory, contactReads: { latestId: 0 } },
+    logFailure,
+  );
+  let loading = null;
+  let effects = null;
+
+  // A handler never rejects: Android would not finish its headless task.
+  const createHandler = (operation, createThunk) => async argument => {
+    if (await loading) {
+      await dispatchLogged(store.dispatch, operation, createThunk(argument));
+      await effects?.waitUntilIdle();
+    }
+  };
+
+  // A reboot, a force-stop or a clock change invalidates our notifications.
+  const syncAfter = createThunk => () => async dispatch => {
+    await dispatch(createThunk());
+    effects?.syncAll();
+  };
+  const handleForeground = createHandler('refresh', syncAfter(refreshDevice));
+  const handleSweep = createHandler('sweep', sweepNotifications);
+
+  async function loadStore() {
+    const isLoaded = await persistence.load();
+    if (isLoaded && listener) {
+      effects = startEffects(store, captureMemory);
+    }
+    return isLoaded;
+  }
+
+  async function startRuntime() {
+    loading = loading?.then(isLoaded => isLoaded || loadStore()) ?? loadStore();
+    await Promise.all([listener && handleSweep(), handleForeground()]);
+  }
+
+  appState.onForeground(handleForeground);
+  if (listener) {
+    listener.onPosted(createHandler('capture', captureNotification));
+    listener.onRemoved(createHandler('cancelSummary', cancelOrphanedSummary));
+    listener.onStatusChanged(createHandler('connect', handleAccessChange));
+    localNotifications.onAction(
+      createHandler('notificationAction', handleNotificationAction),
+    );
+    backgroundJob.onDailyJob(
+      createHandler('applyRetention', syncAfter(applyRetention)),
+    );
+  }
+  return { store, services, ready: startRuntime(), retryLoad: startRuntime };
+}

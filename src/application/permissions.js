@@ -1,0 +1,58 @@
+import { permissionChanged } from '../store/deviceSlice';
+import { contactsLoaded } from '../store/sharedActions';
+import { logFailure } from './logFailure';
+
+const selectPermission = (state, name) => state.device.permissions[name];
+
+/** Re-sorts stored texts. After a failed read they stay as they are. */
+const loadContacts =
+  () =>
+  async (dispatch, getState, { contacts, contactReads }) => {
+    const readId = ++contactReads.latestId;
+    try {
+      const isGranted = selectPermission(getState(), 'contacts') === 'granted';
+      const addressBook = isGranted ? await contacts.getContacts() : [];
+      if (readId === contactReads.latestId) {
+        dispatch(contactsLoaded(addressBook));
+      }
+    } catch (error) {
+      logFailure('getContacts', error);
+    }
+  };
+
+const applyPermission = (name, status) => async dispatch => {
+  dispatch(permissionChanged({ name, status }));
+  if (name === 'contacts') {
+    await dispatch(loadContacts());
+  }
+  return status;
+};
+
+/** Resolves to the permission's status, without a prompt. */
+export const refreshPermission =
+  name =>
+  async (dispatch, getState, { permissions }) => {
+    const status = await permissions.getStatus(name);
+    // Android reports a blocked permission as denied, except from a request.
+    const isStillBlocked =
+      status === 'denied' && selectPermission(getState(), name) === 'blocked';
+    return dispatch(applyPermission(name, isStillBlocked ? 'blocked' : status));
+  };
+
+/** Shows the system prompt if the system allows it. Resolves to the status. */
+export const requestPermission =
+  name =>
+  async (dispatch, getState, { permissions }) =>
+    dispatch(applyPermission(name, await permissions.request(name)));
+
+/** Asks again, or opens system settings if the permission was already blocked. */
+export const requestPermissionOrOpenSettings =
+  name =>
+  async (dispatch, getState, { permissions }) => {
+    const wasBlocked = selectPermission(getState(), name) === 'blocked';
+    const status = await dispatch(requestPermission(name));
+    if (wasBlocked && status === 'blocked') {
+      await permissions.openSettings();
+    }
+    return status;
+  };

@@ -1,0 +1,33 @@
+import { refreshAccessStatus, refreshInstalledApps } from './access';
+import { commitState } from './commitState';
+import { dispatchLogged } from './logFailure';
+import { refreshPermission } from './permissions';
+import { applyRetentionIfDue } from './retention';
+
+/**
+ * Reads what can change while the app is closed, and retries a failed save.
+ * The steps are independent, so one failure does not stop the others.
+ */
+export const refreshDevice =
+  () =>
+  (dispatch, getState, { appState, listener }) => {
+    const steps = {
+      commit: commitState(),
+      refreshLocationPermission: refreshPermission('location'),
+      ...(listener && {
+        refreshAccessStatus: refreshAccessStatus(),
+        refreshNotificationPermission: refreshPermission('notifications'),
+      }),
+      ...(listener &&
+        appState.isForeground() && {
+          refreshContacts: refreshPermission('contacts'),
+          refreshInstalledApps: refreshInstalledApps(),
+          applyRetention: applyRetentionIfDue(),
+        }),
+    };
+    return Promise.all(
+      Object.entries(steps).map(([operation, thunk]) =>
+        dispatchLogged(dispatch, operation, thunk),
+      ),
+    );
+  };

@@ -1,0 +1,14 @@
+import { ruleChanged } from '../store/rulesSlice';
+import { sweepNotifications } from './capture/captureNotification';
+import { commitState } from './commitState';
+
+export const setRuleMode =
+  ({ packageName, appLabel }, mode) =>
+  async (dispatch, getState, { clock }) => {
+    const updatedAt = clock.getTime();
+    dispatch(ruleChanged({ packageName, appLabel, mode, updatedAt }));
+    if (mode === 'collect') {
+      await dispatch(sweepNotifications());
+    }
+    await dispatch(commitState());
+  };

@@ -1,0 +1,58 @@
+import { memoizeByReference } from './memoizeByReference';
+import { getContactIndex, isSenderIndexed, parseSender } from './senders';
+import { foldQuery, foldText } from './textSearch';
+
+const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
+
+// Thai, Lao, Tibetan, Myanmar, Khmer, kana and Han have no spaces between
+// words, and Korean attaches particles to them.
+const UNSPACED_SCRIPT =
+  /[\u0e00-\u11ff\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/;
+
+const isSpacedWordCharacter = character =>
+  character !== undefined &&
+  WORD_CHARACTER.test(character) &&
+  !UNSPACED_SCRIPT.test(character);
+
+const isWordBoundary = (text, index) =>
+  !isSpacedWordCharacter(text[index - 1]) ||
+  !isSpacedWordCharacter(text[index]);
+
+function containsWord(text, word) {
+  let index = text.indexOf(word);
+  while (index !== -1) {
+    if (
+      isWordBoundary(text, index) &&
+      isWordBoundary(text, index + word.length)
+    ) {
+      return true;
+    }
+    index = text.indexOf(word, index + 1);
+  }
+  return false;
+}
+
+const foldWords = memoizeByReference(words =>
+  words.map(foldQuery).filter(Boolean),
+);
+
+function matchesPeople(post, entries, people) {
+  const peopleIndex = getContactIndex(people);
+  return (
+    entries.some(entry => isSenderIndexed(entry, peopleIndex)) ||
+    isSenderIndexed(parseSender(post.title), peopleIndex)
+  );
+}
+
+function matchesWords(post, entries, words) {
+  const { title, conversationTitle, text, collapsedText } = post;
+  const texts = new Set([title, conversationTitle, text, collapsedText]);
+  entries.forEach(entry => texts.add(entry.text));
+  const foldedText = foldText(Array.from(texts).join('\0'));
+  return foldWords(words).some(word => containsWord(foldedText, word));
+}
+
+/** Whether one of the allowlist's `people` or `words` lets `post` through. */
+export const isAllowlisted = (post, entries, { people, words }) =>
+  (people.length > 0 && matchesPeople(post, entries, people)) ||
+  (words.length > 0 && matchesWords(post, entries, words));

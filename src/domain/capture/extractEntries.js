@@ -1,0 +1,37 @@
+import { parseSender } from '../senders';
+
+function createEntry(post, { text, sentAt, senderName, senderUri }) {
+  // The title of a group conversation names the group, not the sender.
+  const isTitleSender = post.isMessage && post.conversationTitle === null;
+  const sender = parseSender(
+    senderName ?? (isTitleSender ? post.title : null),
+    senderUri,
+  );
+  return {
+    title: post.conversationTitle ?? post.title ?? sender.senderName ?? '',
+    text: text ?? '',
+    sentAt: sentAt ?? null,
+    senderName: sender.senderName,
+    senderNumber: sender.senderNumber,
+  };
+}
+
+/**
+ * Splits `post` into entries, oldest first: one per incoming message, or one
+ * for the whole post. An entry becomes one event and at most one record.
+ */
+export function extractEntries(post) {
+  if (post.messages.length === 0) {
+    return [createEntry(post, { text: post.text })];
+  }
+  // An attachment has no text of its own; the post's text describes the newest.
+  const newest = post.messages[post.messages.length - 1];
+  return post.messages
+    .filter(
+      message =>
+        !message.isOutgoing && (message.text !== null || message === newest),
+    )
+    .map(message =>
+      createEntry(post, { ...message, text: message.text ?? post.text }),
+    );
+}

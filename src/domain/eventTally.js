@@ -1,0 +1,81 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { DAY_MS, HOUR_MS } from './durations';
+import { memoizeByReference } from './memoizeByReference';
+
+const HOURS_PER_DAY = 24;
+
+const createTally = () => ({
+  total: 0,
+  countsByAction: { collected: 0, hidden: 0, allowed: 0 },
+  countsByHour: new Array(HOURS_PER_DAY).fill(0),
+  countsByPackage: new Map(),
+});
+
+const addCount = (counts, key, count) =>
+  counts.set(key, (counts.get(key) ?? 0) + count);
+
+/**
+ * Returns `getHour(time)`. A `Date` per event is slow on Hermes, so it is used
+ * only on days when the clocks change.
+ */
+function createHourReader() {
+  let dayStart = 0;
+  let dayEnd = 0;
+  return time => {
+    if (time < dayStart || time >= dayEnd) {
+      dayStart = startOfDay(time).getTime();
+      dayEnd = startOfDay(addDays(time, 1)).getTime();
+    }
+    return dayEnd - dayStart === DAY_MS
+      ? Math.floor((time - dayStart) / HOUR_MS)
+      : new Date(time).getHours();
+  };
+}
+
+function tallyEvents(events) {
+  const tally = createTally();
+  const getHour = createHourReader();
+  tally.total = events.length;
+  for (const { action, postedAt, packageName } of events) {
+    tally.countsByAction[action] += 1;
+    tally.countsByHour[getHour(postedAt)] += 1;
+    addCount(tally.countsByPackage, packageName, 1);
+  }
+  return tally;
+}
+
+function addTally(sum, tally) {
+  sum.total += tally.total;
+  sum.countsByAction.collected += tally.countsByAction.collected;
+  sum.countsByAction.hidden += tally.countsByAction.hidden;
+  sum.countsByAction.allowed += tally.countsByAction.allowed;
+  for (let hour = 0; hour < HOURS_PER_DAY; hour += 1) {
+    sum.countsByHour[hour] += tally.countsByHour[hour];
+  }
+  tally.countsByPackage.forEach((count, packageName) =>
+    addCount(sum.countsByPackage, packageName, count),
+  );
+}
+
+const tallyWholeChunk = memoizeByReference(tallyEvents);
+
+export const getTimeRange = memoizeByReference(events => {
+  const times = events.map(event => event.postedAt);
+  return { min: Math.min(...times), max: Math.max(...times) };
+});
+
+/** Counts the events from `start` until before `end`. */
+export function tallyChunks(eventChunks, { start, end }) {
+  const sum = createTally();
+  const isInRange = ({ postedAt }) => postedAt >= start && postedAt < end;
+  for (const events of eventChunks) {
+    const { min, max } = getTimeRange(events);
+    if (min >= start && max < end) {
+      addTally(sum, tallyWholeChunk(events));
+    } else if (max >= start && min < end) {
+      addTally(sum, tallyEvents(events.filter(isInRange)));
+    }
+  }
+  return sum;
+}

@@ -1,0 +1,18 @@
+export const MIN_RETENTION_DAYS = 1;
+export const MAX_RETENTION_DAYS = 90;
+
+export const INITIAL_SETTINGS = {
+  retentionDays: 30,
+  digestEnabled: false,
+  digestTime: '18:00',
+  hasCompletedOnboarding: false,
+  hasUsedFocus: false,
+};
+
+export const isRetentionDays = value =>
+  Number.isInteger(value) &&
+  value >= MIN_RETENTION_DAYS &&
+  value <= MAX_RETENTION_DAYS;
+
+export const isDigestTime = value =>
+  typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);

@@ -1,0 +1,38 @@
+import { createAction } from '@reduxjs/toolkit';
+import {
+  changeFocusDuration,
+  changeFocusMode,
+  countFocusEvents,
+  getEffectiveFocus,
+  INITIAL_FOCUS,
+} from '../domain/focus';
+import { createPlainReducer } from './createPlainReducer';
+import { postCaptured } from './sharedActions';
+
+/** `{mode, now}` */
+export const focusModeChanged = createAction('focus/modeChanged');
+/** `{durationMinutes, now}` */
+export const focusDurationChanged = createAction('focus/durationChanged');
+/** `{now}` */
+export const focusSummaryDismissed = createAction('focus/summaryDismissed');
+
+export default createPlainReducer(() => INITIAL_FOCUS, {
+  [focusModeChanged.type]: (focus, { mode, now }) =>
+    changeFocusMode(focus, mode, now),
+
+  [focusDurationChanged.type]: (focus, { durationMinutes, now }) =>
+    changeFocusDuration(focus, durationMinutes, now),
+
+  [focusSummaryDismissed.type]: (focus, { now }) => ({
+    ...getEffectiveFocus(focus, now),
+    summary: null,
+  }),
+
+  [postCaptured.type]: (focus, { action, newEvents, recollectedEvents, now }) =>
+    countFocusEvents(
+      focus,
+      action,
+      newEvents.length + recollectedEvents.length,
+      now,
+    ),
+});

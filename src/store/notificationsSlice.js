@@ -1,0 +1,86 @@
+import { createAction } from '@reduxjs/toolkit';
+import { isRecordExpired } from '../domain/retention';
+import { classifySender, getContactIndex } from '../domain/senders';
+import {
+  appendItems,
+  createList,
+  filterItems,
+  getItems,
+  mapItems,
+  replaceItem,
+} from './chunkedList';
+import { createPlainReducer } from './createPlainReducer';
+import {
+  contactsLoaded,
+  postCaptured,
+  retentionApplied,
+} from './sharedActions';
+
+const MAX_CHUNK_RECORD_COUNT = 16;
+const MAX_CHUNK_LENGTH = 32_000;
+
+const getRecordLength = ({ key, title, text, senderName }) =>
+  key.length + title.length + text.length + (senderName?.length ?? 0);
+
+const fitsChunk = records =>
+  records.length <= MAX_CHUNK_RECORD_COUNT &&
+  records.reduce((length, record) => length + getRecordLength(record), 0) <=
+    MAX_CHUNK_LENGTH;
+
+export const appendRecords = (list, records) =>
+  appendItems(list, records, fitsChunk);
+
+const setRead = (record, isRead) =>
+  record.isRead === isRead ? record : { ...record, isRead };
+
+/** `{keys, isRead}` */
+export const rowsMarked = createAction('notifications/rowsMarked');
+export const allRowsRead = createAction('notifications/allRowsRead');
+/** An array of keys. */
+export const rowsDeleted = createAction('notifications/rowsDeleted');
+/** An array of records. */
+export const recordsRestored = createAction('notifications/recordsRestored');
+
+export default createPlainReducer(createList, {
+  // An updated record moves to the tail, so a sealed chunk never grows.
+  [postCaptured.type]: (list, { records, replacedRecord }) =>
+    appendRecords(
+      replacedRecord ? replaceItem(list, replacedRecord, []) : list,
+      records,
+    ),
+
+  [rowsMarked.type]: (list, { keys, isRead }) => {
+    const keySet = new Set(keys);
+    return mapItems(list, record =>
+      keySet.has(record.key) ? setRead(record, isRead) : record,
+    );
+  },
+
+  [allRowsRead.type]: list => mapItems(list, record => setRead(record, true)),
+
+  [rowsDeleted.type]: (list, keys) => {
+    const keySet = new Set(keys);
+    return filterItems(list, record => !keySet.has(record.key));
+  },
+
+  [recordsRestored.type]: (list, records) => {
+    const ids = new Set(getItems(list).map(record => record.id));
+    return appendRecords(
+      list,
+      records.filter(record => !ids.has(record.id)),
+    );
+  },
+
+  [retentionApplied.type]: (list, { recordCutoff }) =>
+    filterItems(list, record => !isRecordExpired(record, recordCutoff)),
+
+  [contactsLoaded.type]: (list, contacts) => {
+    const contactIndex = getContactIndex(contacts);
+    return mapItems(list, record => {
+      const senderKind = classifySender(record, contactIndex);
+      return senderKind === record.senderKind
+        ? record
+        : { ...record, senderKind };
+    });
+  },
+});

@@ -1,0 +1,90 @@
+import { persistStore } from 'redux-persist';
+import { coalesceCalls } from '../coalesceCalls';
+import { observeStore } from '../observeStore';
+import { allDataDeleted } from '../sharedActions';
+import { loadStatusChanged, saveFinished } from '../storageStatusSlice';
+import { NewerFormatError } from './decodeState';
+import { STORED_SLICE_NAMES } from './format';
+
+const STORED_SLICE_SELECTORS = STORED_SLICE_NAMES.map(
+  name => state => state[name],
+);
+
+/**
+ * Connects `store` to `engine`: loads it once, and commits after every change
+ * with no timer. `onFailure(operation, error)` receives storage errors.
+ */
+export function createPersistence(store, engine, onFailure) {
+  let persistor = null;
+  let isClearing = false;
+
+  async function writeState() {
+    try {
+      persistor.flush();
+      await engine.write();
+    } catch (error) {
+      onFailure('commit', error);
+      return false;
+    }
+    await engine
+      .removeEmptyChunks()
+      .catch(error => onFailure('removeEmptyChunks', error));
+    return true;
+  }
+
+  const commit = coalesceCalls(async () => {
+    if (persistor === null || isClearing) {
+      return false;
+    }
+    const isSaved = await writeState();
+    if (store.getState().storageStatus.hasSaveFailed === isSaved) {
+      store.dispatch(saveFinished(isSaved));
+    }
+    return isSaved && !isClearing;
+  });
+
+  return {
+    /** Resolves to whether the store is loaded. A failed load writes nothing. */
+    async load() {
+      store.dispatch(loadStatusChanged('loading'));
+      try {
+        await engine.load();
+      } catch (error) {
+        onFailure('load', error);
+        const isNewer = error instanceof NewerFormatError;
+        store.dispatch(
+          loadStatusChanged(isNewer ? 'newer_format' : 'read_failed'),
+        );
+        return false;
+      }
+      await new Promise(resolve => {
+        persistor = persistStore(store, null, resolve);
+      });
+      observeStore(store, STORED_SLICE_SELECTORS, commit);
+      store.dispatch(loadStatusChanged('ready'));
+      return true;
+    },
+
+    /** Resolves to whether the state at the time of the call is stored. */
+    async commit() {
+      const { lineage } = store.getState().notifications;
+      const isSaved = await commit();
+      // The lineage changes when `clear` discards the state.
+      return isSaved && lineage === store.getState().notifications.lineage;
+    },
+
+    /** Empties storage and the store. Commits that are waiting resolve to false. */
+    clear: coalesceCalls(async () => {
+      isClearing = true;
+      try {
+        await commit();
+        await engine.clear(() => {
+          store.dispatch(allDataDeleted());
+          persistor.flush();
+        });
+      } finally {
+        isClearing = false;
+      }
+    }),
+  };
+}

@@ -1,0 +1,115 @@
+import { diffChunks } from '../chunkedList';
+import { splitIntoBatches, splitWrite } from './batches';
+import { decodeState } from './decodeState';
+import {
+  FORMAT_VERSION,
+  formatChunkKey,
+  LIST_NAMES,
+  parseKey,
+  QUARANTINE_PREFIX,
+  VALUE_NAMES,
+  VERSION_KEY,
+} from './format';
+
+const isEmptyChunk = (key, json) =>
+  json === '[]' && LIST_NAMES.includes(parseKey(key).name);
+
+/**
+ * A redux-persist storage engine that receives state objects and writes only
+ * the changed chunks and values to `storage`. Its asynchronous calls must not
+ * overlap.
+ */
+export function createStorageEngine(storage) {
+  let stagedState = null;
+  let encodedState = null;
+  let hasVersionKey = false;
+  // Kept until a write succeeds: a failed write may have been partly applied.
+  let unwrittenEntries = new Map();
+  const emptyChunkKeys = new Set();
+
+  function trackKeys(entries) {
+    for (const [key, json] of entries) {
+      hasVersionKey ||= key === VERSION_KEY;
+      if (isEmptyChunk(key, json)) {
+        emptyChunkKeys.add(key);
+      } else {
+        emptyChunkKeys.delete(key);
+      }
+    }
+  }
+
+  function encodeChanges() {
+    for (const name of LIST_NAMES) {
+      const changes = diffChunks(encodedState[name], stagedState[name]);
+      for (const { id, items } of changes) {
+        unwrittenEntries.set(formatChunkKey(name, id), JSON.stringify(items));
+      }
+    }
+    for (const name of VALUE_NAMES) {
+      if (encodedState[name] !== stagedState[name]) {
+        unwrittenEntries.set(name, JSON.stringify(stagedState[name]));
+      }
+    }
+    encodedState = stagedState;
+  }
+
+  return {
+    /** Reads every key. Rejects on a failed read or a newer format version. */
+    async load() {
+      const keys = (await storage.getAllKeys()).filter(
+        key => !key.startsWith(QUARANTINE_PREFIX),
+      );
+      const entries = [];
+      for (const batch of splitIntoBatches(keys)) {
+        entries.push(...Object.entries(await storage.getMany(batch)));
+      }
+      const { state, repairs } = decodeState(entries);
+      trackKeys(entries);
+      stagedState = encodedState = state;
+      unwrittenEntries = repairs;
+    },
+
+    getItem: () => Promise.resolve(stagedState),
+
+    /** Stages a copy of `state`, which redux-persist goes on to mutate. */
+    setItem(key, state) {
+      stagedState = { ...state };
+      return Promise.resolve();
+    },
+
+    /** Writes the staged state. Rejects unless all of it is stored. */
+    async write() {
+      encodeChanges();
+      if (unwrittenEntries.size === 0) {
+        return;
+      }
+      if (!hasVersionKey) {
+        unwrittenEntries.set(VERSION_KEY, JSON.stringify(FORMAT_VERSION));
+      }
+      const entries = Array.from(unwrittenEntries);
+      for (const batch of splitWrite(entries)) {
+        await storage.setMany(Object.fromEntries(batch));
+      }
+      trackKeys(entries);
+      unwrittenEntries.clear();
+    },
+
+    /** Call only directly after a successful `write`. */
+    async removeEmptyChunks() {
+      for (const batch of splitIntoBatches(Array.from(emptyChunkKeys))) {
+        await storage.removeMany(batch);
+      }
+      emptyChunkKeys.clear();
+    },
+
+    /** Removes every key, then calls `stageInitialState` synchronously. */
+    async clear(stageInitialState) {
+      await storage.clear();
+      stageInitialState();
+      encodedState = stagedState;
+      hasVersionKey = false;
+      unwrittenEntries.clear();
+      emptyChunkKeys.clear();
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import allowlist from './allowlistSlice';
+import device from './deviceSlice';
+import events from './eventsSlice';
+import focus from './focusSlice';
+import history from './historySlice';
+import meetUps from './meetUpsSlice';
+import notifications from './notificationsSlice';
+import restroomCache from './restroomCacheSlice';
+import rules from './rulesSlice';
+import settings from './settingsSlice';
+import { allDataDeleted } from './sharedActions';
+import snackbar from './snackbarSlice';
+import storageStatus from './storageStatusSlice';
+
+const reduceSlices = combineReducers({
+  allowlist,
+  device,
+  events,
+  focus,
+  history,
+  meetUps,
+  notifications,
+  restroomCache,
+  rules,
+  settings,
+  snackbar,
+  storageStatus,
+});
+
+export default function rootReducer(state, action) {
+  const keptState =
+    action.type === allDataDeleted.type
+      ? { device: state.device, storageStatus: state.storageStatus }
+      : state;
+  return reduceSlices(keptState, action);
+}

@@ -1,0 +1,33 @@
+import { createList, diffChunks } from '../chunkedList';
+
+const subtractItems = (items, excluded) =>
+  excluded.length === 0
+    ? items
+    : items.filter(item => !excluded.includes(item));
+
+/**
+ * Returns `getIndex(list)`, which keeps one mutable index per chunked list and
+ * calls `updateIndex(index, removedItems, addedItems)` with only the changes
+ * since its previous call.
+ */
+export function createListIndex(createIndex, updateIndex) {
+  const entriesByLineage = new WeakMap();
+  return list => {
+    let entry = entriesByLineage.get(list.lineage);
+    if (!entry) {
+      entry = { list: createList(), index: createIndex() };
+      entriesByLineage.set(list.lineage, entry);
+    }
+    if (entry.list !== list) {
+      const removedItems = [];
+      const addedItems = [];
+      for (const { previousItems, items } of diffChunks(entry.list, list)) {
+        removedItems.push(...subtractItems(previousItems, items));
+        addedItems.push(...subtractItems(items, previousItems));
+      }
+      updateIndex(entry.index, removedItems, addedItems);
+      entry.list = list;
+    }
+    return entry.index;
+  };
+}

@@ -1,0 +1,45 @@
+import { MAX_RECORD_COUNT } from '../../domain/limits';
+import { memoizeByReference } from '../../domain/memoizeByReference';
+import { getRetentionCutoff, isRecordExpired } from '../../domain/retention';
+import { getItems } from '../chunkedList';
+import { getInboxIndex } from './inboxIndex';
+
+export const compareRows = (a, b) => b.record.postedAt - a.record.postedAt;
+
+function createGroup(rowSet) {
+  const rows = Array.from(rowSet).reverse().sort(compareRows);
+  const { packageName, appLabel } = rows[0].record;
+  const unreadCount = rows.filter(row => row.isUnread).length;
+  return { packageName, appLabel, rows, unreadCount };
+}
+
+const getGroups = memoizeByReference(notifications =>
+  Array.from(
+    getInboxIndex(notifications).appsByPackage.values(),
+    app => (app.group ??= createGroup(app.rows)),
+  ).sort((a, b) => compareRows(a.rows[0], b.rows[0])),
+);
+
+/**
+ * Returns `[{packageName, appLabel, rows, unreadCount}]`, with groups and rows
+ * newest first. Unchanged groups and rows keep their references.
+ */
+export const selectInboxGroups = state => getGroups(state.notifications);
+
+export const selectRow = (state, key) =>
+  getInboxIndex(state.notifications).rowsByKey.get(key);
+
+/** Counts rows, not records. */
+export const selectUnreadCount = state =>
+  getInboxIndex(state.notifications).unreadCount;
+
+export const selectIsInboxFull = state =>
+  state.notifications.count >= MAX_RECORD_COUNT;
+
+/** Counts the records that retention would delete at `now`. */
+export function countExpiredRecords(notifications, retentionDays, now) {
+  const cutoff = getRetentionCutoff(retentionDays, now);
+  return getItems(notifications).filter(record =>
+    isRecordExpired(record, cutoff),
+  ).length;
+}

@@ -1,0 +1,23 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { memoizeByReference } from '../../domain/memoizeByReference';
+
+const getRulesByPackage = memoizeByReference(
+  rules => new Map(rules.map(rule => [rule.packageName, rule])),
+);
+
+export const selectRule = (state, packageName) =>
+  getRulesByPackage(state.rules).get(packageName);
+
+/** Work-profile packages are invisible to us, so their rules stay listed. */
+export const selectInstalledRules = createSelector(
+  [state => state.rules, state => state.device.uninstalledPackages],
+  (rules, uninstalledPackages) =>
+    rules.filter(
+      rule =>
+        rule.hasWorkProfile || !uninstalledPackages.includes(rule.packageName),
+    ),
+);
+
+/** Counts the installed apps that do not follow focus. */
+export const selectSetRuleCount = state =>
+  selectInstalledRules(state).filter(rule => rule.mode !== 'follow').length;
