@@ -7,7 +7,7 @@ import {
 } from './capture/captureNotification';
 import { createCaptureMemory } from './capture/createCaptureMemory';
 import { handleNotificationAction } from './focus';
-import { dispatchLogged } from './logFailure';
+import { dispatchLogged, logFailure } from './logFailure';
 import { refreshDevice } from './refreshDevice';
 import { applyRetention } from './retention';
 import { startEffects } from './startEffects';
