@@ -1,0 +1,45 @@
+import { expect, test as base } from '@playwright/test';
+import { createSimulatorProxy, waitForSimulator } from './simulatorProxy';
+import { watchConsole } from './watchConsole';
+
+export { expect };
+
+export const test = base.extend({
+  /**
+   * Fails the test on any console error, console warning or page error.
+   * `expectWarning(pattern)` permits and requires warnings that contain the
+   * string or match the regular expression `pattern`.
+   */
+  expectWarning: [
+    async ({ page }, provideFixture) => {
+      const { expectWarning, getViolations } = watchConsole(page);
+      await provideFixture(expectWarning);
+      expect(getViolations(), 'console output').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** `openApp({ seed, platform })`; `seed: null` makes a first visit. */
+  openApp: ({ page }, provideFixture) =>
+    provideFixture(async ({ seed = 'empty', platform } = {}) => {
+      const entries = Object.entries({ seed, platform });
+      const query = new URLSearchParams(entries.filter(([, value]) => value));
+      await page.goto(`/?${query}`);
+      await waitForSimulator(page);
+    }),
+
+  /** `restartApp()` starts a new app process on the same phone. */
+  restartApp: ({ page }, provideFixture) =>
+    provideFixture(async () => {
+      await page.reload();
+      await waitForSimulator(page);
+    }),
+
+  /** `window.simulator`, with every call returning a promise. */
+  simulator: ({ page }, provideFixture) =>
+    provideFixture(createSimulatorProxy(page)),
+
+  /** The locator of the app, without the system UI and the panel. */
+  app: ({ page }, provideFixture) =>
+    provideFixture(page.getByTestId('phone-app')),
+});
