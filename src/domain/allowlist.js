@@ -36,12 +36,23 @@ const foldWords = memoizeByReference(words =>
   words.map(foldQuery).filter(Boolean),
 );
 
+// Names are folded on both sides, because the user may have typed them.
+const indexPeople = memoizeByReference(people =>
+  getContactIndex(
+    people.map(person => ({
+      ...person,
+      displayName: foldText(person.displayName),
+    })),
+  ),
+);
+
 function matchesPeople(post, entries, people) {
-  const peopleIndex = getContactIndex(people);
-  return (
-    entries.some(entry => isSenderIndexed(entry, peopleIndex)) ||
-    isSenderIndexed(parseSender(post.title), peopleIndex)
-  );
+  const isListed = ({ senderName, senderNumber }) =>
+    isSenderIndexed(
+      { senderName: senderName && foldText(senderName), senderNumber },
+      indexPeople(people),
+    );
+  return entries.some(isListed) || isListed(parseSender(post.title));
 }
 
 function matchesWords(post, entries, words) {

@@ -1,0 +1,36 @@
+import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
+import { View } from 'react-native';
+import Chip from '../../components/Chip';
+import createThemedStyles from '../../hooks/createThemedStyles';
+
+const RemovableChips = ({ labels, onRemove }) => {
+  const styles = useStyles();
+  return (
+    labels.length > 0 && (
+      <View style={styles.chips}>
+        {labels.map((label, index) => (
+          <Chip
+            key={label}
+            isSelected
+            label={label}
+            aria-label={`Remove ${label}`}
+            trailingIcon={X}
+            onPress={() => onRemove(index)}
+          />
+        ))}
+      </View>
+    )
+  );
+};
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+}));
+
+export default memo(RemovableChips);
