@@ -2,8 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { getTimeRange, tallyChunks } from './eventTally';
 
-export const REPORT_DAY_COUNTS = [1, 7, 30];
-
 /** Returns the last `dayCount` local calendar days; `end` is exclusive. */
 export const getReportRange = (dayCount, now) => ({
   start: startOfDay(addDays(now, 1 - dayCount)).getTime(),
@@ -52,3 +50,9 @@ export function buildReport(eventChunks, historyStartedAt, dayCount, now) {
     apps: rankApps(tally.countsByPackage),
   };
 }
+
+/** Returns the change in whole percent, or null with nothing to compare with. */
+export const getChangePercent = ({ total, previousTotal }) =>
+  previousTotal
+    ? Math.round((100 * (total - previousTotal)) / previousTotal)
+    : null;

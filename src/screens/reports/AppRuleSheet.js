@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import AppIcon from '../../components/AppIcon';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import RuleModeControl from '../../components/RuleModeControl';
+import Sheet from '../../components/Sheet';
+import { formatCount } from '../../domain/formatCount';
+
+const MODE_DESCRIPTIONS = {
+  collect: 'Always goes to your inbox, with focus on or off.',
+  allow: 'Always stays in your status bar, with focus on or off.',
+  follow: 'Is collected or hidden only while focus is on.',
+};
+
+const AppRuleSheet = ({ app, spanText, onClose }) => (
+  <Sheet
+    title={app.appLabel}
+    subtitle={`${formatCount(app.count, 'notification')} ${spanText}`}
+    leading={<AppIcon {...app} size={44} />}
+    onClose={onClose}
+  >
+    <RuleModeControl {...app} />
+    <AppText aria-live="polite" color="secondary">
+      {MODE_DESCRIPTIONS[app.mode]}
+    </AppText>
+    <Button variant="link" label="Done" onPress={onClose} />
+  </Sheet>
+);
+
+export default memo(AppRuleSheet);
