@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Screen from '../../components/Screen';
+import useServices from '../../hooks/useServices';
+import DataCard from './DataCard';
+import DigestCard from './DigestCard';
+import PermissionsCard from './PermissionsCard';
+import RetentionCard from './RetentionCard';
+
+export default function SettingsScreen() {
+  const { appInfo } = useServices();
+  return (
+    <Screen hasBackButton isScrollable title="Settings">
+      <RetentionCard />
+      <DigestCard />
+      <PermissionsCard />
+      <DataCard />
+      <AppText variant="caption" color="muted" style={styles.about}>
+        Afterbell {appInfo.version}
+        {'\n'}Map data © OpenStreetMap contributors
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ about: { textAlign: 'center' } });
