@@ -1,0 +1,59 @@
+import { NativeModules, Platform } from 'react-native';
+import { appInfo } from './appInfo';
+import { appState } from './appState';
+import { clipboard } from './clipboard';
+import { haptics } from './haptics';
+import { linking } from './linking';
+import { location } from './location';
+import { permissions } from './permissions';
+import { pushGateway } from './pushGateway';
+import { restroomSource } from './restroomSource';
+import { share } from './share';
+import { storage } from './storage';
+
+// The Android libraries are not linked on iOS, where importing them throws.
+const createPlatformServices = () =>
+  Platform.OS === 'android'
+    ? require('./androidServices').createAndroidServices()
+    : {
+        listener: null,
+        contacts: null,
+        backgroundJob: null,
+        localNotifications: null,
+      };
+
+/** Loads a component at its first render, which a headless task never reaches. */
+function deferComponent(loadComponent) {
+  let Component;
+  return function DeferredComponent(props) {
+    Component ??= loadComponent();
+    return <Component {...props} />;
+  };
+}
+
+const loadMapView = () =>
+  require('./MapView').createMapView({
+    // Apple Maps needs no key.
+    hasMapsKey:
+      Platform.OS === 'ios' ||
+      NativeModules.AfterbellBuildConfig.getConstants().hasMapsKey,
+  });
+
+/** Builds the `services` object of docs/services.md for a device. */
+export const createServices = () => ({
+  ...createPlatformServices(),
+  storage,
+  clock: { getTime: () => Date.now() },
+  appState,
+  permissions,
+  location,
+  share,
+  clipboard,
+  haptics,
+  linking,
+  appInfo,
+  restroomSource,
+  pushGateway,
+  MapView: deferComponent(loadMapView),
+  DateTimeField: deferComponent(() => require('./DateTimeField').default),
+});

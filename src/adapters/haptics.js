@@ -1,0 +1,5 @@
+import HapticFeedback from 'react-native-haptic-feedback';
+
+export const haptics = {
+  triggerImpact: () => HapticFeedback.trigger('impactMedium'),
+};
