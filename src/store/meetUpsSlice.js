@@ -20,6 +20,9 @@ const getMeetUps = memoizeByReference(getItems);
 
 export const selectMeetUps = state => getMeetUps(state.meetUps);
 
+export const selectMeetUp = (state, id) =>
+  selectMeetUps(state).find(meetUp => meetUp.id === id);
+
 /** A whole Meet Up, which replaces the one with its `id`. */
 export const meetUpSaved = createAction('meetUps/meetUpSaved');
 /** An id. */

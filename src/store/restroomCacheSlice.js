@@ -4,7 +4,7 @@ const slice = createSlice({
   name: 'restroomCache',
   initialState: null,
   reducers: {
-    /** `{id, centerLat, centerLon, fetchedAt, items}` */
+    /** `{id, centerLat, centerLon, landmarkName, fetchedAt, items}` */
     restroomsCached: (cache, { payload }) => payload,
   },
 });

@@ -1,0 +1,25 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import AppText from '../AppText';
+import Icon from '../Icon';
+
+/** Renders nothing without `text`. */
+const DetailLine = ({ icon, text }) => {
+  const styles = useStyles();
+  return text ? (
+    <View style={styles.line}>
+      <Icon icon={icon} color="link" />
+      <AppText variant="label" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  ) : null;
+};
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  line: { flexDirection: 'row', gap: spacing.md },
+  text: { flexShrink: 1, fontWeight: '400' },
+}));
+
+export default memo(DetailLine);

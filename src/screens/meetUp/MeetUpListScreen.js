@@ -1,0 +1,87 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { SectionList } from 'react-native';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import MeetUpRow from './MeetUpRow';
+import useMeetUpList from './useMeetUpList';
+
+const renderSectionHeader = ({ section }) => (
+  <AppText role="heading" aria-level={2} variant="overline" color="muted">
+    {section.key}
+  </AppText>
+);
+
+const MeetUpListScreen = () => {
+  const styles = useStyles();
+  const list = useMeetUpList();
+  return (
+    <Screen
+      title="Meet Up"
+      subtitle={list.subtitle}
+      contentStyle={styles.content}
+      floatingAction={
+        <Button
+          testID="meet-up-create"
+          icon={Plus}
+          label="New Meet Up"
+          onPress={list.createMeetUp}
+          style={styles.floatingButton}
+        />
+      }
+    >
+      <SectionList
+        sections={list.sections}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={renderSectionHeader}
+        renderItem={({ item }) => (
+          <MeetUpRow meetUp={item} now={list.now} onOpen={list.openMeetUp} />
+        )}
+        ListHeaderComponent={
+          list.hasSaveFailed ? (
+            <Banner
+              tone="error"
+              title="Changes aren’t being saved"
+              message="Free up some space on your phone, then try again."
+              actions={[{ label: 'Retry', onPress: list.retrySave }]}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={CalendarHeart}
+            title="No plans yet"
+            message="Pick a time and a place, then send the plan to your friends through any messaging app."
+          />
+        }
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+};
+
+const useStyles = createThemedStyles(
+  ({ radius, shadow, spacing, touchTarget }) => ({
+    content: { paddingHorizontal: 0 },
+    list: {
+      flexGrow: 1,
+      gap: spacing.md,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.xs,
+      paddingBottom: 2 * touchTarget,
+    },
+    floatingButton: {
+      minHeight: 56,
+      paddingHorizontal: 20,
+      borderRadius: radius.lg,
+      boxShadow: shadow,
+    },
+  }),
+);
+
+export default memo(MeetUpListScreen);

@@ -1,0 +1,24 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import DetailLine from '../../components/places/DetailLine';
+import { formatStart } from '../../domain/meetUp/formatMeetUp';
+import useNow from '../../hooks/useNow';
+
+const PlanCard = ({ meetUp }) => (
+  <Card>
+    <AppText role="heading" aria-level={2} variant="heading">
+      {meetUp.title}
+    </AppText>
+    <DetailLine icon={Calendar} text={formatStart(meetUp.startsAt, useNow())} />
+    <DetailLine icon={MapPin} text={meetUp.placeName} />
+    <DetailLine icon={Users} text={meetUp.friends.join(', ')} />
+    <DetailLine icon={StickyNote} text={meetUp.note} />
+  </Card>
+);
+
+export default memo(PlanCard);

@@ -1,0 +1,28 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import createThemedStyles from '../../hooks/createThemedStyles';
+
+const SaveFooter = ({ status, onSave }) => (
+  <View style={useStyles().footer}>
+    {status === 'failed' && (
+      <Banner
+        tone="error"
+        message="Couldn’t save. Free up some space on your phone, then try again."
+      />
+    )}
+    <Button
+      testID="meet-up-save"
+      label="Save"
+      disabled={status === 'saving'}
+      onPress={onSave}
+    />
+  </View>
+);
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  footer: { gap: spacing.md },
+}));
+
+export default memo(SaveFooter);

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { locateUser } from '../../application/places/locateUser';
+
+const IDLE = { isLocating: false, failure: null };
+
+/** `onPoint` gets the fix, unless the user has cancelled or left the screen. */
+export default function useCurrentLocation(onPoint) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const latestIdRef = useRef(0);
+  const [{ isLocating, failure }, setRequest] = useState(IDLE);
+  const isGranted = useSelector(
+    state => state.device.permissions.location === 'granted',
+  );
+
+  async function requestLocation() {
+    const requestId = ++latestIdRef.current;
+    setRequest({ ...IDLE, isLocating: true });
+    const { point, ...outcome } = await dispatch(
+      locateUser({ shouldPrompt: true }),
+    );
+    if (requestId === latestIdRef.current) {
+      setRequest({ ...IDLE, ...outcome });
+      if (point && navigation.isFocused()) {
+        onPoint(point);
+      }
+    }
+  }
+
+  function cancelRequest() {
+    latestIdRef.current += 1;
+    setRequest(IDLE);
+  }
+
+  return {
+    isLocating,
+    failure: isGranted && failure !== 'no_fix' ? null : failure,
+    requestLocation,
+    cancelRequest,
+  };
+}

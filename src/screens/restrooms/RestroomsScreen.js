@@ -1,0 +1,79 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { memo } from 'react';
+import IconButton from '../../components/IconButton';
+import LoadingState from '../../components/LoadingState';
+import PlaceSearch from '../../components/places/PlaceSearch';
+import Portal from '../../components/Portal';
+import Screen from '../../components/Screen';
+import LookupFailure from './LookupFailure';
+import NoRestrooms from './NoRestrooms';
+import RestroomResults from './RestroomResults';
+import RestroomSheet from './RestroomSheet';
+import SearchOrigin from './SearchOrigin';
+import useRestrooms from './useRestrooms';
+
+const RestroomsScreen = () => {
+  const { results, failure, isLoading, openedRestroom, ...screen } =
+    useRestrooms();
+  const hasRestrooms = results?.items.length > 0;
+  const showsSpinner = isLoading && !hasRestrooms;
+  return (
+    <Screen
+      isScrollable
+      title="Restrooms"
+      subtitle={screen.subtitle}
+      actions={
+        <IconButton
+          icon={RefreshCw}
+          label="Refresh"
+          aria-busy={isLoading}
+          disabled={isLoading}
+          onPress={screen.refreshResults}
+        />
+      }
+    >
+      <PlaceSearch
+        value={screen.query}
+        onChangeText={screen.setQuery}
+        onSelect={screen.selectPlace}
+      />
+      {screen.place && (
+        <SearchOrigin name={screen.place.name} onClear={screen.clearPlace} />
+      )}
+      {showsSpinner && <LoadingState label="Finding restrooms…" />}
+      {!showsSpinner && failure && (
+        <LookupFailure
+          failure={failure}
+          savedResults={hasRestrooms ? results : null}
+          onAllowLocation={screen.allowLocation}
+          onRetry={screen.refreshResults}
+        />
+      )}
+      {!showsSpinner && !failure && results?.items.length === 0 && (
+        <NoRestrooms
+          isInBundledArea={Boolean(results.landmarkName)}
+          onSearchMaps={screen.searchMaps}
+        />
+      )}
+      {hasRestrooms && (
+        <RestroomResults
+          results={results}
+          openedId={openedRestroom?.placeId}
+          onOpen={screen.openSheet}
+          onSearchMaps={screen.searchMaps}
+        />
+      )}
+      {openedRestroom && (
+        <Portal>
+          <RestroomSheet
+            restroom={openedRestroom}
+            onOpenMaps={screen.openMaps}
+            onClose={screen.closeSheet}
+          />
+        </Portal>
+      )}
+    </Screen>
+  );
+};
+
+export default memo(RestroomsScreen);

@@ -1,0 +1,42 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { memo } from 'react';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import Chip from '../../components/Chip';
+import { formatVicinity } from '../../domain/places/formatRestroom';
+import createThemedStyles from '../../hooks/createThemedStyles';
+
+const SearchOrigin = ({ name, onClear }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="strong"
+        numberOfLines={2}
+        style={styles.name}
+      >
+        {formatVicinity(name)}
+      </AppText>
+      <Chip
+        icon={LocateFixed}
+        label="Use my location"
+        isSelected
+        onPress={onClear}
+      />
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginVertical: -spacing.xs,
+  },
+  name: { flex: 1 },
+}));
+
+export default memo(SearchOrigin);
