@@ -21,7 +21,26 @@ export const APPS = {
   test: defineApp('Test App'),
 };
 
+export const AFTERBELL = {
+  packageName: 'app.afterbell',
+  appLabel: 'Afterbell',
+};
+
 export const DEFAULT_SMS_APP = APPS.messages;
+
+/** The apps of the demo history, most active first. */
+export const DAILY_APPS = [
+  APPS.chatter,
+  APPS.teamroom,
+  APPS.postbox,
+  APPS.headlines,
+  APPS.messages,
+  APPS.calendar,
+  APPS.transit,
+  APPS.parcel,
+  APPS.bank,
+  APPS.weather,
+];
 
 /** Further invented apps, which only the generated histories use. */
 export const MINOR_APPS = [

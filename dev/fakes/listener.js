@@ -52,10 +52,10 @@ export function createFakeListener(phone, getAppIcon) {
     getAccessStatus: async () => phone.getAccessStatus(),
     isAccessGranted: async () => phone.isConnected(),
     openAccessSettings: async () => phone.showSystemPage('access'),
-
-    // Android may ignore the request, as it does while the fault is enabled.
-    requestRebind: async () =>
-      phone.recordOutput('rebind', phone.getAccessStatus()),
+    requestRebind: async () => {
+      // As on Android, the call returns before the listener has connected.
+      phone.setFault('listenerDisconnected', false);
+    },
 
     getAppIcon: async packageName =>
       installedPackages.has(packageName) ? getAppIcon(packageName) : null,

@@ -1,48 +1,33 @@
-import { logFailure } from '../../src/application/logFailure';
+import { createEmitter } from '../../src/adapters/createEmitter';
 
+const EVENT_NAMES = [
+  'action',
+  'dailyJob',
+  'foreground',
+  'opened',
+  'posted',
+  'removed',
+  'statusChanged',
+  'url',
+];
 const MAX_CONTENT_INTENTS = 500;
 
 /** Creates the state that is lost when the app's process ends. */
 export function createAppProcess() {
-  const handlers = {
-    action: new Set(),
-    dailyJob: new Set(),
-    foreground: new Set(),
-    opened: new Set(),
-    posted: new Set(),
-    removed: new Set(),
-    statusChanged: new Set(),
-    url: new Set(),
-  };
+  const emitters = Object.fromEntries(
+    EVENT_NAMES.map(eventName => [eventName, createEmitter(eventName)]),
+  );
   const contentIntentKeys = new Set();
   let pendingRemovals = Promise.resolve();
 
-  /** Calls the handlers of `eventName`, and resolves when all have settled. */
-  async function emitEvent(eventName, ...args) {
-    await Promise.all(
-      [...handlers[eventName]].map(async handler => {
-        try {
-          await handler(...args);
-        } catch (error) {
-          logFailure(`${eventName} handler`, error);
-        }
-      }),
-    );
-  }
+  const emitEvent = (eventName, payload) => emitters[eventName].emit(payload);
 
   return {
     contentIntentKeys,
     initialUrl: null,
     emitEvent,
-
-    hasHandler: eventName => handlers[eventName].size > 0,
-
-    addHandler(eventName, handler) {
-      handlers[eventName].add(handler);
-      return () => {
-        handlers[eventName].delete(handler);
-      };
-    },
+    hasHandler: eventName => emitters[eventName].hasHandlers(),
+    addHandler: (eventName, handler) => emitters[eventName].subscribe(handler),
 
     storeContentIntent({ key, contentIntentAvailable }) {
       contentIntentKeys.delete(key);

@@ -1,4 +1,6 @@
 import manifest from '../../package.json';
+import { pushGateway } from '../../src/adapters/pushGateway';
+import { AFTERBELL } from '../data/apps';
 import { createFakeAppState } from '../fakes/appState';
 import { createFakeBackgroundJob } from '../fakes/backgroundJob';
 import { createFakeClipboard } from '../fakes/clipboard';
@@ -28,9 +30,10 @@ export function createFakeServices(phone, { getAppIcon, hasPermissionPrompt }) {
     clipboard: createFakeClipboard(phone),
     haptics: createFakeHaptics(phone),
     linking: createFakeLinking(phone),
+    pushGateway,
     appInfo: {
       version: manifest.version,
-      packageName: 'app.afterbell',
+      packageName: AFTERBELL.packageName,
       platform,
     },
   };

@@ -1,7 +1,6 @@
 import { APPS_BY_PACKAGE } from '../data/apps';
+import { DEFAULT_LOCATION } from '../data/locations';
 import { createAppProcess } from './createAppProcess';
-
-export const CENTRAL_HELSINKI = { lat: 60.1716, lon: 24.9443 };
 
 const createDefaultSnapshot = realTime => ({
   activeNotifications: [],
@@ -21,7 +20,7 @@ const createDefaultSnapshot = realTime => ({
     restroomSource: false,
   },
   contacts: [],
-  location: CENTRAL_HELSINKI,
+  location: DEFAULT_LOCATION,
   clockOffsetMs: 0,
   lastPostedAt: 0,
   lastDailyJobAt: realTime,
@@ -65,10 +64,19 @@ export function createPhone({ platform, getRealTime, snapshot, onChange }) {
 
     isGranted: name => state.permissions[name] === 'granted',
 
-    updateState(changes) {
+    /** Applies `changes` now, and awaits the app if access has changed. */
+    async updateState(changes) {
+      const previousStatus = phone.getAccessStatus();
       Object.assign(state, changes);
       onChange();
+      const status = phone.getAccessStatus();
+      if (status !== previousStatus) {
+        await phone.appProcess.emitEvent('statusChanged', status);
+      }
     },
+
+    setFault: (name, isEnabled) =>
+      phone.updateState({ faults: { ...state.faults, [name]: isEnabled } }),
 
     showSystemPage(name) {
       phone.systemPage = name;

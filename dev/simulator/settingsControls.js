@@ -5,21 +5,11 @@ export const PERMISSION_STATUSES = ['granted', 'denied', 'blocked'];
 
 /** The simulator's calls that change the phone's settings and surroundings. */
 export function createSettingsControls(phone) {
-  const { state } = phone;
-
-  /** Applies `changes`, and tells the app if the listener's status changed. */
-  async function applyChanges(changes) {
-    const previousStatus = phone.getAccessStatus();
-    phone.updateState(changes);
-    const status = phone.getAccessStatus();
-    if (status !== previousStatus) {
-      await phone.appProcess.emitEvent('statusChanged', status);
-    }
-  }
+  const { state, updateState } = phone;
 
   /** Changes made in system UI, which send no foreground event. */
   const systemSettings = {
-    setAccessGranted: isAccessGranted => applyChanges({ isAccessGranted }),
+    setAccessGranted: isAccessGranted => updateState({ isAccessGranted }),
 
     setPermission(name, status) {
       assertOneOf('name', name, Object.keys(state.permissions));
@@ -45,8 +35,8 @@ export function createSettingsControls(phone) {
     systemSettings,
     setAccessGranted: addForegroundEvent(systemSettings.setAccessGranted),
     setPermission: addForegroundEvent(systemSettings.setPermission),
-    setContacts: addForegroundEvent(contacts => applyChanges({ contacts })),
-    setLocation: addForegroundEvent(location => applyChanges({ location })),
+    setContacts: addForegroundEvent(contacts => updateState({ contacts })),
+    setLocation: addForegroundEvent(location => updateState({ location })),
 
     setForeground: addForegroundEvent(isForeground => {
       phone.isForeground = isForeground;
@@ -59,7 +49,7 @@ export function createSettingsControls(phone) {
 
     async setFault(name, isEnabled) {
       assertOneOf('name', name, Object.keys(state.faults));
-      await applyChanges({ faults: { ...state.faults, [name]: isEnabled } });
+      await phone.setFault(name, isEnabled);
     },
   };
 }

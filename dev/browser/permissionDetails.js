@@ -1,0 +1,24 @@
+import Bell from 'lucide-react-native/icons/bell';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
+
+export const PERMISSION_DETAILS = {
+  contacts: {
+    Icon: Users,
+    label: 'Read contacts',
+    purpose: 'access your contacts',
+  },
+  location: {
+    Icon: MapPin,
+    label: 'Device location',
+    purpose: 'access this device’s location',
+  },
+  notifications: {
+    Icon: Bell,
+    label: 'Send notifications',
+    purpose: 'send you notifications',
+  },
+};
+
+export const getPermissionNames = platform =>
+  platform === 'android' ? Object.keys(PERMISSION_DETAILS) : ['location'];

@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+export const PhoneContext = createContext(null);
+
+/** Returns `simulator` and the fields of `simulator.getPhoneState()`. */
+export default function usePhone() {
+  return useContext(PhoneContext);
+}

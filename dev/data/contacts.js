@@ -1,0 +1,22 @@
+/** Returns a number from the range that the UK reserves for fiction. */
+export const createPhoneNumber = suffix => `+44 7700 900${suffix}`;
+
+export const DEMO_CONTACTS = [
+  'Aino Korhonen',
+  'Ben Okafor',
+  'Dad',
+  'Élodie Marchand',
+  'Ines Varga',
+  'Jonas Weber',
+  'Mira',
+  'Mum',
+  'Noor Haddad',
+  'Omar',
+  'Priya Nair',
+  'Sanna',
+  'Tomas Lind',
+  'Олена Бойко',
+].map((displayName, index) => ({
+  displayName,
+  phoneNumbers: [createPhoneNumber(101 + index)],
+}));

@@ -1,0 +1,67 @@
+import { createEntryId } from '../../src/domain/capture/identifyEntries';
+import { deriveRule } from '../../src/domain/rules';
+import {
+  classifySender,
+  getContactIndex,
+  parseSender,
+} from '../../src/domain/senders';
+import { DEMO_CONTACTS } from './contacts';
+
+export const getConversationKey = title => `conversation|${title}`;
+
+/** Creates a stored record. One with a `senderName` is a message. */
+export function createRecord(fields) {
+  const { app, title, text, postedAt, isRead, senderName = null } = fields;
+  const isMessage = senderName !== null;
+  const key = fields.key ?? `0|${app.packageName}|${postedAt}`;
+  const sender = parseSender(senderName, null);
+  return {
+    id: createEntryId({ key, postedAt, isMessage }, { ...sender, title, text }),
+    key,
+    ...app,
+    title,
+    text,
+    postedAt,
+    capturedAt: postedAt,
+    category: isMessage ? 'msg' : null,
+    isRead,
+    isMessage,
+    ...sender,
+    senderKind: classifySender(sender, getContactIndex(DEMO_CONTACTS)),
+    isWorkProfile: false,
+    contentIntentAvailable: true,
+  };
+}
+
+/** Creates the event of a post that has no record; `key` makes its id unique. */
+export const createEvent = ({ app, key, postedAt, action }) => ({
+  id: createEntryId({ key, postedAt }, {}),
+  packageName: app.packageName,
+  postedAt,
+  action,
+});
+
+const createCollectedEvent = ({ id, packageName, postedAt }) => ({
+  id,
+  packageName,
+  postedAt,
+  action: 'collected',
+});
+
+const sortByTime = items => [...items].sort((a, b) => a.postedAt - b.postedAt);
+
+/**
+ * Creates the argument of `writeDataset`, with a `collected` event for each
+ * record. `ruleModes` maps an item of `apps` to a mode other than `follow`.
+ */
+export const createDataset = ({ apps, ruleModes, records, events, now }) => ({
+  notifications: sortByTime(records),
+  events: sortByTime([...records.map(createCollectedEvent), ...events]),
+  meetUps: [],
+  rules: apps.map(app => ({
+    ...deriveRule(null, { ...app, isWorkProfile: false }, now),
+    mode: ruleModes?.get(app) ?? 'follow',
+  })),
+  settings: { hasCompletedOnboarding: true },
+  history: { retentionRanAt: now },
+});

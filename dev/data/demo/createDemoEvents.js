@@ -1,0 +1,61 @@
+import { getHours } from 'date-fns/getHours';
+import { isWeekend } from 'date-fns/isWeekend';
+import { resolveAction } from '../../../src/domain/capture/resolveAction';
+import { APPS, DAILY_APPS } from '../apps';
+import { createRandom } from '../createRandom';
+import { pickTimeOfDay } from '../dailyRhythm';
+import { createEvent } from '../datasetItems';
+
+// Reports compares 30 days with the 30 before them.
+const DAY_COUNT = 62;
+const RANDOM_SEED = 7;
+const TOP_APP_DAILY_COUNT = 34;
+const RANK_DECAY = 0.63;
+const DAILY_GROWTH_INTO_PAST = 0.006;
+
+/** The owner's habit: Collect All at work, with an hour of Hide All. */
+function getFocusMode(time) {
+  const hour = getHours(time);
+  if (isWeekend(time)) {
+    return hour >= 10 && hour < 14 ? 'collect_all' : 'off';
+  }
+  if (hour === 10) {
+    return 'hide_all';
+  }
+  return hour >= 8 && hour < 19 ? 'collect_all' : 'off';
+}
+
+const isOfficeHour = time =>
+  !isWeekend(time) && getHours(time) >= 8 && getHours(time) < 18;
+
+function pickPostTimes(random, appRank, now) {
+  const meanCount = TOP_APP_DAILY_COUNT * RANK_DECAY ** appRank;
+  return Array.from({ length: DAY_COUNT }).flatMap((_, dayCount) => {
+    const factor =
+      0.75 + random.getFloat() / 2 + dayCount * DAILY_GROWTH_INTO_PAST;
+    return Array.from({ length: Math.round(meanCount * factor) }, () =>
+      pickTimeOfDay(random, now, dayCount),
+    );
+  });
+}
+
+/** Creates the events of posts that were allowed, hidden or later deleted. */
+export function createDemoEvents(ruleModes, now) {
+  const random = createRandom(RANDOM_SEED);
+  return DAILY_APPS.flatMap((app, appRank) =>
+    pickPostTimes(random, appRank, now)
+      .filter(time => time <= now)
+      .filter(time => app !== APPS.teamroom || isOfficeHour(time))
+      .map((postedAt, index) =>
+        createEvent({
+          app,
+          key: `${app.packageName}|${index}`,
+          postedAt,
+          action: resolveAction({
+            ruleMode: ruleModes.get(app),
+            focusMode: getFocusMode(postedAt),
+          }),
+        }),
+      ),
+  );
+}

@@ -1,0 +1,36 @@
+import usePhone from '../browser/usePhone';
+import AccessPage from './AccessPage';
+import Notice from './Notice';
+import PermissionPrompt from './PermissionPrompt';
+import PermissionsPage from './PermissionsPage';
+import StatusBar from './StatusBar';
+
+/** Lays `children` out in the safe area, under any system UI. */
+export default function PhoneFrame({ panelToggle, children }) {
+  const { platform, systemPage, requestedPermission } = usePhone();
+  const isAppCovered = systemPage !== null || requestedPermission !== null;
+  return (
+    <main className={`phone ${platform}`} data-testid="phone">
+      <div className="phone-screen">
+        <StatusBar panelToggle={panelToggle} />
+        <div className="phone-content">
+          <div
+            className="phone-app"
+            data-testid="phone-app"
+            inert={isAppCovered}
+          >
+            {children}
+          </div>
+          <div className="simulator-ui">
+            {systemPage === 'access' && <AccessPage />}
+            {systemPage === 'permissions' && <PermissionsPage />}
+            {requestedPermission !== null && (
+              <PermissionPrompt name={requestedPermission} />
+            )}
+            <Notice />
+          </div>
+        </div>
+      </div>
+    </main>
+  );
+}

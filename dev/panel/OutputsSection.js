@@ -1,0 +1,21 @@
+import usePhone from '../browser/usePhone';
+import OutputEntry from '../components/OutputEntry';
+import Section from '../components/Section';
+
+const MAX_ROW_COUNT = 5;
+
+export default function OutputsSection() {
+  const newest = usePhone().outputs.slice(-MAX_ROW_COUNT).reverse();
+  return (
+    <Section title="Sent out by the app">
+      {newest.map(output => (
+        <OutputEntry key={output.id} output={output} />
+      ))}
+      {newest.length === 0 && (
+        <p className="hint">
+          What Afterbell shares, copies or opens shows here.
+        </p>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import { formatNumber } from '../../src/domain/formatCount';
+import usePhone from '../browser/usePhone';
+import Button from '../components/Button';
+import Section from '../components/Section';
+import ActiveNotification from './ActiveNotification';
+import LocalNotification from './LocalNotification';
+
+const MAX_ROW_COUNT = 8;
+
+export default function StatusBarSection() {
+  const { simulator, activeNotifications, localNotifications } = usePhone();
+  const newest = activeNotifications.slice(-MAX_ROW_COUNT).reverse();
+  const olderCount = activeNotifications.length - newest.length;
+  const dismissAll = () =>
+    activeNotifications.forEach(({ key }) =>
+      simulator.dismissNotification(key),
+    );
+  const dismissButton = newest.length > 0 && (
+    <Button variant="plain" onClick={dismissAll}>
+      Swipe all away
+    </Button>
+  );
+
+  return (
+    <Section title="In the status bar" detail={dismissButton}>
+      {localNotifications.map(item => (
+        <LocalNotification key={item.id} notification={item} />
+      ))}
+      {newest.map(payload => (
+        <ActiveNotification key={payload.key} payload={payload} />
+      ))}
+      {olderCount > 0 && (
+        <p className="hint">And {formatNumber(olderCount)} older.</p>
+      )}
+      {localNotifications.length + newest.length === 0 && (
+        <p className="hint">Empty. What Afterbell lets through stays here.</p>
+      )}
+    </Section>
+  );
+}
