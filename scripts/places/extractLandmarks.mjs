@@ -18,9 +18,10 @@ const isCandidate = feature =>
 function convertLandmark(feature) {
   const { tags } = feature;
   const aliases = new Set(
-    ALIAS_TAGS.flatMap(tag => tags[tag]?.split(/\s*;\s*/) ?? []),
+    ALIAS_TAGS.flatMap(tag => tags[tag]?.split(/\s*;\s*/) ?? []).filter(
+      alias => alias !== '' && alias !== tags.name,
+    ),
   );
-  aliases.delete(tags.name);
   return {
     name: tags.name,
     ...getFeatureCenter(feature),
@@ -49,11 +50,12 @@ export function extractLandmarks(features) {
     .filter(landmark => landmark.kind)
     .sort((first, second) => second.prominence - first.prominence)
     .filter(landmark => {
-      const namesakes = landmarksByName.get(landmark.name) ?? [];
+      const name = landmark.name.normalize('NFKC').toLowerCase();
+      const namesakes = landmarksByName.get(name) ?? [];
       if (namesakes.some(other => isSamePlace(landmark, other))) {
         return false;
       }
-      landmarksByName.set(landmark.name, [...namesakes, landmark]);
+      landmarksByName.set(name, [...namesakes, landmark]);
       return true;
     });
 }

@@ -18,20 +18,26 @@ function getPositions(geometry) {
 const isWithin = (value, limit) =>
   typeof value === 'number' && Math.abs(value) <= limit;
 
-function createFeature(osmId, tags, geometry) {
-  const positions = getPositions(geometry);
-  const invalidPosition = positions.find(
-    ([lon, lat]) => !isWithin(lon, 180) || !isWithin(lat, 90),
-  );
-  if (invalidPosition) {
+function assertPosition([lon, lat]) {
+  if (!isWithin(lon, 180) || !isWithin(lat, 90)) {
+    const position = JSON.stringify([lon, lat]);
     throw new Error(
-      `a position must be [longitude, latitude] in degrees, received ${JSON.stringify(
-        invalidPosition,
-      )}`,
+      `a position must be [longitude, latitude] in degrees, received ${position}`,
     );
   }
+}
+
+const normalizeLine = text =>
+  text
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+function createFeature(osmId, tags, geometry) {
+  const positions = getPositions(geometry);
+  positions.forEach(assertPosition);
   const tagEntries = Object.entries(tags)
-    .map(([key, value]) => [key, `${value ?? ''}`.trim().normalize()])
+    .map(([key, value]) => [key, normalizeLine(`${value ?? ''}`)])
     .filter(([, value]) => value !== '');
   return {
     id: osmId ?? `at/${positions[0]}`,
@@ -42,6 +48,11 @@ function createFeature(osmId, tags, geometry) {
 }
 
 function convertElements(elements) {
+  // osmtogeojson would convert a null coordinate to 0.
+  elements
+    .map(element => element.center ?? element)
+    .filter(({ lat }) => lat !== undefined)
+    .forEach(({ lat, lon }) => assertPosition([lon, lat]));
   const geometries = new Map(
     osmtogeojson({ elements }).features.map(({ id, geometry }) => [
       id,
@@ -108,6 +119,8 @@ export async function readFeatures(path) {
     }
     return await parse(bytes);
   } catch (cause) {
-    throw new Error(`Cannot read ${path}: ${cause.message}`, { cause });
+    throw new Error(`Cannot read ${path}: ${normalizeLine(cause.message)}`, {
+      cause,
+    });
   }
 }

@@ -66,7 +66,7 @@ function collectMatches({ text, placesByEnd }, patterns, matches) {
  */
 export function searchPlaces(placeIndex, query) {
   const phrase = normalizeText(query).trim();
-  if (phrase === '') {
+  if (phrase === '' || phrase.includes(PLACE_SEPARATOR)) {
     return [];
   }
   const matches = new Set();

@@ -44,6 +44,9 @@ const PlaceCard = ({ form }) => {
           placeholder="What your friends call it"
           enterKeyHint="done"
           {...form.getInputProps('placeName')}
+          onChangeText={placeName =>
+            form.changeDraft({ placeName, isPlaceNameTyped: true })
+          }
         />
       )}
     </Card>

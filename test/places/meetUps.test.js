@@ -1,0 +1,89 @@
+import {
+  deleteMeetUp,
+  saveMeetUp,
+} from '../../src/application/meetUp/changeMeetUps';
+import { sharePlan } from '../../src/application/meetUp/shareMeetUp';
+import { openInMaps } from '../../src/application/places/openMaps';
+import { undoLastAction } from '../../src/application/undoLastAction';
+import { HOUR_MS } from '../../src/domain/durations';
+import { selectMeetUps } from '../../src/store/meetUpsSlice';
+import { CENTER, silenceWarnings, startApp } from './support';
+
+const FIELDS = {
+  title: 'Lunch',
+  startsAt: new Date('2027-01-08T12:30').getTime(),
+  placeName: 'Cafe',
+  ...CENTER,
+  friends: ['Mira', 'Omar'],
+  note: 'By the window.',
+};
+
+let app;
+let meetUp;
+const getMeetUps = () => selectMeetUps(app.getState());
+
+silenceWarnings();
+beforeEach(async () => {
+  app = await startApp();
+  await app.dispatch(saveMeetUp(FIELDS));
+  [meetUp] = getMeetUps();
+});
+
+it('keeps an edit and its creation time across a restart', async () => {
+  await app.simulator.advanceTime(HOUR_MS);
+  await app.dispatch(saveMeetUp({ ...FIELDS, title: 'Dinner' }, meetUp.id));
+  app = await app.restartApp();
+  expect(getMeetUps()).toEqual([
+    { ...meetUp, title: 'Dinner', updatedAt: expect.any(Number) },
+  ]);
+  expect(getMeetUps()[0].updatedAt).toBeGreaterThan(meetUp.updatedAt);
+});
+
+it('rejects invalid fields by name', async () => {
+  await expect(
+    app.dispatch(saveMeetUp({ ...FIELDS, title: '', lat: 91 })),
+  ).rejects.toThrow('invalid title, place');
+});
+
+it.each([
+  ['creation', () => saveMeetUp(FIELDS)],
+  ['edit', () => saveMeetUp({ ...FIELDS, title: 'Dinner' }, meetUp.id)],
+  ['deletion', () => deleteMeetUp(meetUp)],
+])('reverts the %s that storage refuses', async (_, createThunk) => {
+  await app.simulator.setFault('storageWrite', true);
+  await app.dispatch(createThunk());
+  expect(getMeetUps()).toEqual([meetUp]);
+});
+
+it('restores a deleted plan on Undo', async () => {
+  await app.dispatch(deleteMeetUp(meetUp));
+  expect(getMeetUps()).toEqual([]);
+  app.dispatch(undoLastAction());
+  expect(getMeetUps()).toEqual([meetUp]);
+});
+
+it('shares through the share sheet, and never through push', async () => {
+  await app.dispatch(sharePlan(meetUp));
+  expect(app.simulator.getOutputs().sharedMessages).toEqual([
+    `Lunch
+When: Friday 8 January 2027, 12:30
+Where: Cafe
+Who: Mira, Omar
+By the window.
+https://www.google.com/maps/search/?api=1&query=52.52%2C13.405`,
+  ]);
+  expect(app.services.pushGateway.register).not.toHaveBeenCalled();
+  expect(app.services.pushGateway.onMessage).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['share', 'shareText', () => sharePlan(meetUp), /share sheet/],
+  ['linking', 'openUrl', () => openInMaps(meetUp, 'Cafe'), /maps app/],
+])(
+  'tells the user when %s.%s fails',
+  async (service, method, createThunk, pattern) => {
+    jest.spyOn(app.services[service], method).mockRejectedValue(new Error());
+    await app.dispatch(createThunk());
+    expect(app.getState().snackbar.message).toMatch(pattern);
+  },
+);

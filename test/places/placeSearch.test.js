@@ -1,0 +1,77 @@
+import { parseCoordinates } from '../../src/domain/places/coordinates';
+import {
+  buildPlaceIndex,
+  searchPlaces,
+} from '../../src/domain/places/placeSearch';
+
+const findNames = (places, query) =>
+  searchPlaces(buildPlaceIndex(places), query).map(place => place.name);
+const createPlaces = names => names.map(name => ({ name }));
+
+describe('searchPlaces', () => {
+  const places = [
+    { name: 'Päärautatieasema', aliases: ['Central Railway Station'] },
+    { name: 'Molly’s', kind: 'Fast food', address: 'Kaivokatu 1' },
+    ...createPlaces(['R-kioski', 'St. Anne (old)', 'مقهى النور', '東京駅']),
+  ];
+
+  it.each([
+    ['  PAARAUTATIE ', 'Päärautatieasema'],
+    ['pa\u0308a\u0308', 'Päärautatieasema'],
+    ['station central', 'Päärautatieasema'],
+    ['mollys', 'Molly’s'],
+    ["Molly's, Kaivokatu 1", 'Molly’s'],
+    ['fast food', 'Molly’s'],
+    ['r kioski', 'R-kioski'],
+    ['st anne (old)', 'St. Anne (old)'],
+    ['النور', 'مقهى النور'],
+    ['京', '東京駅'],
+  ])('finds %j', (query, expected) => {
+    expect(findNames(places, query)).toEqual([expected]);
+  });
+
+  it.each(['', ' ', '.', '.*', 'central mollys', '\u0003'])(
+    'finds nothing for %j',
+    query => {
+      expect(findNames(places, query)).toEqual([]);
+    },
+  );
+
+  it('ranks a whole name, a prefix, a word and then any part', () => {
+    const names = ['Skatepark', 'City Park', 'Parkside', 'Park'];
+    expect(findNames(createPlaces(names), 'park')).toEqual(
+      [...names].reverse(),
+    );
+  });
+
+  it('returns six results, led by an exact match at the end of the list', () => {
+    const names = Array.from({ length: 50000 }, (_, index) => `Cafe ${index}`);
+    expect(findNames(createPlaces([...names, 'Café']), 'cafe')).toEqual([
+      'Café',
+      ...names.slice(0, 5),
+    ]);
+  });
+});
+
+describe('parseCoordinates', () => {
+  it.each([
+    ['60.17, 24.94', 60.17, 24.94],
+    ['60.17,24.94', 60.17, 24.94],
+    [' (60.17,\u00a024.94)\n', 60.17, 24.94],
+    ['60,17 24,94', 60.17, 24.94],
+    ['60,17, 24,94', 60.17, 24.94],
+    ['−33.9; -70.6', -33.9, -70.6],
+    ['33.9° S, 70.6° w', -33.9, -70.6],
+    ['60°30\'00.0"N 24°15\'00.0"E', 60.5, 24.25],
+    ['91, 181', 91, 181],
+  ])('reads %j', (text, lat, lon) => {
+    expect(parseCoordinates(text)).toEqual({ lat, lon });
+  });
+
+  it.each(['60.17', '60,17', 'Pier 39, 40', '1, 2, 3', ''])(
+    'returns null for %j',
+    text => {
+      expect(parseCoordinates(text)).toBeNull();
+    },
+  );
+});
