@@ -14,6 +14,7 @@ const Chip = ({
   icon,
   trailingIcon,
   isSelected = false,
+  isCompact = false,
   role = 'button',
   style,
   ...touchableProps
@@ -27,7 +28,13 @@ const Chip = ({
       style={[styles.target, style]}
       {...touchableProps}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compactChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
         {icon && <Icon icon={icon} color={color} size={14} />}
         <AppText
           variant={isSelected ? 'captionStrong' : 'caption'}
@@ -56,7 +63,9 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.pill,
+    backgroundColor: colors.card,
   },
+  compactChip: { paddingHorizontal: spacing.xs },
   selectedChip: { borderColor: colors.tint, backgroundColor: colors.tint },
   label: { flexShrink: 1 },
 }));

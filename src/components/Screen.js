@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -25,8 +26,13 @@ const Screen = ({
   ...headerProps
 }) => {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      inert={!isFocused}
+      style={styles.screen}
+    >
       <SafeAreaView
         edges={hasBackButton ? undefined : TAB_EDGES}
         testID={testID}

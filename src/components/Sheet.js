@@ -7,7 +7,7 @@ import Overlay from './Overlay';
 
 /**
  * A bottom sheet, open for as long as it is mounted. `leading` is an element
- * before the title. A menu is a sheet of `ListRow`s.
+ * before the title.
  */
 const Sheet = ({ title, subtitle, leading, onClose, testID, children }) => {
   const styles = useStyles();

@@ -2,11 +2,20 @@ import { memo } from 'react';
 import { Pressable } from 'react-native';
 import createThemedStyles from '../hooks/createThemedStyles';
 
-/** The base of every control: a full touch target with pressed feedback. */
-const Touchable = ({ role = 'button', disabled, style, ...pressableProps }) => {
+/**
+ * The base of every control: a full touch target with pressed feedback. Inside
+ * a swipeable, `component` must be gesture-handler's `Pressable`.
+ */
+const Touchable = ({
+  component: Component = Pressable,
+  role = 'button',
+  disabled,
+  style,
+  ...pressableProps
+}) => {
   const styles = useStyles();
   return (
-    <Pressable
+    <Component
       role={role}
       disabled={disabled}
       style={({ pressed }) => [

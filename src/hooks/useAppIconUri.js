@@ -1,41 +1,37 @@
 import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { logFailure } from '../application/logFailure';
+import { memoizeByReference } from '../domain/memoizeByReference';
 import useServices from './useServices';
 
-const requestsByPackage = new Map();
-const urisByPackage = new Map();
+// Deleting all data removes the icon files and changes the lineage.
+const getIconCache = memoizeByReference(() => new Map());
+const selectIconCache = state => getIconCache(state.notifications.lineage);
 
-async function fetchIconUri(listener, packageName) {
-  try {
-    urisByPackage.set(packageName, await listener.getAppIcon(packageName));
-  } catch (error) {
-    logFailure('listener.getAppIcon', error);
-  }
-}
-
-/** Forgets the URIs, which `listener.clearCaches` invalidates. */
-export function clearAppIconUris() {
-  requestsByPackage.clear();
-  urisByPackage.clear();
+function requestIcon(listener, packageName) {
+  const entry = { uri: null };
+  entry.request = listener.getAppIcon(packageName).then(
+    uri => (entry.uri = uri),
+    error => logFailure('getAppIcon', error),
+  );
+  return entry;
 }
 
 /** Returns the URI of an app's icon, or `null` while there is none. */
 export default function useAppIconUri(packageName) {
   const { listener } = useServices();
-  const [, setLoadedPackage] = useState(null);
-  const uri = urisByPackage.get(packageName);
+  const cache = useSelector(selectIconCache);
+  const [, setLoadedUri] = useState(null);
+  const uri = cache.get(packageName)?.uri ?? null;
 
   useEffect(() => {
-    if (uri !== undefined) {
-      return;
+    if (!cache.has(packageName)) {
+      cache.set(packageName, requestIcon(listener, packageName));
     }
-    if (!requestsByPackage.has(packageName)) {
-      requestsByPackage.set(packageName, fetchIconUri(listener, packageName));
+    if (uri === null) {
+      cache.get(packageName).request.then(setLoadedUri);
     }
-    requestsByPackage
-      .get(packageName)
-      .then(() => setLoadedPackage(packageName));
-  }, [listener, packageName, uri]);
+  }, [cache, listener, packageName, uri]);
 
-  return uri ?? null;
+  return uri;
 }

@@ -1,0 +1,38 @@
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import PortalHost from './components/PortalHost';
+import SnackbarHost from './components/SnackbarHost';
+import createThemedStyles from './hooks/createThemedStyles';
+import { ServicesContext } from './hooks/useServices';
+import useTheme from './hooks/useTheme';
+import RootNavigator from './navigation/RootNavigator';
+import StartupGate from './screens/startup/StartupGate';
+
+/** `runtime` is the result of `createRuntime`. */
+export default function App({ runtime }) {
+  const { isDark } = useTheme();
+  return (
+    <GestureHandlerRootView style={useStyles().root}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider>
+        <ServicesContext value={runtime.services}>
+          <Provider store={runtime.store}>
+            <StartupGate onRetry={runtime.retryLoad}>
+              <PortalHost>
+                <SnackbarHost>
+                  <RootNavigator />
+                </SnackbarHost>
+              </PortalHost>
+            </StartupGate>
+          </Provider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,28 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { memo } from 'react';
+import { formatNumber } from '../../domain/formatCount';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import Button from '../Button';
+import FadeInView from '../FadeInView';
+
+/** Floats over a list that is holding back `arrivalCount` arrivals. */
+const ArrivalsButton = ({ arrivalCount, onPress }) => {
+  const styles = useStyles();
+  return (
+    <FadeInView distance={-12} aria-live="polite" style={styles.container}>
+      <Button
+        icon={ArrowUp}
+        label={`${formatNumber(arrivalCount)} just arrived`}
+        onPress={onPress}
+        style={styles.button}
+      />
+    </FadeInView>
+  );
+};
+
+const useStyles = createThemedStyles(({ radius, shadow, spacing }) => ({
+  container: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+  button: { borderRadius: radius.pill, boxShadow: shadow },
+}));
+
+export default memo(ArrivalsButton);

@@ -1,0 +1,30 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { memo } from 'react';
+import { formatNumber } from '../../domain/formatCount';
+import Button from '../Button';
+import Screen from '../Screen';
+
+/** A `Screen` whose header has the unread count and "Mark all read". */
+const UnreadScreen = ({
+  unreadCount,
+  onMarkAllRead,
+  markAllReadTestID,
+  ...screenProps
+}) => (
+  <Screen
+    subtitle={`${formatNumber(unreadCount)} unread`}
+    actions={
+      <Button
+        variant="link"
+        icon={CheckCheck}
+        label="Mark all read"
+        disabled={unreadCount === 0}
+        testID={markAllReadTestID}
+        onPress={onMarkAllRead}
+      />
+    }
+    {...screenProps}
+  />
+);
+
+export default memo(UnreadScreen);

@@ -1,0 +1,4 @@
+export const AVATAR_SIZE = 36;
+
+/** The distance from a row's start edge to its text: padding, avatar and gap. */
+export const TEXT_INSET = 16 + AVATAR_SIZE + 12;

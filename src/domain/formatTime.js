@@ -1,0 +1,41 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { HOUR_MS, MINUTE_MS } from './durations';
+
+const MINUTES_PER_HOUR = 60;
+const DAYS_PER_WEEK = 7;
+// Shortly after midnight, "3 h" says more than "Yesterday".
+const RECENT_HOUR_COUNT = 6;
+
+export const formatClockTime = time => format(time, 'HH:mm');
+
+export const formatLongDate = time => format(time, 'EEEE d MMMM');
+
+/** Returns "now", "2 min", "3 h", "Yesterday", "Mon" or "7 Jan". */
+export function formatRelativeTime(time, now) {
+  const elapsedMs = now - time;
+  if (elapsedMs < MINUTE_MS) {
+    return 'now';
+  }
+  if (elapsedMs < HOUR_MS) {
+    return `${Math.floor(elapsedMs / MINUTE_MS)} min`;
+  }
+  const hourCount = Math.floor(elapsedMs / HOUR_MS);
+  const dayCount = differenceInCalendarDays(now, time);
+  if (dayCount === 0 || hourCount < RECENT_HOUR_COUNT) {
+    return `${hourCount} h`;
+  }
+  if (dayCount === 1) {
+    return 'Yesterday';
+  }
+  return format(time, dayCount < DAYS_PER_WEEK ? 'EEE' : 'd MMM');
+}
+
+/** Formats a positive `minuteCount` as "42 min", "1 h" or "1 h 5 min". */
+export function formatMinutes(minuteCount) {
+  const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
+  const minutes = minuteCount % MINUTES_PER_HOUR;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`]
+    .filter(Boolean)
+    .join(' ');
+}

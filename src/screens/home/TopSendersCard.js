@@ -1,0 +1,22 @@
+import { memo } from 'react';
+import AppCountRow from '../../components/AppCountRow';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+
+const MAX_APP_COUNT = 3;
+
+/** `apps` is a report's list, highest count first. */
+const TopSendersCard = ({ apps }) => (
+  <Card testID="top-senders" title="Top senders today">
+    {apps.slice(0, MAX_APP_COUNT).map(app => (
+      <AppCountRow key={app.packageName} {...app} maxCount={apps[0].count} />
+    ))}
+    {apps.length === 0 && (
+      <AppText color="secondary">
+        A quiet day so far. The apps that notify you most will show up here.
+      </AppText>
+    )}
+  </Card>
+);
+
+export default memo(TopSendersCard);

@@ -1,0 +1,34 @@
+import BellDot from 'lucide-react-native/icons/bell-dot';
+import { memo } from 'react';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import createThemedStyles from '../../hooks/createThemedStyles';
+
+const OnboardingHeader = ({ onSkip }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Icon icon={BellDot} color="link" size={24} />
+      <AppText variant="heading" style={styles.name}>
+        Afterbell
+      </AppText>
+      <Button variant="link" label="Not now" onPress={onSkip} />
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+  },
+  name: { flex: 1 },
+}));
+
+export default memo(OnboardingHeader);
