@@ -62,10 +62,11 @@ function buildBundle(platform) {
     bundlePath,
   ]);
 
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   return {
     platform,
     projectRoot: PROJECT_ROOT,
-    sources: JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources,
+    sources: sections.flatMap(section => section.map.sources),
     bytecodeBytes: statSync(bytecodePath).size,
   };
 }
