@@ -1,0 +1,141 @@
+import { createPayload } from '../../dev/simulator/createPayload';
+import { DAY_MS } from '../../src/domain/durations';
+import {
+  installNativeModules,
+  sendNotificationEvent,
+  startHeadlessTask,
+} from './support/nativeModules';
+import { readKotlinConstant } from './support/nativeSources';
+
+const TASK_NAME = readKotlinConstant(
+  'background/HeadlessTaskDispatcher',
+  'TASK_NAME',
+);
+
+let storedValues;
+let nativeModules;
+let cancellations;
+
+const sendEvent = (type, payload = null) =>
+  startHeadlessTask(TASK_NAME, { type, payload });
+
+const createPost = text =>
+  createPayload({ key: `key-${text.length}`, text }, Date.now());
+
+const readStoredText = () => [...storedValues.values()].join();
+
+/** Stores Collect All from an earlier process, as the UI would have. */
+async function storeCollectAll() {
+  installNativeModules('android', storedValues);
+  const { createServices } = require('../../src/adapters/createServices');
+  const { createRuntime } = require('../../src/application/createRuntime');
+  const { setFocusMode } = require('../../src/application/focus');
+  const { ready, store } = createRuntime(createServices());
+  await ready;
+  await store.dispatch(setFocusMode('collect_all'));
+}
+
+const loadEntry = () => require('../../index');
+
+beforeEach(async () => {
+  // Android suspends timers in the background, so none fires in these tests.
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  storedValues = new Map();
+  cancellations = [];
+  await storeCollectAll();
+  nativeModules = installNativeModules('android', storedValues);
+  nativeModules.AfterbellListener.cancel.mockImplementation(
+    async (key, postedAt) => {
+      cancellations.push({ key, postedAt, storedText: readStoredText() });
+      return 'cancelled';
+    },
+  );
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+const describeCancellation = ({ key, postedAt, text }) => ({
+  key,
+  postedAt,
+  storedText: expect.stringContaining(text),
+});
+
+it('stores each post of a cold start before it calls cancel', async () => {
+  const posts = ['Gate changed to B4', 'Parcel delivered'].map(createPost);
+  loadEntry();
+  await Promise.all(posts.map(post => sendEvent('posted', post)));
+  expect(cancellations).toEqual(posts.map(describeCancellation));
+});
+
+it.each(['setValues', 'getKeys'])(
+  'finishes the task and cancels nothing when %s fails',
+  async methodName => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    nativeModules.RNAsyncStorage[methodName].mockRejectedValue(
+      new Error('SQLITE_IOERR'),
+    );
+    loadEntry();
+    await sendEvent('posted', createPost('Gate changed to B4'));
+    expect(cancellations).toEqual([]);
+    expect(warn).toHaveBeenCalled();
+    expect(JSON.stringify(warn.mock.calls)).not.toContain('Gate');
+  },
+);
+
+it('collects the active notifications when the listener connects', async () => {
+  const post = createPost('Posted while disconnected');
+  loadEntry();
+  await sendEvent('statusChanged', 'disconnected');
+  const { getActiveNotifications } = nativeModules.AfterbellListener;
+  getActiveNotifications.mockResolvedValue([post]);
+  await sendEvent('statusChanged', 'connected');
+  expect(cancellations).toEqual([describeCancellation(post)]);
+});
+
+it('applies retention in the daily job, with no foreground service', async () => {
+  loadEntry();
+  await sendEvent('posted', createPost('Gate changed to B4'));
+  expect(readStoredText()).toContain('Gate changed to B4');
+  jest.setSystemTime(Date.now() + 32 * DAY_MS);
+  await sendEvent('dailyJob');
+  expect(readStoredText()).not.toContain('Gate changed to B4');
+  expect(nativeModules.RNBackgroundActions.start).not.toHaveBeenCalled();
+});
+
+it("stops focus from the indicator's action while the app is closed", async () => {
+  const { STOP_FOCUS_ACTION } = require('../../src/domain/ownNotifications');
+  loadEntry();
+  await sendNotificationEvent('ACTION_PRESS', {
+    pressAction: { id: STOP_FOCUS_ACTION.id },
+  });
+  await sendEvent('posted', createPost('Gate changed to B4'));
+  expect(cancellations).toEqual([]);
+  expect(
+    nativeModules.NotifeeApiModule.cancelAllNotificationsWithIds,
+  ).toHaveBeenCalledWith(['focus'], expect.any(Number), null);
+});
+
+it('evaluates neither the UI nor the map data in a headless task', async () => {
+  const evaluatedPaths = [];
+  [
+    'App',
+    'adapters/DateTimeField',
+    'adapters/MapView',
+    'assets/landmarks.json',
+    'assets/restrooms.json',
+  ].forEach(modulePath =>
+    jest.doMock(`../../src/${modulePath}`, () => {
+      evaluatedPaths.push(modulePath);
+      return {};
+    }),
+  );
+  loadEntry();
+  await sendEvent('posted', createPost('Gate changed to B4'));
+  expect(cancellations).toHaveLength(1);
+  expect(evaluatedPaths).toEqual([]);
+});

@@ -1,0 +1,130 @@
+import {
+  installNativeModules,
+  sendNotificationEvent,
+  waitForMacrotask,
+} from './support/nativeModules';
+
+const INBOX_URL = 'afterbell://inbox';
+const DIGEST = {
+  id: 'digest',
+  title: '3 unread',
+  body: 'Open',
+  url: INBOX_URL,
+};
+const INDICATOR = { ...DIGEST, id: 'focus', url: 'afterbell://home' };
+const STOP_ACTION = { id: 'stop', label: 'Stop' };
+const PRESSED_DIGEST = { notification: { data: { url: INBOX_URL } } };
+
+let nativeModule;
+let localNotifications;
+let notifyKit;
+
+beforeEach(() => {
+  nativeModule = installNativeModules('android').NotifeeApiModule;
+  notifyKit = require('react-native-notify-kit');
+  const adapter = require('../../src/adapters/localNotifications');
+  localNotifications = adapter.createLocalNotifications();
+});
+
+it('displays a notification on its own channel, and a tap launches the app', async () => {
+  await localNotifications.display(DIGEST);
+  expect(nativeModule.displayNotification.mock.lastCall[0]).toMatchObject({
+    id: 'digest',
+    title: '3 unread',
+    data: { url: INBOX_URL },
+    android: {
+      channelId: 'digest',
+      pressAction: { launchActivity: 'default' },
+    },
+  });
+});
+
+it.each([
+  [60000, 60000],
+  [null, undefined],
+])(
+  'displays the indicator silent and ongoing with timeoutMs %s',
+  async (timeoutMs, expectedTimeout) => {
+    await localNotifications.displayOngoing(INDICATOR, {
+      action: STOP_ACTION,
+      timeoutMs,
+    });
+    const { android } = nativeModule.displayNotification.mock.lastCall[0];
+    expect(nativeModule.createChannel.mock.lastCall[0]).toMatchObject({
+      id: 'focus',
+      importance: notifyKit.AndroidImportance.LOW,
+      vibration: false,
+    });
+    expect(android).toMatchObject({ ongoing: true, autoCancel: false });
+    expect(android.timeoutAfter).toBe(expectedTimeout);
+    // Without `launchActivity`, the action does not open the app.
+    expect(android.actions).toEqual([
+      { title: 'Stop', pressAction: { id: 'stop' } },
+    ]);
+  },
+);
+
+it('schedules a daily inexact alarm and reads its time back', async () => {
+  const firesAt = Date.now() + 3600000;
+  await localNotifications.scheduleDaily(DIGEST, firesAt);
+  const [notification, trigger] =
+    nativeModule.createTriggerNotification.mock.lastCall;
+  nativeModule.getTriggerNotifications.mockResolvedValue([
+    { notification, trigger },
+  ]);
+  expect(trigger).toMatchObject({
+    repeatFrequency: notifyKit.RepeatFrequency.DAILY,
+    alarmManager: { type: notifyKit.AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
+  expect(await localNotifications.getScheduledTime('digest')).toBe(firesAt);
+  expect(await localNotifications.getScheduledTime('focus')).toBeNull();
+});
+
+it('reports an action that is pressed while the app is open', async () => {
+  const { DeviceEventEmitter } = require('react-native');
+  const handleAction = jest.fn();
+  localNotifications.onAction(handleAction);
+  DeviceEventEmitter.emit('app.notifee.notification-event', {
+    type: notifyKit.EventType.ACTION_PRESS,
+    detail: { pressAction: { id: 'stop' } },
+  });
+  await waitForMacrotask();
+  expect(handleAction.mock.calls).toEqual([['stop']]);
+});
+
+it('ignores the event that creating a trigger emits', async () => {
+  const handleEvent = jest.fn();
+  localNotifications.onAction(handleEvent);
+  localNotifications.onOpened(handleEvent);
+  await sendNotificationEvent('TRIGGER_NOTIFICATION_CREATED', PRESSED_DIGEST);
+  expect(handleEvent).not.toHaveBeenCalled();
+});
+
+describe('a tap', () => {
+  beforeEach(() => {
+    nativeModule.getInitialNotification.mockResolvedValueOnce(PRESSED_DIGEST);
+  });
+
+  it('reaches a mounted UI once', async () => {
+    const handleOpened = jest.fn();
+    localNotifications.onOpened(handleOpened);
+    await sendNotificationEvent('PRESS', PRESSED_DIGEST);
+    expect(handleOpened.mock.calls).toEqual([[INBOX_URL]]);
+    expect(await localNotifications.getInitialUrl()).toBeNull();
+  });
+
+  it('becomes the initial URL after the UI has unsubscribed', async () => {
+    const unsubscribe = localNotifications.onOpened(jest.fn());
+    unsubscribe();
+    await sendNotificationEvent('PRESS', PRESSED_DIGEST);
+    expect(await localNotifications.getInitialUrl()).toBe(INBOX_URL);
+  });
+});
+
+it('has no initial URL after a press of an action', async () => {
+  nativeModule.getInitialNotification.mockResolvedValue({
+    ...PRESSED_DIGEST,
+    pressAction: { id: 'stop' },
+  });
+  expect(await localNotifications.getInitialUrl()).toBeNull();
+});
