@@ -64,6 +64,8 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: `../build/preview-${mode}`,
     emptyOutDir: true,
+    // React Navigation's development checks read component names.
+    minify: mode === 'production',
     chunkSizeWarningLimit: 8000,
     reportCompressedSize: false,
     rolldownOptions: {
