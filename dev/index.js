@@ -28,6 +28,7 @@ async function startPreview() {
       <App runtime={runtime} />
     </Preview>,
   );
+  await runtime.ready;
   window.simulator = simulator;
 }
 

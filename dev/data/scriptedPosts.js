@@ -79,7 +79,7 @@ export const SCRIPTED_POSTS = [
   {
     label: 'Chat',
     app: APPS.chatter,
-    runScript: createConversationScript('Mira', [
+    runScript: createConversationScript('Aino Korhonen', [
       'Are you still at the library?',
       'I can bring coffee ☕',
       'Oat milk, right?',
@@ -95,7 +95,7 @@ export const SCRIPTED_POSTS = [
   {
     label: 'Friend’s SMS',
     app: APPS.messages,
-    runScript: createConversationScript('Noor Haddad', [
+    runScript: createConversationScript('Tomas Lind', [
       'Running ten minutes late, sorry!',
       'Could you pick up some bread on the way?',
       'Never mind, I found some.',

@@ -20,6 +20,11 @@
   contain: strict;
 }
 
+/* A phone's scrollbars take no space. */
+.phone * {
+  scrollbar-width: none;
+}
+
 .wide .phone {
   --bezel: #020617;
   flex: none;

@@ -87,10 +87,6 @@ body {
   font-weight: 500;
 }
 
-.entry-text span {
-  opacity: 0.75;
-}
-
 .entry.output {
   align-items: flex-start;
 }

@@ -87,13 +87,17 @@
   text-transform: uppercase;
 }
 
+.section .entry-text span {
+  color: var(--secondary);
+}
+
 .section .output {
   --line-count: none;
 }
 
 .section progress {
   width: 88px;
-  accent-color: var(--primary);
+  accent-color: var(--link);
 }
 
 .section summary {
@@ -106,7 +110,7 @@
 
 .post-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(138px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(138px, 48%), 1fr));
   gap: 6px;
 }
 
@@ -116,6 +120,7 @@
   min-height: 42px;
   padding: 0 8px;
   border-radius: 12px;
+  white-space: normal;
 }
 
 .post-form {

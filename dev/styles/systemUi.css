@@ -79,7 +79,7 @@
 }
 
 .notice {
-  --line-count: 5;
+  --line-count: 8;
   position: absolute;
   inset: 4px 12px auto;
   padding: 12px 14px;

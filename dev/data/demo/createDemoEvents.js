@@ -1,6 +1,7 @@
 import { getHours } from 'date-fns/getHours';
 import { isWeekend } from 'date-fns/isWeekend';
 import { resolveAction } from '../../../src/domain/capture/resolveAction';
+import { HOUR_MS } from '../../../src/domain/durations';
 import { APPS, DAILY_APPS } from '../apps';
 import { createRandom } from '../createRandom';
 import { pickTimeOfDay } from '../dailyRhythm';
@@ -8,6 +9,7 @@ import { createEvent } from '../datasetItems';
 
 // Reports compares 30 days with the 30 before them.
 const DAY_COUNT = 62;
+const UNREAD_SPAN_MS = 6 * HOUR_MS;
 const RANDOM_SEED = 7;
 const TOP_APP_DAILY_COUNT = 34;
 const RANK_DECAY = 0.63;
@@ -42,9 +44,12 @@ function pickPostTimes(random, appRank, now) {
 /** Creates the events of posts that were allowed, hidden or later deleted. */
 export function createDemoEvents(ruleModes, now) {
   const random = createRandom(RANDOM_SEED);
+  // UNREAD_SCRIPT has the latest posts of every app that is not set to Allow.
+  const getEndTime = app =>
+    ruleModes.get(app) === 'allow' ? now : now - UNREAD_SPAN_MS;
   return DAILY_APPS.flatMap((app, appRank) =>
     pickPostTimes(random, appRank, now)
-      .filter(time => time <= now)
+      .filter(time => time <= getEndTime(app))
       .filter(time => app !== APPS.teamroom || isOfficeHour(time))
       .map((postedAt, index) =>
         createEvent({
