@@ -45,13 +45,12 @@ export const requestPermission =
   async (dispatch, getState, { permissions }) =>
     dispatch(applyPermission(name, await permissions.request(name)));
 
-/** Asks again, or opens system settings if the permission was already blocked. */
+/** Asks again, or opens system settings if the system no longer prompts. */
 export const requestPermissionOrOpenSettings =
   name =>
   async (dispatch, getState, { permissions }) => {
-    const wasBlocked = selectPermission(getState(), name) === 'blocked';
     const status = await dispatch(requestPermission(name));
-    if (wasBlocked && status === 'blocked') {
+    if (status === 'blocked') {
       await permissions.openSettings();
     }
     return status;

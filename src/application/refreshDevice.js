@@ -1,3 +1,4 @@
+import { focusChecked } from '../store/focusSlice';
 import { refreshAccessStatus, refreshInstalledApps } from './access';
 import { commitState } from './commitState';
 import { dispatchLogged } from './logFailure';
@@ -10,7 +11,8 @@ import { applyRetentionIfDue } from './retention';
  */
 export const refreshDevice =
   () =>
-  (dispatch, getState, { appState, listener }) => {
+  (dispatch, getState, { appState, clock, listener }) => {
+    dispatch(focusChecked({ now: clock.getTime() }));
     const steps = {
       commit: commitState(),
       refreshLocationPermission: refreshPermission('location'),

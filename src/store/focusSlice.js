@@ -15,6 +15,8 @@ export const focusModeChanged = createAction('focus/modeChanged');
 export const focusDurationChanged = createAction('focus/durationChanged');
 /** `{now}` */
 export const focusSummaryDismissed = createAction('focus/summaryDismissed');
+/** `{now}`. Stores an ended timer, so that a clock set back cannot resume it. */
+export const focusChecked = createAction('focus/checked');
 
 export default createPlainReducer(() => INITIAL_FOCUS, {
   [focusModeChanged.type]: (focus, { mode, now }) =>
@@ -27,6 +29,8 @@ export default createPlainReducer(() => INITIAL_FOCUS, {
     ...getEffectiveFocus(focus, now),
     summary: null,
   }),
+
+  [focusChecked.type]: (focus, { now }) => getEffectiveFocus(focus, now),
 
   [postCaptured.type]: (focus, { action, newEvents, recollectedEvents, now }) =>
     countFocusEvents(

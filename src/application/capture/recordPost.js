@@ -42,12 +42,11 @@ export const recordPost =
       isSweep,
     });
 
-    const row = selectRow(state, post.key);
+    const records = selectRow(state, post.key)?.records ?? [];
     const identity = identifyEntries(
       post,
       entries,
-      captureMemory.identities.get(post.key) ??
-        (row && recoverIdentity(row.record)),
+      captureMemory.identities.get(post.key) ?? recoverIdentity(records, post),
     );
     const contactIndex = getContactIndex(state.device.contacts);
     const { appLabel } = rule;
@@ -56,8 +55,7 @@ export const recordPost =
       requestedAction,
       {
         eventsById: selectEventsById(state),
-        findRecord: (id, minPostedAt) =>
-          row && findRecord(row.records, id, minPostedAt),
+        findRecord: (id, minPostedAt) => findRecord(records, id, minPostedAt),
         recordCount: state.notifications.count,
       },
     );

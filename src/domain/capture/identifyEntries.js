@@ -36,8 +36,12 @@ const hashContent = entries =>
     ]),
   );
 
-/** Rebuilds a key's previous identity from its newest record after a restart. */
-export function recoverIdentity(record) {
+/** Rebuilds the previous identity of a key from its `records` after a restart. */
+export function recoverIdentity(records, post) {
+  const record = records.findLast(({ postedAt }) => postedAt <= post.postedAt);
+  if (!record) {
+    return null;
+  }
   const contentHash = hashContent([record]);
   return {
     postedAt: record.postedAt,

@@ -18,7 +18,7 @@ function readText(value) {
 
 const readTime = value =>
   typeof value === 'number' && value >= 1 && value <= MAX_DATE_MS
-    ? Math.floor(value)
+    ? value
     : null;
 
 const readList = value => (Array.isArray(value) ? value : []);

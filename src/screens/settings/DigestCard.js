@@ -27,8 +27,14 @@ const DigestCard = () => {
     setWasRefused(
       isRequested !== (await dispatch(setDigestEnabled(isRequested))),
     );
-  const allowNotifications = () =>
-    dispatch(requestPermissionOrOpenSettings('notifications'));
+  const allowNotifications = async () => {
+    const status = await dispatch(
+      requestPermissionOrOpenSettings('notifications'),
+    );
+    if (status === 'granted') {
+      await toggleDigest(true);
+    }
+  };
 
   return (
     <Card title="Reminder">

@@ -1,7 +1,10 @@
-import { LIST_NAMES, parseKey, QUARANTINE_PREFIX, VERSION_KEY } from './format';
-
-// SQLite on older Android accepts 999 variables per statement.
-const MAX_KEYS_PER_CALL = 900;
+import {
+  LIST_NAMES,
+  MAX_KEYS_PER_CALL,
+  parseKey,
+  QUARANTINE_PREFIX,
+  VERSION_KEY,
+} from './format';
 
 export function splitIntoBatches(items) {
   const batches = [];

@@ -1,4 +1,4 @@
-import { diffChunks } from '../chunkedList';
+import { createList, diffChunks } from '../chunkedList';
 import { splitIntoBatches, splitWrite } from './batches';
 import { decodeState } from './decodeState';
 import {
@@ -38,19 +38,21 @@ export function createStorageEngine(storage) {
     }
   }
 
-  function encodeChanges() {
+  function encodeChanges(previousState, state) {
     for (const name of LIST_NAMES) {
-      const changes = diffChunks(encodedState[name], stagedState[name]);
+      const changes = diffChunks(
+        previousState[name] ?? createList(),
+        state[name],
+      );
       for (const { id, items } of changes) {
         unwrittenEntries.set(formatChunkKey(name, id), JSON.stringify(items));
       }
     }
     for (const name of VALUE_NAMES) {
-      if (encodedState[name] !== stagedState[name]) {
-        unwrittenEntries.set(name, JSON.stringify(stagedState[name]));
+      if (previousState[name] !== state[name]) {
+        unwrittenEntries.set(name, JSON.stringify(state[name]));
       }
     }
-    encodedState = stagedState;
   }
 
   return {
@@ -79,7 +81,8 @@ export function createStorageEngine(storage) {
 
     /** Writes the staged state. Rejects unless all of it is stored. */
     async write() {
-      encodeChanges();
+      encodeChanges(encodedState, stagedState);
+      encodedState = stagedState;
       if (unwrittenEntries.size === 0) {
         return;
       }
@@ -104,10 +107,16 @@ export function createStorageEngine(storage) {
 
     /** Removes every key, then calls `stageInitialState` synchronously. */
     async clear(stageInitialState) {
-      await storage.clear();
+      hasVersionKey = false;
+      try {
+        await storage.clear();
+      } catch (error) {
+        // The call may have taken effect, so the next write stores everything.
+        encodeChanges({}, encodedState);
+        throw error;
+      }
       stageInitialState();
       encodedState = stagedState;
-      hasVersionKey = false;
       unwrittenEntries.clear();
       emptyChunkKeys.clear();
     },

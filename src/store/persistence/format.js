@@ -6,6 +6,9 @@ export const FORMAT_VERSION = 1;
 export const VERSION_KEY = 'version';
 export const QUARANTINE_PREFIX = 'quarantine';
 
+// SQLite on older Android accepts 999 variables per statement.
+export const MAX_KEYS_PER_CALL = 900;
+
 const isString = value => typeof value === 'string';
 const isNumber = Number.isFinite;
 const isOptionalNumber = value => value === null || isNumber(value);
