@@ -1,0 +1,118 @@
+import { setFocusMode } from '../../src/application/focus';
+import { deleteRow } from '../../src/application/inbox';
+import { DAY_MS, SECOND_MS } from '../../src/domain/durations';
+import { allRowsRead } from '../../src/store/notificationsSlice';
+import { START_TIME, startApp } from '../support/startApp';
+
+async function postAfter(app, delayMs, text, fields) {
+  await app.advanceTime(delayMs);
+  await app.post({ key: 'a', title: 'Title', text, ...fields });
+}
+
+it.each([
+  [2000, 1],
+  [2001, 2],
+])(
+  'stores the same message after %i ms as %i records',
+  async (delayMs, count) => {
+    const app = await startApp();
+    await postAfter(app, 0, 'ok', { category: 'msg' });
+    await postAfter(app, delayMs, 'ok', { category: 'msg' });
+    expect(app.getRecords()).toHaveLength(count);
+    expect(app.getEvents()).toHaveLength(count);
+    expect(app.getActiveKeys()).toEqual([]);
+  },
+);
+
+it.each([
+  [20 * SECOND_MS, ['4 min away']],
+  [60 * SECOND_MS, ['4 min away']],
+  [60 * SECOND_MS + 1, ['5 min away', '4 min away']],
+  [DAY_MS, ['5 min away', '4 min away']],
+])('a key reused after %i ms holds %j', async (delayMs, expectedTexts) => {
+  const app = await startApp();
+  await postAfter(app, 0, '5 min away');
+  await postAfter(app, delayMs, '4 min away');
+  expect(app.getTexts()).toEqual(expectedTexts);
+  expect(app.getEvents()).toHaveLength(expectedTexts.length);
+  expect(app.getRows()).toMatchObject([
+    {
+      record: { text: '4 min away', postedAt: START_TIME + delayMs },
+      earlierCount: expectedTexts.length - 1,
+    },
+  ]);
+});
+
+it('keeps both texts of a key when the clock moved backwards', async () => {
+  const app = await startApp();
+  await postAfter(app, 0, 'Paid €40');
+  await postAfter(app, -30 * SECOND_MS, 'Paid €900');
+  expect(app.getTexts()).toEqual(['Paid €40', 'Paid €900']);
+});
+
+it('keeps one row and one event for a status repeated for an hour', async () => {
+  const app = await startApp();
+  for (let index = 0; index < 720; index += 1) {
+    await postAfter(app, 5 * SECOND_MS, 'Waiting for Wi-Fi');
+    expect(app.getActiveKeys()).toEqual([]);
+  }
+  expect(app.getTexts()).toEqual(['Waiting for Wi-Fi']);
+  expect(app.getActions()).toEqual(['collected']);
+});
+
+it.each([
+  ['Same', false],
+  ['Changed', true],
+])('an update to %j sets isUnread to %s', async (text, isUnread) => {
+  const app = await startApp();
+  await postAfter(app, 0, 'Same');
+  await app.dispatch(allRowsRead());
+  await postAfter(app, 10 * SECOND_MS, text);
+  expect(app.getRows()).toMatchObject([{ isUnread }]);
+});
+
+it.each([
+  ['Same', []],
+  ['Changed', ['Changed']],
+])('an update to %j after deletion stores %j', async (text, expectedTexts) => {
+  const app = await startApp();
+  await postAfter(app, 0, 'Same');
+  await app.dispatch(deleteRow('a'));
+  await postAfter(app, 10 * SECOND_MS, text);
+  expect(app.getTexts()).toEqual(expectedTexts);
+  expect(app.getActions()).toEqual(['collected']);
+  expect(app.getActiveKeys()).toEqual([]);
+});
+
+it('stores an allowed update of a deleted row when it is collected', async () => {
+  const app = await startApp();
+  await postAfter(app, 0, 'First');
+  await app.dispatch(deleteRow('a'));
+  await app.dispatch(setFocusMode('off'));
+  await postAfter(app, 10 * SECOND_MS, 'Second');
+  await app.dispatch(setFocusMode('collect_all'));
+  expect(app.getTexts()).toEqual(['Second']);
+});
+
+it.each([null, 'msg'])(
+  'stores a duplicate of category %s whose first copy was hidden',
+  async category => {
+    const app = await startApp({ focusMode: 'hide_all' });
+    await postAfter(app, 0, 'Hello', { category });
+    await app.dispatch(setFocusMode('collect_all'));
+    await postAfter(app, SECOND_MS, 'Hello', { category });
+    expect(app.getTexts()).toEqual(['Hello']);
+    expect(app.getActions()).toEqual(['collected']);
+  },
+);
+
+it('updates a record in a sealed chunk', async () => {
+  const app = await startApp();
+  await postAfter(app, 0, 'First');
+  for (let index = 0; index < 40; index += 1) {
+    await app.post({ text: 'Other' });
+  }
+  await postAfter(app, SECOND_MS, 'Second');
+  await app.restart();
+  expect(app.getTexts().filter(text => text !== 'Other')).toEqual(['Second']);
+});

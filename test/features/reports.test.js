@@ -1,0 +1,106 @@
+import { DAY_MS, HOUR_MS } from '../../src/domain/durations';
+import { getChangePercent, getReportRange } from '../../src/domain/reports';
+import { selectReport } from '../../src/store/selectors/events';
+import { createEvent, createMany, createRule } from '../support/createItems';
+import { START_TIME, startApp } from '../support/startApp';
+
+async function buildReport(eventFields, dayCount, time = START_TIME) {
+  const events = eventFields.map((fields, index) => createEvent(index, fields));
+  const app = await startApp({
+    time,
+    dataset: { events, rules: createMany(2, createRule) },
+  });
+  return selectReport(app.getState(), dayCount, time);
+}
+
+const createHourlyEvents = (count, end) =>
+  createMany(count, index => ({
+    postedAt: end - (count - 1 - index) * HOUR_MS,
+  }));
+
+it('counts events by action, app and hour', async () => {
+  const report = await buildReport(
+    [
+      {
+        packageName: 'example.app0',
+        postedAt: START_TIME - HOUR_MS,
+        action: 'hidden',
+      },
+      { packageName: 'example.app1', postedAt: START_TIME, action: 'allowed' },
+      { packageName: 'example.app1', postedAt: START_TIME },
+      { packageName: '__proto__', postedAt: START_TIME },
+    ],
+    1,
+  );
+  expect(report).toMatchObject({
+    total: 4,
+    countsByAction: { collected: 2, hidden: 1, allowed: 1 },
+    busiestHour: 14,
+    apps: [
+      { appLabel: 'App 1', count: 2 },
+      { appLabel: '__proto__', count: 1 },
+      { appLabel: 'App 0', count: 1 },
+    ],
+  });
+  expect(report.countsByHour.slice(12, 16)).toEqual([0, 1, 3, 0]);
+});
+
+it.each([
+  [1, 15, 15],
+  [7, 159, 159],
+  [30, 711, null],
+])(
+  'over %i days of 40 counts %i, and %s before',
+  async (dayCount, total, previousTotal) => {
+    const report = await buildReport(
+      createHourlyEvents(40 * 24, START_TIME),
+      dayCount,
+    );
+    expect(report).toMatchObject({ total, previousTotal });
+  },
+);
+
+it('does not take an old message in a new install for history', async () => {
+  const app = await startApp();
+  await app.post({
+    messages: [
+      { text: 'Old', sentAt: START_TIME - 20 * DAY_MS },
+      { text: 'New' },
+    ],
+  });
+  expect(selectReport(app.getState(), 7, START_TIME)).toMatchObject({
+    total: 1,
+    previousTotal: null,
+  });
+});
+
+it('covers 25 hours on the day that the clocks go back', async () => {
+  const time = Date.parse('2027-10-31T23:30:00+01:00');
+  const { start, end } = getReportRange(1, time);
+  expect(end - start).toBe(25 * HOUR_MS);
+  const report = await buildReport(createHourlyEvents(100, time), 1, time);
+  expect(report.countsByHour).toEqual(
+    createMany(24, hour => (hour === 2 ? 2 : 1)),
+  );
+});
+
+it('is empty without events', async () => {
+  expect(await buildReport([], 30)).toMatchObject({
+    total: 0,
+    previousTotal: null,
+    busiestHour: null,
+    apps: [],
+  });
+});
+
+it.each([
+  [88, 100, -12],
+  [30, 20, 50],
+  [5, 0, null],
+  [5, null, null],
+])(
+  'the change to %i from %s is %s percent',
+  (total, previousTotal, expected) => {
+    expect(getChangePercent({ total, previousTotal })).toBe(expected);
+  },
+);

@@ -1,0 +1,70 @@
+import { DAY_MS, HOUR_MS } from '../../src/domain/durations';
+import { countExpiredRecords } from '../../src/store/selectors/inbox';
+import { retentionChanged } from '../../src/store/settingsSlice';
+import { createEvent, createMany, createRecord } from '../support/createItems';
+import { START_TIME, startApp } from '../support/startApp';
+
+it.each([true, false])(
+  'deletes old records and keeps events, isForeground %s',
+  async isForeground => {
+    const app = await startApp();
+    await app.dispatch(retentionChanged(1));
+    await app.simulator.setForeground(isForeground);
+    await app.post({ text: 'Old' });
+    await app.advanceTime(20 * HOUR_MS);
+    await app.post({ text: 'Recent' });
+    await app.advanceTime(20 * HOUR_MS);
+    expect(app.getTexts()).toEqual(['Recent']);
+    expect(app.getEvents()).toHaveLength(2);
+  },
+);
+
+it('counts from the capture, not from when a message was sent', async () => {
+  const app = await startApp();
+  await app.post({
+    messages: [{ text: 'Old', sentAt: START_TIME - 60 * DAY_MS }],
+  });
+  await app.advanceTime(2 * DAY_MS);
+  const { notifications } = app.getState();
+  const now = app.simulator.getTime();
+  expect(app.getTexts()).toEqual(['Old']);
+  expect(countExpiredRecords(notifications, 3, now)).toBe(0);
+  expect(countExpiredRecords(notifications, 1, now)).toBe(1);
+});
+
+it('trims events after 90 days and removes the emptied keys', async () => {
+  const app = await startApp({
+    dataset: {
+      notifications: createMany(50, createRecord),
+      events: createMany(200, createEvent),
+    },
+  });
+  await app.advanceTime(89 * DAY_MS);
+  expect(app.getEvents()).toHaveLength(200);
+  await app.advanceTime(2 * DAY_MS);
+  expect(
+    (await app.storage.getAllKeys()).filter(key => key.includes(':')),
+  ).toEqual([]);
+
+  await app.post({ text: 'After' });
+  await app.restart();
+  expect(app.getTexts()).toEqual(['After']);
+});
+
+it('runs as a background job once a day, and after the clock moved back', async () => {
+  const app = await startApp();
+  const runJob = jest.spyOn(app.runtime.services.backgroundJob, 'runJob');
+  await app.advanceTime(HOUR_MS);
+  expect(runJob).toHaveBeenCalledTimes(0);
+  await app.advanceTime(12 * HOUR_MS);
+  expect(runJob).toHaveBeenCalledTimes(1);
+  await app.advanceTime(-HOUR_MS);
+  expect(runJob).toHaveBeenCalledTimes(2);
+});
+
+it.each([0, 91, 1.5, '7'])('rejects retentionDays %j', async retentionDays => {
+  const app = await startApp();
+  await expect(app.dispatch(retentionChanged(retentionDays))).rejects.toThrow(
+    `retentionDays must be an integer from 1 to 90, received ${retentionDays}`,
+  );
+});

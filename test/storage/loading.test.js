@@ -1,0 +1,143 @@
+import { writeDataset } from '../../dev/data/writeDataset';
+import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
+import { deleteRow } from '../../src/application/inbox';
+import { DAY_MS } from '../../src/domain/durations';
+import {
+  createEvent,
+  createMany,
+  createRecord,
+  createRule,
+} from '../support/createItems';
+import { recordWarnings } from '../support/recordWarnings';
+import { START_TIME, startApp } from '../support/startApp';
+
+recordWarnings();
+
+async function startWithEntries(dataset, entries) {
+  const storage = createMemoryStorage();
+  await writeDataset(storage, dataset);
+  await storage.setMany(entries);
+  return startApp({ storage, focusMode: null });
+}
+
+const readQuarantine = async app =>
+  Object.entries(await app.readStorage())
+    .filter(([key]) => key.startsWith('quarantine:'))
+    .map(([, json]) => json);
+
+it('keeps every count through a restart, a failed read and Retry', async () => {
+  const app = await startApp({
+    dataset: {
+      notifications: createMany(9000, createRecord),
+      events: createMany(27_000, createEvent),
+      rules: createMany(12, createRule),
+    },
+  });
+  const getCounts = () =>
+    [app.getRecords(), app.getEvents(), app.getState().rules].map(
+      list => list.length,
+    );
+  await app.restart();
+  expect(getCounts()).toEqual([9000, 27_000, 12]);
+
+  const storedEntries = await app.readStorage();
+  await app.simulator.setFault('storageRead', true);
+  await app.restart();
+  expect(app.getState().storageStatus.loadStatus).toBe('read_failed');
+  expect(await app.readStorage()).toEqual(storedEntries);
+
+  await app.simulator.setFault('storageRead', false);
+  await Promise.all([app.runtime.retryLoad(), app.runtime.retryLoad()]);
+  expect(getCounts()).toEqual([9000, 27_000, 12]);
+});
+
+it('leaves posts in the status bar after a failed read, until Retry', async () => {
+  const app = await startApp();
+  await app.simulator.setFault('storageRead', true);
+  await app.restart();
+  await app.post({ key: 'a', text: 'Hello' });
+  expect(app.getActiveKeys()).toEqual(['a']);
+
+  await app.simulator.setFault('storageRead', false);
+  await app.runtime.retryLoad();
+  expect(app.getTexts()).toEqual(['Hello']);
+});
+
+it('writes nothing over a newer format version', async () => {
+  const entries = { version: '2', settings: '{"renamed":true}' };
+  const app = await startWithEntries({}, entries);
+  const storedEntries = await app.readStorage();
+  await app.post({ key: 'a', text: 'Hello' });
+  await app.advanceTime(2 * DAY_MS);
+  expect(app.getState().storageStatus.loadStatus).toBe('newer_format');
+  expect(await app.readStorage()).toEqual({ ...storedEntries, ...entries });
+});
+
+it.each([
+  ['[{"id":"id-0","text":"trunc', 24],
+  ['null', 24],
+  ['{"length":1}', 24],
+  [JSON.stringify([createRecord(0), null, { id: 'x' }]), 25],
+])('quarantines the chunk %s and loads the rest', async (json, recordCount) => {
+  const app = await startWithEntries(
+    { notifications: createMany(40, createRecord) },
+    { 'notifications:0': json },
+  );
+  await app.restart();
+  expect(app.getRecords()).toHaveLength(recordCount);
+  expect(app.getState().history.hasQuarantineNotice).toBe(true);
+  expect(await readQuarantine(app)).toEqual([json]);
+});
+
+it.each([
+  'version',
+  'rules',
+  'allowlist',
+  'focus',
+  'settings',
+  'history',
+  'restroomCache',
+  'events:0',
+  'meetUps:0',
+])('quarantines a wrongly typed value of %s', async key => {
+  const app = await startWithEntries(
+    { notifications: [createRecord(0)] },
+    { [key]: '[7]' },
+  );
+  expect(app.getRecords()).toHaveLength(1);
+  expect(await readQuarantine(app)).toEqual(['[7]']);
+});
+
+it('assumes the longest retention when settings are corrupt', async () => {
+  const record = createRecord(0, { capturedAt: START_TIME - 80 * DAY_MS });
+  const app = await startWithEntries(
+    { notifications: [record] },
+    { settings: '{' },
+  );
+  expect(app.getState().settings.retentionDays).toBe(90);
+  expect(app.getRecords()).toEqual([record]);
+});
+
+it.each(['rules', 'allowlist'])(
+  'switches Hide All off when %s is corrupt',
+  async key => {
+    const app = await startWithEntries(
+      { focus: { mode: 'hide_all' } },
+      { [key]: '{' },
+    );
+    await app.post({ text: 'Hello' });
+    expect(app.getActions()).toEqual(['allowed']);
+  },
+);
+
+it('keeps only the newer copy of a record that a crash left in two chunks', async () => {
+  const newerCopy = createRecord(0, { text: 'Updated' });
+  const app = await startWithEntries(
+    { notifications: [createRecord(0)] },
+    { 'notifications:1': JSON.stringify([newerCopy]) },
+  );
+  expect(app.getTexts()).toEqual(['Updated']);
+  await app.dispatch(deleteRow(newerCopy.key));
+  await app.restart();
+  expect(app.getTexts()).toEqual([]);
+});

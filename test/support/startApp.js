@@ -1,0 +1,68 @@
+import { writeDataset } from '../../dev/data/writeDataset';
+import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
+import { createSimulator } from '../../dev/simulator/createSimulator';
+import { commitState } from '../../src/application/commitState';
+import { createRuntime } from '../../src/application/createRuntime';
+import { setFocusMode } from '../../src/application/focus';
+import { getItems } from '../../src/store/chunkedList';
+import { selectInboxGroups } from '../../src/store/selectors/inbox';
+
+export const START_TIME = Date.parse('2027-01-07T14:00:00+01:00');
+
+/** Resolves when every pending promise callback has run. */
+export const flushPromises = () =>
+  new Promise(jest.requireActual('timers').setImmediate);
+
+/**
+ * Starts the runtime, with no UI, on a simulated phone whose clock moves only
+ * through `advanceTime`. `wrapServices` can replace services at each start.
+ */
+export async function startApp({
+  focusMode = 'collect_all',
+  dataset,
+  storage = createMemoryStorage(),
+  time = START_TIME,
+  wrapServices = services => services,
+} = {}) {
+  if (dataset) {
+    await writeDataset(storage, dataset);
+  }
+  const { simulator, createServices } = createSimulator({
+    storage,
+    getRealTime: () => time,
+  });
+  const app = {
+    simulator,
+    storage,
+    post: simulator.postNotification,
+    advanceTime: simulator.advanceTime,
+    getState: () => app.runtime.store.getState(),
+    getRecords: () => getItems(app.getState().notifications),
+    getTexts: () => app.getRecords().map(record => record.text),
+    getEvents: () => getItems(app.getState().events),
+    getActions: () => app.getEvents().map(event => event.action),
+    getRows: () =>
+      selectInboxGroups(app.getState()).flatMap(({ rows }) => rows),
+    getActiveKeys: () =>
+      simulator.getActiveNotifications().map(({ key }) => key),
+    readStorage: async () => storage.getMany(await storage.getAllKeys()),
+
+    /** Dispatches `action`, then waits for its commit and effects. */
+    async dispatch(action) {
+      const result = await app.runtime.store.dispatch(action);
+      await app.runtime.store.dispatch(commitState());
+      await flushPromises();
+      return result;
+    },
+
+    async restart() {
+      app.runtime = createRuntime(wrapServices(createServices()));
+      await app.runtime.ready;
+    },
+  };
+  await app.restart();
+  if (focusMode !== null) {
+    await app.dispatch(setFocusMode(focusMode));
+  }
+  return app;
+}
