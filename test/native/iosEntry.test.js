@@ -1,9 +1,6 @@
 import { name as appName } from '../../app.json';
 import { installNativeModules } from './support/nativeModules';
 
-// With an empty cache, Babel transforms the whole UI inside the test.
-jest.setTimeout(180000);
-
 it('starts with none of the Android modules linked', async () => {
   installNativeModules('ios');
   const { AppRegistry } = require('react-native');

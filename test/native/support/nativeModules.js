@@ -1,5 +1,8 @@
 import { readKotlinConstant, readListenerMethods } from './nativeSources';
 
+// Modules load inside the tests, which includes Babel's work on an empty cache.
+jest.setTimeout(180000);
+
 const LISTENER_RESULTS = {
   cancel: 'cancelled',
   getAccessStatus: 'connected',
