@@ -3,15 +3,18 @@ export const createPhoneNumber = suffix => `+44 7700 900${suffix}`;
 
 export const DEMO_CONTACTS = [
   'Aino Korhonen',
+  'Amara Diallo',
   'Ben Okafor',
   'Dad',
   'Élodie Marchand',
   'Ines Varga',
   'Jonas Weber',
+  'Kenji Mori',
   'Mira',
   'Mum',
   'Noor Haddad',
   'Omar',
+  'Päivi Mäkelä',
   'Priya Nair',
   'Sanna',
   'Tomas Lind',

@@ -6,8 +6,8 @@ const MESSAGING_APPS = [APPS.chatter, APPS.teamroom, APPS.messages];
 
 const NAMES = [
   ...DEMO_CONTACTS.map(contact => contact.displayName),
-  ...['Dana Reyes', 'Henrik Aalto', 'José Muñoz', 'Zoë Clarke', 'Kenji Mori'],
-  ...['Päivi Mäkelä', 'Çağla Demir', 'Lars Sørensen', 'Amara Diallo'],
+  ...['Dana Reyes', 'Henrik Aalto', 'José Muñoz', 'Zoë Clarke', 'Yuki Sato'],
+  ...['Väinö Järvi', 'Çağla Demir', 'Lars Sørensen', 'Kofi Mensah'],
 ];
 const SENDERS = [...NAMES, ...[417, 562, 871].map(createPhoneNumber)];
 const GROUPS = ['Choir', 'Family', 'Study group', 'Flat 4B', 'Book club'];

@@ -7,7 +7,7 @@ import { createPhone } from './createPhone';
 import { createNotificationControls } from './notificationControls';
 import { createSettingsControls } from './settingsControls';
 
-function getOutputs({ outputs, state }) {
+function getOutputs({ outputs, state, hapticCount }) {
   const getValues = kind =>
     outputs.filter(output => output.kind === kind).map(output => output.value);
   return {
@@ -15,6 +15,7 @@ function getOutputs({ outputs, state }) {
     copiedTexts: getValues('copy'),
     openedUrls: getValues('url'),
     openedSources: getValues('source'),
+    hapticCount,
     localNotifications: state.localNotifications,
     scheduledNotifications: state.scheduledNotifications,
   };
@@ -29,7 +30,6 @@ const getPhoneState = phone => ({
   systemPage: phone.systemPage,
   requestedPermission: phone.permissionRequests[0]?.name ?? null,
   outputs: [...phone.outputs],
-  hapticCount: phone.hapticCount,
 });
 
 /**

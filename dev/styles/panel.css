@@ -21,7 +21,7 @@
   border-top: 1px solid var(--border);
   border-radius: 20px 20px 0 0;
   background: var(--background);
-  box-shadow: 0 -12px 40px var(--scrim);
+  box-shadow: 0 -8px 28px rgb(2 6 23 / 25%);
 }
 
 .panel-header {
