@@ -36,11 +36,11 @@ function decodePath(deltas) {
   return points;
 }
 
-function createShape(paths, color, weight) {
+function createShape(paths, color, weight = 0) {
   const options = { color, weight, interactive: false, smoothFactor: 0.5 };
   return weight
     ? L.polyline(paths, options)
-    : L.polygon(paths, { ...options, stroke: false, fillOpacity: 1 });
+    : L.polygon(paths, { ...options, fillOpacity: 1 });
 }
 
 export const createBasemapLayer = colors =>

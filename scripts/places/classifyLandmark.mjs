@@ -19,7 +19,7 @@ const RULES = [
   ['railway', /^(tram_stop|subway_entrance)$/, 1],
   ['highway', /^bus_stop$/, 1],
   ['amenity', /^toilets$/, 0.1, 'restroom'],
-  ['amenity', /^(?!atm$|vending_machine$|recycling$)/, 1],
+  ['amenity', /^(?!atm$|bicycle_rental$|vending_machine$|recycling$)/, 1],
   ['tourism', ANY, 1],
   ['historic', ANY, 1, 'historic site'],
   ['leisure', ANY, 1],

@@ -6,13 +6,8 @@ import {
   isCacheReusable,
   readCache,
 } from '../../src/domain/places/restroomCache';
-import {
-  CENTER,
-  createRestroom,
-  movePoint,
-  silenceWarnings,
-  startApp,
-} from './support';
+import { recordWarnings } from '../support/recordWarnings';
+import { CENTER, createRestroom, movePoint, startPlacesApp } from './support';
 
 const FAR_POINT = movePoint(5000);
 const PARK_POINT = movePoint(10000);
@@ -22,9 +17,9 @@ let source;
 const getCache = () => app.getState().restroomCache;
 const getCachedIds = () => getCache().items.map(item => item.placeId);
 
-silenceWarnings();
+recordWarnings();
 beforeEach(async () => {
-  app = await startApp({
+  app = await startPlacesApp({
     restrooms: [
       createRestroom('near', movePoint(300)),
       createRestroom('far', FAR_POINT),
@@ -34,7 +29,7 @@ beforeEach(async () => {
       { name: 'Park', ...PARK_POINT },
     ],
   });
-  source = app.services.restroomSource;
+  source = app.runtime.services.restroomSource;
 });
 afterEach(() => jest.useRealTimers());
 
@@ -88,7 +83,8 @@ it.each([
 ])('reports %s and keeps the cache', async (failure, injectFailure) => {
   await app.dispatch(findRestrooms({ place: FAR_POINT }));
   await injectFailure();
-  expect(await app.dispatch(findRestrooms())).toEqual({ failure });
+  const outcome = await app.dispatch(findRestrooms({ shouldPrompt: true }));
+  expect(outcome).toEqual({ failure });
   expect(getCachedIds()).toEqual(['far']);
 });
 
@@ -105,18 +101,21 @@ it.each([
 });
 
 it.each([
-  ['inside', PARK_POINT, 'Park'],
-  ['outside', movePoint(20000), null],
+  ['a landmark', PARK_POINT, 0, true],
+  ['a restroom', FAR_POINT, 1, true],
+  ['the edge of the data', movePoint(1000), 1, false],
+  ['no data', movePoint(20000), 0, false],
 ])(
-  'marks an empty result %s the bundled area',
-  async (_, place, landmarkName) => {
+  'tells whether a point near %s is in the bundled area',
+  async (_, place, count, isInBundledArea) => {
     await app.dispatch(findRestrooms({ place }));
-    expect(getCache()).toMatchObject({ items: [], landmarkName });
+    expect(getCache().items).toHaveLength(count);
+    expect(readCache(getCache(), place)).toMatchObject({ isInBundledArea });
   },
 );
 
 it('finds a bundled restroom from its own position', async () => {
-  app = await startApp({ restrooms, landmarks });
+  app = await startPlacesApp({ restrooms, landmarks });
   await app.dispatch(findRestrooms({ place: restrooms[0] }));
   expect(getCache().items[0]).toMatchObject({ ...restrooms[0], distanceM: 0 });
 });

@@ -77,6 +77,7 @@ it.each([
   ['empty.json', /is empty/, ''],
   ['map.osm', /extension must be/, '<osm/>'],
   ['cut.json', /JSON/, '{"elements": ['],
+  ['null.json', /in degrees/, '{"elements": [{"lat": null, "lon": 20}]}'],
   ['other.json', /expected an "elements" array/, 'null'],
   ['latin1.json', /utf-8/, Buffer.from('{"name": "Töri"}', 'latin1')],
   [

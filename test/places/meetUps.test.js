@@ -7,7 +7,8 @@ import { openInMaps } from '../../src/application/places/openMaps';
 import { undoLastAction } from '../../src/application/undoLastAction';
 import { HOUR_MS } from '../../src/domain/durations';
 import { selectMeetUps } from '../../src/store/meetUpsSlice';
-import { CENTER, silenceWarnings, startApp } from './support';
+import { recordWarnings } from '../support/recordWarnings';
+import { CENTER, startPlacesApp } from './support';
 
 const FIELDS = {
   title: 'Lunch',
@@ -22,9 +23,9 @@ let app;
 let meetUp;
 const getMeetUps = () => selectMeetUps(app.getState());
 
-silenceWarnings();
+recordWarnings();
 beforeEach(async () => {
-  app = await startApp();
+  app = await startPlacesApp();
   await app.dispatch(saveMeetUp(FIELDS));
   [meetUp] = getMeetUps();
 });
@@ -32,7 +33,7 @@ beforeEach(async () => {
 it('keeps an edit and its creation time across a restart', async () => {
   await app.simulator.advanceTime(HOUR_MS);
   await app.dispatch(saveMeetUp({ ...FIELDS, title: 'Dinner' }, meetUp.id));
-  app = await app.restartApp();
+  await app.restart();
   expect(getMeetUps()).toEqual([
     { ...meetUp, title: 'Dinner', updatedAt: expect.any(Number) },
   ]);
@@ -58,7 +59,7 @@ it.each([
 it('restores a deleted plan on Undo', async () => {
   await app.dispatch(deleteMeetUp(meetUp));
   expect(getMeetUps()).toEqual([]);
-  app.dispatch(undoLastAction());
+  await app.dispatch(undoLastAction());
   expect(getMeetUps()).toEqual([meetUp]);
 });
 
@@ -72,8 +73,8 @@ Who: Mira, Omar
 By the window.
 https://www.google.com/maps/search/?api=1&query=52.52%2C13.405`,
   ]);
-  expect(app.services.pushGateway.register).not.toHaveBeenCalled();
-  expect(app.services.pushGateway.onMessage).not.toHaveBeenCalled();
+  expect(app.runtime.services.pushGateway.register).not.toHaveBeenCalled();
+  expect(app.runtime.services.pushGateway.onMessage).not.toHaveBeenCalled();
 });
 
 it.each([
@@ -82,7 +83,9 @@ it.each([
 ])(
   'tells the user when %s.%s fails',
   async (service, method, createThunk, pattern) => {
-    jest.spyOn(app.services[service], method).mockRejectedValue(new Error());
+    jest
+      .spyOn(app.runtime.services[service], method)
+      .mockRejectedValue(new Error());
     await app.dispatch(createThunk());
     expect(app.getState().snackbar.message).toMatch(pattern);
   },

@@ -1,8 +1,7 @@
 import { computeDestinationPoint } from 'geolib';
-import { createSimulator } from '../../dev/simulator/createSimulator';
-import { createRuntime } from '../../src/application/createRuntime';
 import { createFakePushGateway } from '../fakes/pushGateway';
 import { createFakeRestroomSource } from '../fakes/restroomSource';
+import { startApp } from '../support/startApp';
 
 export const CENTER = { lat: 52.52, lon: 13.405 };
 
@@ -17,26 +16,16 @@ export const createRestroom = (placeId, point) => ({
   ...point,
 });
 
-/** Starts the app on a simulated phone at `CENTER`. */
-export async function startApp({ platform = 'ios', ...places } = {}) {
-  const { simulator, createServices } = createSimulator({
-    platform,
-    snapshot: { location: CENTER },
-  });
-  async function startProcess() {
-    const { store, services, ready } = createRuntime({
-      ...createServices(),
+/** Starts the app at `CENTER`, with `{restrooms, landmarks}` as its data. */
+export async function startPlacesApp(places = {}) {
+  const app = await startApp({
+    focusMode: null,
+    wrapServices: services => ({
+      ...services,
       restroomSource: createFakeRestroomSource(places),
       pushGateway: createFakePushGateway(),
-    });
-    await ready;
-    return { ...store, services, simulator, restartApp: startProcess };
-  }
-  return startProcess();
-}
-
-/** Keeps the failures that a test file injects out of Jest's output. */
-export function silenceWarnings() {
-  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-  afterEach(() => jest.restoreAllMocks());
+    }),
+  });
+  await app.simulator.setLocation(CENTER);
+  return app;
 }

@@ -2,26 +2,29 @@ import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { ServicesContext } from '../../src/hooks/useServices';
 import useRestroomLookup from '../../src/screens/restrooms/useRestroomLookup';
-import { CENTER, movePoint, silenceWarnings, startApp } from './support';
+import { recordWarnings } from '../support/recordWarnings';
+import { CENTER, movePoint, startPlacesApp } from './support';
 
 jest.mock('@react-navigation/native', () => ({
   useFocusEffect: effect => require('react').useEffect(effect, [effect]),
 }));
 
-silenceWarnings();
+recordWarnings();
 afterEach(() => jest.useRealTimers());
 
 async function renderLookup(behavior) {
-  const app = await startApp();
+  const app = await startPlacesApp();
   const setBehavior = changes =>
-    Object.assign(app.services.restroomSource.behavior, changes);
+    Object.assign(app.runtime.services.restroomSource.behavior, changes);
   jest.useFakeTimers();
   setBehavior(behavior);
   const hook = await renderHook(useRestroomLookup, {
     initialProps: CENTER,
     wrapper: ({ children }) => (
-      <Provider store={app}>
-        <ServicesContext value={app.services}>{children}</ServicesContext>
+      <Provider store={app.runtime.store}>
+        <ServicesContext value={app.runtime.services}>
+          {children}
+        </ServicesContext>
       </Provider>
     ),
   });

@@ -62,7 +62,6 @@ export const findRestrooms =
         id: 'latest',
         centerLat: point.lat,
         centerLon: point.lon,
-        // Null outside the bundled area, where no named place is near.
         landmarkName: landmark?.name ?? null,
         fetchedAt: clock.getTime(),
         items,

@@ -3,11 +3,11 @@ import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { formatDistance } from '../../domain/places/formatDistance';
 import useTheme from '../../hooks/useTheme';
 
-const RING_STEPS_M = [500, 250, 100, 50];
+const RING_STEPS_M = [50, 100, 250, 500];
 
 const DistanceRings = ({ width, height, radiusM, dpPerM }) => {
   const { colors } = useTheme();
-  const stepM = RING_STEPS_M.find(step => 2 * step <= radiusM) ?? 20;
+  const stepM = RING_STEPS_M.find(step => 2.5 * step >= radiusM) ?? radiusM / 2;
   return (
     <Svg aria-hidden width={width} height={height}>
       <G
@@ -18,10 +18,13 @@ const DistanceRings = ({ width, height, radiusM, dpPerM }) => {
         textAnchor="middle"
       >
         <Path
-          d={`M${-width} 0H${width}M0 ${22 - height / 2}V0`}
+          d={`M${-width} 0H${width}M0 ${-height}V0`}
           stroke={colors.border}
         />
-        <Text y={16 - height / 2}>N</Text>
+        <G transform={`translate(${18 - width / 2} ${12 - height / 2})`}>
+          <Path d="M0 0L5 11L0 8L-5 11Z" />
+          <Text y={24}>N</Text>
+        </G>
         {[stepM, 2 * stepM, 3 * stepM, 4 * stepM].map(ringM => (
           <Fragment key={ringM}>
             <Circle

@@ -12,7 +12,7 @@ import MapPin, { PIN_SIZE } from './MapPin';
 const PinPlot = ({ center, radiusM, pins, onPinPress, onPress }) => {
   const plotRef = useRef(null);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const dpPerM = Math.max(0, Math.min(width, height) - 16) / (2 * radiusM);
+  const dpPerM = Math.min(width, height) / (2 * radiusM);
 
   const pickPoint = ({ nativeEvent: { pageX, pageY } }) =>
     plotRef.current.measure((_x, _y, pageWidth, pageHeight, left, top) => {
@@ -37,6 +37,9 @@ const PinPlot = ({ center, radiusM, pins, onPinPress, onPress }) => {
       </Pressable>
       {pins.map(pin => {
         const { x, y } = projectPoint(pin, center, dpPerM);
+        if (2 * Math.abs(x) >= width || 2 * Math.abs(y) >= height) {
+          return null;
+        }
         const offset = { transform: [{ translateX: x }, { translateY: y }] };
         const marker = <MapPin icon={pin.icon} isSelected={pin.isSelected} />;
         return pin.label ? (

@@ -1,15 +1,23 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useServices from '../../hooks/useServices';
 import AppText from '../AppText';
+
+// Leaves room for the content below the map on a small phone.
+const MAX_WINDOW_SHARE = 0.32;
 
 /** Frames the `MapView` service, and credits the place data. */
 const PlaceMap = ({ label, height, ...mapProps }) => {
   const { MapView } = useServices();
   const styles = useStyles();
+  const maxHeight = Math.round(MAX_WINDOW_SHARE * useWindowDimensions().height);
   return (
-    <View role="group" aria-label={label} style={[styles.frame, { height }]}>
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.frame, { height, maxHeight }]}
+    >
       <MapView {...mapProps} />
       <View style={styles.credit}>
         <AppText color="muted" style={styles.creditText}>

@@ -1,6 +1,6 @@
 import { getDistance } from 'geolib';
 import { MINUTE_MS } from '../durations';
-import { findNearbyRestrooms } from './findNearby';
+import { LANDMARK_RADIUS_M, findNearbyRestrooms } from './findNearby';
 
 const MAX_CACHE_AGE_MS = 10 * MINUTE_MS;
 const MAX_CACHE_DISTANCE_M = 200;
@@ -20,5 +20,8 @@ export const isCacheReusable = (cache, point, now) =>
 /** Measures from `point` if the cache serves it, else from the cache's centre. */
 export function readCache(cache, point) {
   const center = point && isNearCenter(cache, point) ? point : getCenter(cache);
-  return { ...cache, center, items: findNearbyRestrooms(cache.items, center) };
+  const items = findNearbyRestrooms(cache.items, center);
+  const isInBundledArea =
+    Boolean(cache.landmarkName) || items[0]?.distanceM <= LANDMARK_RADIUS_M;
+  return { ...cache, center, items, isInBundledArea };
 }

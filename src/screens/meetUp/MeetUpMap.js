@@ -5,7 +5,7 @@ import { logFailure } from '../../application/logFailure';
 import PlaceMap from '../../components/places/PlaceMap';
 import useServices from '../../hooks/useServices';
 
-const MAP_RADIUS_M = 200;
+const MAP_RADIUS_M = 110;
 
 /** Shows the pin, or the bundled area while `lat` and `lon` are null. */
 const MeetUpMap = ({ lat, lon, height, ...mapProps }) => {

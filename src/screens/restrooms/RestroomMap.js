@@ -5,13 +5,14 @@ import { formatDistance } from '../../domain/places/formatDistance';
 import { formatRestroomName } from '../../domain/places/formatRestroom';
 
 // The map opens on the nearest few, so that their pins do not overlap.
-const FRAMED_COUNT = 8;
-const FRAME_MARGIN = 1.15;
+const FRAMED_COUNT = 6;
+const FRAME_MARGIN = 1.25;
 const MIN_RADIUS_M = 150;
 
 const RestroomMap = ({ results: { center, items }, openedId, onOpen }) => {
   const { distanceM } = items.slice(0, FRAMED_COUNT).at(-1);
-  const pins = items.map(item => ({
+  // A later pin lies on top, so the nearest comes last.
+  const pins = [...items].reverse().map(item => ({
     id: item.placeId,
     lat: item.lat,
     lon: item.lon,

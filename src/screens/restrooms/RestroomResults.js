@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import { SEARCH_MAPS_ACTION } from './NoRestrooms';
+import { SEARCH_MAPS_ACTION } from './CoverageNotice';
 import RestroomMap from './RestroomMap';
 import RestroomRow from './RestroomRow';
 
@@ -18,7 +18,9 @@ const RestroomResults = ({ results, openedId, onOpen, onSearchMaps }) => (
         </Fragment>
       ))}
     </Card>
-    <Button variant="link" {...SEARCH_MAPS_ACTION} onPress={onSearchMaps} />
+    {results.isInBundledArea && (
+      <Button variant="link" {...SEARCH_MAPS_ACTION} onPress={onSearchMaps} />
+    )}
   </>
 );
 

@@ -63,7 +63,12 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.card,
   },
-  handle: { marginTop: spacing.sm, backgroundColor: colors.border },
+  handle: {
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    backgroundColor: colors.border,
+  },
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.md },
 }));
 

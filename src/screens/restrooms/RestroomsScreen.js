@@ -1,12 +1,11 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo } from 'react';
-import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
 import PlaceSearch from '../../components/places/PlaceSearch';
 import Portal from '../../components/Portal';
 import Screen from '../../components/Screen';
+import CoverageNotice from './CoverageNotice';
 import LookupFailure from './LookupFailure';
-import NoRestrooms from './NoRestrooms';
+import RefreshButton from './RefreshButton';
 import RestroomResults from './RestroomResults';
 import RestroomSheet from './RestroomSheet';
 import SearchOrigin from './SearchOrigin';
@@ -23,13 +22,7 @@ const RestroomsScreen = () => {
       title="Restrooms"
       subtitle={screen.subtitle}
       actions={
-        <IconButton
-          icon={RefreshCw}
-          label="Refresh"
-          aria-busy={isLoading}
-          disabled={isLoading}
-          onPress={screen.refreshResults}
-        />
+        <RefreshButton isLoading={isLoading} onPress={screen.refreshResults} />
       }
     >
       <PlaceSearch
@@ -49,11 +42,8 @@ const RestroomsScreen = () => {
           onRetry={screen.refreshResults}
         />
       )}
-      {!showsSpinner && !failure && results?.items.length === 0 && (
-        <NoRestrooms
-          isInBundledArea={Boolean(results.landmarkName)}
-          onSearchMaps={screen.searchMaps}
-        />
+      {!showsSpinner && !failure && results && (
+        <CoverageNotice results={results} onSearchMaps={screen.searchMaps} />
       )}
       {hasRestrooms && (
         <RestroomResults

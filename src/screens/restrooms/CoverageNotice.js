@@ -2,6 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import MapIcon from 'lucide-react-native/icons/map';
 import Toilet from 'lucide-react-native/icons/toilet';
 import { memo } from 'react';
+import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
 import { RESTROOM_RADIUS_M } from '../../domain/places/findNearby';
 import { formatDistance } from '../../domain/places/formatDistance';
@@ -25,11 +26,23 @@ const NO_DATA = {
     'There may well be restrooms nearby, but Afterbell’s map data doesn’t reach here.',
 };
 
-const NoRestrooms = ({ isInBundledArea, onSearchMaps }) => (
-  <EmptyState
-    {...(isInBundledArea ? NONE_IN_RANGE : NO_DATA)}
-    actions={[{ ...SEARCH_MAPS_ACTION, onPress: onSearchMaps }]}
-  />
-);
+/** Explains `results` that are empty or lie beyond the bundled area. */
+const CoverageNotice = ({
+  results: { items, isInBundledArea },
+  onSearchMaps,
+}) => {
+  const actions = [{ ...SEARCH_MAPS_ACTION, onPress: onSearchMaps }];
+  if (items.length === 0) {
+    const content = isInBundledArea ? NONE_IN_RANGE : NO_DATA;
+    return <EmptyState {...content} actions={actions} />;
+  }
+  return isInBundledArea ? null : (
+    <Banner
+      {...NO_DATA}
+      message="These are the nearest we know of. There may be closer ones."
+      actions={actions}
+    />
+  );
+};
 
-export default memo(NoRestrooms);
+export default memo(CoverageNotice);

@@ -1,0 +1,138 @@
+import { expect, test } from './support';
+
+const getButton = (app, name) => app.getByRole('button', { name, exact: true });
+
+test.beforeEach(async ({ app, openApp }) => {
+  await openApp();
+  await app.getByTestId('tab-meet-up').click();
+  await expect(app.getByText('No plans yet')).toBeVisible();
+  await app.getByTestId('meet-up-create').click();
+});
+
+test('a plan saves only with a title and a place, and is then upcoming', async ({
+  app,
+  restartApp,
+}) => {
+  await app.getByTestId('meet-up-save').click();
+  await expect(app.getByRole('alert')).toHaveText([
+    'Add a title',
+    'Choose a place',
+  ]);
+
+  await app.getByTestId('meet-up-title').fill('Lunch');
+  await app.getByTestId('meet-up-current-location').click();
+  await app.getByTestId('meet-up-save').click();
+  await expect(app.getByTestId('meet-up-share')).toBeVisible();
+  await getButton(app, 'Back').click();
+  await expect(app.getByRole('heading', { name: 'Upcoming' })).toBeVisible();
+
+  await restartApp();
+  await app.getByTestId('tab-meet-up').click();
+  await expect(app.getByTestId('meet-up-row')).toHaveText([
+    /Lunch.*Near Rautatientori/,
+  ]);
+});
+
+test('a past time warns and saves', async ({ app }) => {
+  await app.getByTestId('meet-up-title').fill('Walk');
+  await app.getByLabel('Date', { exact: true }).fill('2020-02-29');
+  await expect(app.getByText('This time is in the past')).toBeVisible();
+  await app.getByRole('group', { name: 'Map for choosing' }).click();
+  await app.getByLabel('Place name').fill('Under the clock');
+  await app.getByTestId('meet-up-current-location').click();
+  await app.getByTestId('meet-up-save').click();
+  await expect(app.getByTestId('meet-up-detail')).toContainText(
+    'Under the clock',
+  );
+  await getButton(app, 'Back').click();
+  await expect(app.getByRole('heading', { name: 'Past' })).toBeVisible();
+});
+
+test('each exceeded limit has its own error', async ({ app }) => {
+  await app.getByTestId('meet-up-title').fill('a'.repeat(61));
+  await app.getByRole('searchbox').fill('60, 181');
+  await app.getByLabel('Friend’s name').fill('a'.repeat(41));
+  await app.getByLabel('Note').fill('a'.repeat(301));
+  await app.getByTestId('meet-up-save').click();
+  await expect(app.getByRole('alert')).toHaveText([
+    /title to 60/,
+    /Longitude must be between/,
+    /name to 40/,
+    /note to 300/,
+  ]);
+  await expect(app.getByTestId('meet-up-title')).toBeInViewport();
+});
+
+test('leaving with changes asks first', async ({ app }) => {
+  await app.getByTestId('meet-up-title').fill('Lunch');
+  await getButton(app, 'Back').click();
+  await getButton(app, 'Keep editing').click();
+  await expect(app.getByTestId('meet-up-title')).toHaveValue('Lunch');
+  await getButton(app, 'Back').click();
+  await getButton(app, 'Discard').click();
+  await expect(app.getByText('No plans yet')).toBeVisible();
+  await expect(app.getByRole('dialog')).toHaveCount(0);
+});
+
+test.describe('a saved plan', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.getByTestId('meet-up-title').fill('Lunch 🎉');
+    await app.getByLabel('Date', { exact: true }).fill('2099-05-01');
+    await app.getByLabel('Time', { exact: true }).fill('12:30');
+    await app.getByRole('searchbox').fill('ateneum');
+    await app.getByTestId('place-result').first().click();
+    await app.getByLabel('Place name').fill('<b>Q&A</b>');
+    await app.getByLabel('Friend’s name').fill('Mira, Omar');
+    await getButton(app, 'Add friend').click();
+    await app.getByTestId('meet-up-save').click();
+  });
+
+  test('is shared and copied with its title, time, place and map link', async ({
+    app,
+    simulator,
+  }) => {
+    await app.getByTestId('meet-up-share').click();
+    await getButton(app, 'Copy plan').click();
+    await getButton(app, 'Share my current location').click();
+    await getButton(app, 'Open in maps').click();
+
+    const planText = `Lunch 🎉
+When: Friday 1 May 2099, 12:30
+Where: <b>Q&A</b>
+Who: Mira, Omar
+https://www.google.com/maps/search/?api=1&query=60.170022%2C24.944068`;
+    await expect.poll(simulator.getOutputs).toMatchObject({
+      sharedMessages: [planText, expect.stringContaining('60.1716%2C24.9443')],
+      copiedTexts: [planText],
+      openedUrls: [expect.stringMatching(/^geo:.*\(%3Cb%3EQ%26A%3C%2Fb%3E\)$/)],
+    });
+  });
+
+  test('keeps an edit through a failed save', async ({
+    app,
+    expectWarning,
+    simulator,
+  }) => {
+    expectWarning('commit failed');
+    await getButton(app, 'Edit').click();
+    await getButton(app, 'Remove Mira').click();
+    await app.getByLabel('Friend’s name').fill('Ines');
+    await simulator.setFault('storageWrite', true);
+    await app.getByTestId('meet-up-save').click();
+    await expect(app.getByRole('alert')).toContainText('Couldn’t save');
+
+    await simulator.setFault('storageWrite', false);
+    await app.getByTestId('meet-up-save').click();
+    await expect(app.getByTestId('meet-up-save')).toHaveCount(0);
+    await expect(app.getByText('Omar, Ines')).toBeVisible();
+    await getButton(app, 'Back').click();
+    await expect(app.getByText('1 upcoming')).toBeVisible();
+  });
+
+  test('is deleted, and restored by Undo', async ({ app }) => {
+    await getButton(app, 'Delete').click();
+    await expect(app.getByText('No plans yet')).toBeVisible();
+    await getButton(app, 'Undo').click();
+    await expect(app.getByTestId('meet-up-row')).toContainText('Lunch 🎉');
+  });
+});
