@@ -33,7 +33,7 @@ function createHourReader() {
   };
 }
 
-function tallyEvents(events) {
+const tallyEvents = memoizeByReference(events => {
   const tally = createTally();
   const getHour = createHourReader();
   tally.total = events.length;
@@ -43,7 +43,7 @@ function tallyEvents(events) {
     addCount(tally.countsByPackage, packageName, 1);
   }
   return tally;
-}
+});
 
 function addTally(sum, tally) {
   sum.total += tally.total;
@@ -58,24 +58,36 @@ function addTally(sum, tally) {
   );
 }
 
-const tallyWholeChunk = memoizeByReference(tallyEvents);
-
 export const getTimeRange = memoizeByReference(events => {
   const times = events.map(event => event.postedAt);
   return { min: Math.min(...times), max: Math.max(...times) };
 });
 
-/** Counts the events from `start` until before `end`. */
-export function tallyChunks(eventChunks, { start, end }) {
-  const sum = createTally();
+/** Returns the chunks, or their parts, from `start` until before `end`. */
+function sliceChunks(eventChunks, { start, end }) {
   const isInRange = ({ postedAt }) => postedAt >= start && postedAt < end;
+  const slices = [];
   for (const events of eventChunks) {
     const { min, max } = getTimeRange(events);
-    if (min >= start && max < end) {
-      addTally(sum, tallyWholeChunk(events));
-    } else if (max >= start && min < end) {
-      addTally(sum, tallyEvents(events.filter(isInRange)));
+    if (max >= start && min < end) {
+      slices.push(
+        min >= start && max < end ? events : events.filter(isInRange),
+      );
     }
   }
+  return slices;
+}
+
+export const countEvents = (eventChunks, range) =>
+  sliceChunks(eventChunks, range).reduce(
+    (count, events) => count + events.length,
+    0,
+  );
+
+export function tallyChunks(eventChunks, range) {
+  const sum = createTally();
+  sliceChunks(eventChunks, range).forEach(events =>
+    addTally(sum, tallyEvents(events)),
+  );
   return sum;
 }

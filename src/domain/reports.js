@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { getTimeRange, tallyChunks } from './eventTally';
+import { countEvents, getTimeRange, tallyChunks } from './eventTally';
 
 /** Returns the last `dayCount` local calendar days; `end` is exclusive. */
 export const getReportRange = (dayCount, now) => ({
@@ -27,7 +27,7 @@ function countPreviousSpan(eventChunks, historyStartedAt, dayCount, now) {
   const { start } = getReportRange(dayCount, previousNow);
   const oldestEventAt = getTimeRange(eventChunks[0]).min;
   return Math.max(historyStartedAt ?? Infinity, oldestEventAt) <= start
-    ? tallyChunks(eventChunks, { start, end: previousNow + 1 }).total
+    ? countEvents(eventChunks, { start, end: previousNow + 1 })
     : null;
 }
 

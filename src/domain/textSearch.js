@@ -1,6 +1,5 @@
-const NON_ASCII = /[\u0080-\u{10ffff}]/gu;
-const HAS_NON_ASCII = /[\u0080-\uffff]/;
-const IRREGULAR_WHITESPACE = /\s{2,}|[\t-\r]/g;
+// Everything but printable ASCII and NUL, which callers use as a separator.
+const SPECIAL_CHARACTERS = /[^\0 -~]+/g;
 
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, variation
 // selectors and format characters. Marks that are letters in their script, as
@@ -38,19 +37,23 @@ function foldCharacter(character) {
     const base = character
       .normalize('NFKD')
       .toLowerCase()
-      .replace(IGNORED_CHARACTERS, '');
+      .replace(IGNORED_CHARACTERS, '')
+      .replace(/\s/g, ' ');
     folded = TYPED_FORMS.get(base) ?? base;
     foldedCharacters.set(character, folded);
   }
   return folded;
 }
 
+const foldCharacters = text =>
+  text.length === 1
+    ? foldCharacter(text)
+    : Array.from(text, foldCharacter).join('');
+
 /** Removes case, accents and format characters, and collapses whitespace. */
 export function foldText(text) {
-  const unaccented = HAS_NON_ASCII.test(text)
-    ? text.replace(NON_ASCII, foldCharacter)
-    : text;
-  return unaccented.toLowerCase().replace(IRREGULAR_WHITESPACE, ' ');
+  const folded = text.replace(SPECIAL_CHARACTERS, foldCharacters).toLowerCase();
+  return folded.includes('  ') ? folded.replace(/ +/g, ' ') : folded;
 }
 
 /** Folds a search query for comparison with the result of `foldText`. */

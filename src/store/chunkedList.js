@@ -2,12 +2,14 @@
  * An immutable list held as `sealed` chunks plus a `tail`, so that an append
  * copies and stores one small chunk. A chunk is `{id, items}`, and ids ascend.
  * All versions of one list share the `lineage` object, which keys its indexes.
+ * Versions whose `sealed` differ only by appended chunks share `sealedEpoch`.
  */
 
 const NO_ITEMS = [];
 
 const assembleList = (lineage, chunks) => ({
   lineage,
+  sealedEpoch: {},
   sealed: chunks.slice(0, -1).filter(chunk => chunk.items.length > 0),
   tail: chunks[chunks.length - 1] ?? { id: 0, items: NO_ITEMS },
   count: chunks.reduce((count, chunk) => count + chunk.items.length, 0),
@@ -15,7 +17,10 @@ const assembleList = (lineage, chunks) => ({
 
 export const createList = (chunks = []) => assembleList({}, chunks);
 
-export const getChunks = list => list.sealed.concat(list.tail);
+export const getChunks = (list, startIndex = 0) => [
+  ...list.sealed.slice(startIndex),
+  list.tail,
+];
 
 export const getItems = list => getChunks(list).flatMap(chunk => chunk.items);
 
@@ -36,7 +41,7 @@ export function appendItems(list, items, fitsChunk) {
     }
   }
   return {
-    lineage: list.lineage,
+    ...list,
     sealed:
       newlySealed.length > 0 ? list.sealed.concat(newlySealed) : list.sealed,
     tail,
@@ -86,16 +91,17 @@ export function replaceItem(list, item, replacements) {
   const index = sealed.findLastIndex(({ items }) => items.includes(item));
   const chunk = replaceInChunk(sealed[index]);
   sealed.splice(index, 1, ...(chunk.items.length > 0 ? [chunk] : []));
-  return { ...list, sealed, count };
+  return { ...list, sealedEpoch: {}, sealed, count };
 }
 
 /** Returns `[{id, previousItems, items}]` for chunks that differ by reference. */
 export function diffChunks(previousList, list) {
-  const isSealedEqual = previousList.sealed === list.sealed;
-  const previous = isSealedEqual
-    ? [previousList.tail]
-    : getChunks(previousList);
-  const current = isSealedEqual ? [list.tail] : getChunks(list);
+  const sharedCount =
+    previousList.sealedEpoch === list.sealedEpoch
+      ? Math.min(previousList.sealed.length, list.sealed.length)
+      : 0;
+  const previous = getChunks(previousList, sharedCount);
+  const current = getChunks(list, sharedCount);
   const changes = [];
   let previousIndex = 0;
   let index = 0;

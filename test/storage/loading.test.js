@@ -134,7 +134,7 @@ it('keeps only the newer copy of a record that a crash left in two chunks', asyn
   const newerCopy = createRecord(0, { text: 'Updated' });
   const app = await startWithEntries(
     { notifications: [createRecord(0)] },
-    { 'notifications:1': JSON.stringify([newerCopy]) },
+    { isCommitPartial: 'true', 'notifications:1': JSON.stringify([newerCopy]) },
   );
   expect(app.getTexts()).toEqual(['Updated']);
   await app.dispatch(deleteRow(newerCopy.key));

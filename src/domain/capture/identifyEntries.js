@@ -4,37 +4,22 @@ import { hashValues } from '../hashValues';
 const DUPLICATE_WINDOW_MS = 2 * SECOND_MS;
 const UPDATE_WINDOW_MS = 60 * SECOND_MS;
 
-/**
- * Returns the id that the entry's record and event share. A conversation's
- * title is excluded, because apps put the message count in it.
- */
-export function createEntryId(post, entry) {
-  const time = entry.sentAt ?? post.postedAt;
-  const title = post.isMessage ? '' : entry.title;
-  const hash = hashValues([post.key, entry.senderName, title, entry.text]);
-  return `${time.toString(36)}-${hash}`;
-}
+// A conversation's title is excluded, because apps put the message count in it.
+const hashEntry = (post, { senderName, title, text }) =>
+  hashValues([post.key, senderName, post.isMessage ? '' : title, text]);
+
+/** Returns the id that the entry's record and event share. */
+export const createEntryId = (post, entry, hash = hashEntry(post, entry)) =>
+  `${(entry.sentAt ?? post.postedAt).toString(36)}-${hash}`;
 
 /** Identical messages with the same time are numbered by occurrence. */
-function createEntryIds(post, entries) {
-  const occurrenceCounts = new Map();
-  return entries.map(entry => {
-    const id = createEntryId(post, entry);
-    const occurrenceCount = occurrenceCounts.get(id) ?? 0;
-    occurrenceCounts.set(id, occurrenceCount + 1);
-    return occurrenceCount === 0 ? id : `${id}-${occurrenceCount}`;
+const numberRepeatedIds = ids =>
+  ids.map((id, index) => {
+    const earlierCount = ids
+      .slice(0, index)
+      .filter(other => other === id).length;
+    return earlierCount === 0 ? id : `${id}-${earlierCount}`;
   });
-}
-
-const hashContent = entries =>
-  hashValues(
-    entries.flatMap(entry => [
-      entry.title,
-      entry.text,
-      entry.senderName,
-      entry.sentAt,
-    ]),
-  );
 
 /** Rebuilds the previous identity of a key from its `records` after a restart. */
 export function recoverIdentity(records, post) {
@@ -42,7 +27,7 @@ export function recoverIdentity(records, post) {
   if (!record) {
     return null;
   }
-  const contentHash = hashContent([record]);
+  const contentHash = hashEntry(record, record);
   return {
     postedAt: record.postedAt,
     isMessage: record.isMessage,
@@ -58,8 +43,14 @@ export function recoverIdentity(records, post) {
  * `collectedHash` is the `contentHash` last collected under those ids.
  */
 export function identifyEntries(post, entries, previous) {
-  const ownIds = createEntryIds(post, entries);
-  const contentHash = hashContent(entries);
+  const hashes = entries.map(entry => hashEntry(post, entry));
+  const ownIds = numberRepeatedIds(
+    entries.map((entry, index) => createEntryId(post, entry, hashes[index])),
+  );
+  // A message with `sentAt` is new unless that time is also the same.
+  const contentHash = entries
+    .map((entry, index) => (entry.sentAt === null ? hashes : ownIds)[index])
+    .join();
   const elapsedMs = previous ? post.postedAt - previous.postedAt : Infinity;
   const isContinuation =
     elapsedMs >= 0 &&

@@ -2,6 +2,7 @@ import {
   LIST_NAMES,
   MAX_KEYS_PER_CALL,
   parseKey,
+  PARTIAL_COMMIT_KEY,
   QUARANTINE_PREFIX,
   VERSION_KEY,
 } from './format';
@@ -39,5 +40,9 @@ export function splitWrite(entries) {
         b.chunkId - a.chunkId ||
         0,
     );
-  return splitIntoBatches(ordered.map(({ entry }) => entry));
+  return splitIntoBatches([
+    [PARTIAL_COMMIT_KEY, 'true'],
+    ...ordered.map(({ entry }) => entry),
+    [PARTIAL_COMMIT_KEY, 'false'],
+  ]);
 }

@@ -8,6 +8,7 @@ import {
   LIST_NAMES,
   LIST_VALIDATORS,
   parseKey,
+  PARTIAL_COMMIT_KEY,
   QUARANTINE_PREFIX,
   VALUE_NAMES,
   VALUE_VALIDATORS,
@@ -70,6 +71,7 @@ export function decodeState(entries) {
   const chunksByList = new Map(LIST_NAMES.map(name => [name, []]));
   const repairs = new Map();
   const corruptKeys = [];
+  let isCommitPartial = false;
 
   const repair = (key, value) => {
     repairs.set(key, JSON.stringify(value));
@@ -92,6 +94,8 @@ export function decodeState(entries) {
           `version must be at most ${FORMAT_VERSION}, received ${value}`,
         );
       }
+    } else if (key === PARTIAL_COMMIT_KEY) {
+      isCommitPartial = value !== false;
     } else if (VALUE_VALIDATORS.has(key)) {
       const isValid = VALUE_VALIDATORS.get(key)(value);
       state[key] = isValid ? value : quarantine(key, json, defaults[key]);
@@ -108,8 +112,7 @@ export function decodeState(entries) {
 
   chunksByList.forEach((chunks, name) => {
     chunks.sort((a, b) => a.id - b.id);
-    // An event never moves between chunks.
-    if (name !== 'events') {
+    if (isCommitPartial) {
       removeStaleCopies(name, chunks, repair);
     }
     state[name] = createList(chunks);

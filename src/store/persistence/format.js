@@ -4,6 +4,8 @@ import { isDigestTime, isRetentionDays } from '../../domain/settings';
 
 export const FORMAT_VERSION = 1;
 export const VERSION_KEY = 'version';
+// `true` from the first call of a commit of several calls until its last.
+export const PARTIAL_COMMIT_KEY = 'isCommitPartial';
 export const QUARANTINE_PREFIX = 'quarantine';
 
 // SQLite on older Android accepts 999 variables per statement.
