@@ -1,0 +1,29 @@
+import { chromium } from '@playwright/test';
+import { build, preview } from 'vite';
+import { getLaunchOptions } from './chromium.js';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+/**
+ * Serves a production build of the preview, and calls `run(openApp)`.
+ * `openApp(seed, pageOptions)` resolves to a Chromium page that shows Home.
+ */
+export async function runWithPreview(run) {
+  await build({ logLevel: 'error' });
+  const server = await preview({ logLevel: 'error', preview: { port: 0 } });
+  const browser = await chromium.launch(getLaunchOptions());
+  try {
+    return await run(async (seed, pageOptions) => {
+      const page = await browser.newPage({
+        viewport: PHONE_VIEWPORT,
+        ...pageOptions,
+      });
+      await page.goto(`${server.resolvedUrls.local[0]}?seed=${seed}`);
+      await page.getByTestId('tab-home').waitFor();
+      return page;
+    });
+  } finally {
+    await browser.close();
+    await server.close();
+  }
+}
