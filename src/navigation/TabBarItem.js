@@ -54,7 +54,8 @@ const TabBarItem = ({
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   item: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,

@@ -10,9 +10,11 @@ const HighlightedText = ({ text, foldedQuery, isExpanded, ...textProps }) => {
   const styles = useStyles();
   const shownText = isExpanded ? text : getExcerpt(text, foldedQuery);
   const ranges = findMatchRanges(shownText, foldedQuery);
+  // A line limit could hide the match, and its excerpt is already short.
+  const isClamped = !isExpanded && ranges.length === 0;
   return (
     <AppText
-      numberOfLines={isExpanded ? undefined : PREVIEW_LINE_COUNT}
+      numberOfLines={isClamped ? PREVIEW_LINE_COUNT : undefined}
       {...textProps}
     >
       {ranges.map(({ start, end }, index) => (

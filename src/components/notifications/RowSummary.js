@@ -11,9 +11,6 @@ const RowSummary = ({ row, now, foldedQuery, isExpanded }) => {
   const styles = useStyles();
   const { record, isUnread, hasHeldArrival } = row;
   const body = getRecordBody(record);
-  const time = hasHeldArrival
-    ? 'Updated'
-    : formatRelativeTime(record.postedAt, now);
   return (
     <>
       <View style={styles.header}>
@@ -33,14 +30,25 @@ const RowSummary = ({ row, now, foldedQuery, isExpanded }) => {
           >
             {record.appLabel}
           </AppText>
-          <AppText variant="caption" color={hasHeldArrival ? 'link' : 'muted'}>
-            {` · ${time}`}
+          <AppText variant="caption" color="muted">
+            {` · ${formatRelativeTime(record.postedAt, now)}`}
           </AppText>
-          {isUnread && (
-            <View role="img" aria-label="Unread" style={styles.unreadDot} />
+          {hasHeldArrival && (
+            <AppText
+              variant="captionStrong"
+              color="link"
+              numberOfLines={1}
+              style={styles.arrivalMarker}
+            >
+              Updated
+            </AppText>
           )}
         </View>
       </View>
+      {isUnread && (
+        <View role="img" aria-label="Unread" style={styles.unreadDot} />
+      )}
+
       {body !== '' && (
         <HighlightedText
           text={body}
@@ -54,27 +62,34 @@ const RowSummary = ({ row, now, foldedQuery, isExpanded }) => {
 };
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  // The app and time move above a title that needs the whole width.
   header: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  title: { flexShrink: 1 },
-  readTitle: { fontWeight: '400' },
-  source: {
-    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
-    maxWidth: '58%',
-    marginTop: 2,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginEnd: 14,
   },
+  title: { maxWidth: '100%' },
+  readTitle: { fontWeight: '400' },
+  source: { flexDirection: 'row', maxWidth: '100%' },
   appLabel: { flexShrink: 1 },
   unreadDot: {
+    position: 'absolute',
+    top: 6,
+    end: 0,
     width: 8,
     height: 8,
-    marginStart: 6,
     borderRadius: radius.pill,
     backgroundColor: colors.collected,
+  },
+  // Covers the app and time, so that the row keeps its height.
+  arrivalMarker: {
+    position: 'absolute',
+    inset: 0,
+    textAlign: 'right',
+    backgroundColor: colors.card,
   },
 }));
 

@@ -8,7 +8,7 @@ import Icon from '../Icon';
 export const SWIPE_ACTION_WIDTH = 88;
 
 /** The panel that a swipe reveals. It is invisible while `progress` is 0. */
-const SwipeAction = ({ progress, icon, label, style }) => {
+const SwipeAction = ({ progress, hasContent, icon, label, style }) => {
   const styles = useStyles();
   const visibilityStyle = useAnimatedStyle(() => ({
     opacity: progress.value > 0 ? 1 : 0,
@@ -16,10 +16,14 @@ const SwipeAction = ({ progress, icon, label, style }) => {
   return (
     <Animated.View aria-hidden style={[style, visibilityStyle]}>
       <View style={styles.content}>
-        <Icon icon={icon} color="onPrimary" />
-        <AppText variant="small" color="onPrimary">
-          {label}
-        </AppText>
+        {hasContent && (
+          <>
+            <Icon icon={icon} color="onPrimary" />
+            <AppText variant="small" color="onPrimary">
+              {label}
+            </AppText>
+          </>
+        )}
       </View>
     </Animated.View>
   );

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useLayoutEffect, useRef } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import Swipeable, {
   SwipeDirection,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -13,6 +13,8 @@ const SPRING = { mass: 0.5, energyThreshold: 1e-4 };
 const SwipeableRow = ({ row, actions, children }) => {
   const styles = useStyles();
   const swipeableRef = useRef(null);
+  // Most rows are never swiped, so the panels' icons mount on the first drag.
+  const [wasDragged, setWasDragged] = useState(false);
 
   // The list recycles this component for other rows.
   useLayoutEffect(() => {
@@ -34,10 +36,12 @@ const SwipeableRow = ({ row, actions, children }) => {
       animationOptions={SPRING}
       overshootLeft={false}
       rightThreshold={SWIPE_ACTION_WIDTH}
+      onSwipeableOpenStartDrag={() => setWasDragged(true)}
       onSwipeableOpen={applySwipe}
       renderLeftActions={progress => (
         <SwipeAction
           progress={progress}
+          hasContent={wasDragged}
           {...getReadToggle(row)}
           style={styles.readAction}
         />
@@ -45,6 +49,7 @@ const SwipeableRow = ({ row, actions, children }) => {
       renderRightActions={progress => (
         <SwipeAction
           progress={progress}
+          hasContent={wasDragged}
           icon={Trash}
           label="Delete"
           style={styles.deleteAction}

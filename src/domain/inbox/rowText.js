@@ -3,14 +3,14 @@ import { findMatchRanges } from '../textSearch';
 
 export const PREVIEW_LINE_COUNT = 2;
 
-const MAX_EXCERPT_LENGTH = 400;
-// A match that ends within this many characters is visible on a small phone.
-const VISIBLE_LENGTH = 24;
-// Up to 12 characters of whole words before a match, or 6 of an unbroken run.
-const MATCH_CONTEXT = /(?:^|\s).{0,12}$|.{0,6}$/u;
+const EXCERPT_LENGTH = 72;
+// Up to 24 characters of whole words before a match, or 12 of an unbroken run.
+const MATCH_CONTEXT = /(?:^|\s).{0,24}$|.{0,12}$/u;
+const SPLIT_SURROGATE_PAIR = /[\ud800-\udbff]$/;
 
 // Estimated widths in em, which include the space lost to word wrapping.
 const CHARACTER_WIDTH = 0.49;
+const TITLE_WIDTH_FACTOR = 1.2;
 const EXTRA_WIDTHS = [
   { pattern: /[A-Z\u0370-\u052f]/g, width: 0.2 },
   { pattern: /[\u2600-\u{10ffff}]/gu, width: 0.55 },
@@ -24,16 +24,23 @@ export const getRecordBody = ({ title, text, senderName }) =>
     ? `${senderName}: ${text}`
     : text;
 
-/** Returns `text` on one line, starting near the first match of `foldedQuery`. */
+/** Returns `text` on one line, cut to the first match of `foldedQuery` if it has one. */
 export function getExcerpt(text, foldedQuery) {
   const line = text.replace(/\s+/g, ' ');
   const [match] = findMatchRanges(line, foldedQuery);
+  if (!match) {
+    return line;
+  }
   const start =
-    match?.end > VISIBLE_LENGTH
+    match.end > EXCERPT_LENGTH
       ? line.slice(0, match.start).search(MATCH_CONTEXT)
       : 0;
-  const excerpt = line.slice(start, start + MAX_EXCERPT_LENGTH).trim();
-  return start === 0 ? excerpt : `…${excerpt}`;
+  const end = Math.max(start + EXCERPT_LENGTH, match.end);
+  const excerpt = line
+    .slice(start, end)
+    .replace(SPLIT_SURROGATE_PAIR, '')
+    .trim();
+  return `${start > 0 ? '…' : ''}${excerpt}${end < line.length ? '…' : ''}`;
 }
 
 const estimateWidth = text =>
@@ -45,6 +52,9 @@ const estimateWidth = text =>
 
 /** Estimates whether a collapsed row whose lines are `lineWidthEm` wide omits text. */
 export const isRecordTruncated = (record, lineWidthEm) =>
-  estimateWidth(record.title) > lineWidthEm ||
   record.text.split('\n').length > PREVIEW_LINE_COUNT ||
-  estimateWidth(getRecordBody(record)) > PREVIEW_LINE_COUNT * lineWidthEm;
+  Math.max(
+    TITLE_WIDTH_FACTOR * estimateWidth(record.title),
+    estimateWidth(getRecordBody(record)),
+  ) >
+    PREVIEW_LINE_COUNT * lineWidthEm;

@@ -6,6 +6,7 @@ import { memoizeByReference } from '../../domain/memoizeByReference';
 import { foldText } from '../../domain/textSearch';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import AppChip from './AppChip';
+import useSearchWarmUp from './useSearchWarmUp';
 
 const ALL_APPS = { packageName: null, appLabel: 'All apps' };
 
@@ -17,6 +18,7 @@ const compareLabels = (a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1);
 
 const InboxFilters = ({ groups, filters, onChange }) => {
   const styles = useStyles();
+  const warmUpSearch = useSearchWarmUp();
   const apps = [ALL_APPS, ...[...groups].sort(compareLabels)];
   return (
     <View>
@@ -24,6 +26,7 @@ const InboxFilters = ({ groups, filters, onChange }) => {
         testID="inbox-search"
         placeholder="Search notifications"
         value={filters.query}
+        onFocus={warmUpSearch}
         onChangeText={query => onChange({ query })}
       />
       <ScrollView

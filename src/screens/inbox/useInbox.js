@@ -25,7 +25,7 @@ export default function useInbox() {
   const findGroup = name => allGroups.find(group => group.packageName === name);
 
   // An app's chip goes with its last row.
-  if (packageName !== null && !findGroup(packageName)) {
+  if (filters.packageName !== null && !findGroup(filters.packageName)) {
     setFilters({ ...filters, packageName: null });
   }
 

@@ -40,11 +40,11 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     width: '100%',
     maxWidth: 340,
     gap: spacing.sm,
-    marginBottom: spacing.lg,
   },
   arrow: { alignSelf: 'center', height: 24 },
   emblem: {
     alignSelf: 'center',
+    marginBottom: spacing.lg,
     padding: 22,
     borderRadius: 28,
     backgroundColor: colors.primary,

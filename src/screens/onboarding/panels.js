@@ -35,7 +35,7 @@ export const PANELS = [
     icon: BellOff,
     title: 'Clear your status bar',
     message:
-      'Turn on focus, and Afterbell collects notifications as they arrive. You choose which apps still come through.',
+      'With focus on, Afterbell collects notifications as they arrive. Apps you allow still come through.',
     samples: [
       { ...NEWS, status: COLLECTED },
       { ...CHAT, status: COLLECTED },

@@ -8,7 +8,7 @@ import { selectRule } from '../../store/selectors/rules';
 
 const TITLES = {
   contacts: 'No texts from contacts',
-  unknown: 'No texts from unknown senders',
+  unknown: 'No unknown senders',
 };
 
 const TextsEmptyState = ({ segment }) => {
@@ -19,7 +19,7 @@ const TextsEmptyState = ({ segment }) => {
   );
   const advice = isCollected
     ? `${smsApp.appLabel} is set to Collect, so new texts will be sorted as they arrive.`
-    : 'Turn on Collect All, or always collect your texts.';
+    : 'Turn on Collect All, or set your messaging app to Collect.';
   const actions =
     smsApp && !isCollected
       ? [
