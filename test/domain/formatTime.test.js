@@ -1,0 +1,22 @@
+import { formatMinutes, formatRelativeTime } from '../../src/domain/formatTime';
+
+it.each([
+  ['2027-01-07T12:05', '2027-01-07T12:00', 'now'],
+  ['2027-01-07T11:59:01', '2027-01-07T12:00', 'now'],
+  ['2027-01-07T11:00:01', '2027-01-07T12:00', '59 min'],
+  ['2027-01-07T00:00', '2027-01-07T12:00', '12 h'],
+  ['2027-01-06T23:00', '2027-01-07T01:00', '2 h'],
+  ['2027-01-06T23:00', '2027-01-07T12:00', 'Yesterday'],
+  ['2027-01-01T08:00', '2027-01-07T12:00', 'Fri'],
+  ['2026-12-31T23:00', '2027-01-07T12:00', '31 Dec'],
+])('formats %s at %s as "%s"', (time, now, expected) => {
+  expect(formatRelativeTime(Date.parse(time), Date.parse(now))).toBe(expected);
+});
+
+it.each([
+  [42, '42 min'],
+  [60, '1 h'],
+  [125, '2 h 5 min'],
+])('formats %i minutes as "%s"', (minuteCount, expected) => {
+  expect(formatMinutes(minuteCount)).toBe(expected);
+});

@@ -1,0 +1,69 @@
+import { expect, getButton, test } from './support/notificationScreens';
+
+async function openAccessSettings(app) {
+  await getButton(app, 'Next').click();
+  await expect(
+    app.getByText('Sounds, vibration, calls and alarms are left'),
+  ).toBeInViewport();
+  await getButton(app, 'Next').click();
+  await getButton(app, 'Open notification access').click();
+}
+
+test.beforeEach(({ openApp }) => openApp({ seed: null }));
+
+test('a post collected after onboarding is in the Inbox after a restart', async ({
+  app,
+  restartApp,
+  rows,
+  simulator,
+}) => {
+  await simulator.setPermission('notifications', 'granted');
+  await openAccessSettings(app);
+  await simulator.setAccessGranted(true);
+  await app.getByTestId('focus-collect_all').click();
+  await simulator.postNotification({ title: 'First post', text: 'Hello' });
+  expect(await simulator.getActiveNotifications()).toEqual([]);
+
+  await restartApp();
+  await app.getByTestId('tab-inbox').click();
+  await expect(rows.filter({ hasText: 'First post' })).toBeInViewport();
+});
+
+test('returning without access explains restricted settings and offers a retry', async ({
+  app,
+  simulator,
+}) => {
+  const banner = app.getByTestId('access-retry-banner');
+  await openAccessSettings(app);
+  await expect(banner).toHaveCount(0);
+  await simulator.setAccessGranted(false);
+  await expect(banner).toContainText('Allow restricted settings');
+
+  await getButton(banner, 'Try again').click();
+  expect((await simulator.getPhoneState()).systemPage).toBe('access');
+  await simulator.setAccessGranted(true);
+  await expect(app.getByTestId('focus-off')).toBeChecked();
+  await expect(app.getByTestId('regrant-card')).toHaveCount(0);
+});
+
+test('a grant completes onboarding before the listener connects', async ({
+  app,
+  simulator,
+}) => {
+  await simulator.setFault('listenerDisconnected', true);
+  await openAccessSettings(app);
+  await simulator.setAccessGranted(true);
+  await expect(getButton(app, 'Reconnect')).toBeVisible();
+});
+
+test('a link is ignored, and "Not now" leads to Home with the red card', async ({
+  app,
+  simulator,
+}) => {
+  await expect(app.getByTestId('onboarding')).toBeVisible();
+  await simulator.openLink('afterbell://inbox');
+  await getButton(app, 'Not now').click();
+  await expect(
+    getButton(app.getByTestId('regrant-card'), 'Grant access'),
+  ).toBeVisible();
+});
