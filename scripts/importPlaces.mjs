@@ -70,6 +70,6 @@ await runCommand(async () => {
   for (const [name, records] of Object.entries({ restrooms, landmarks })) {
     const outputPath = join(outputDirectory, `${name}.json`);
     await writeFile(outputPath, serializeRecords(records));
-    console.log(`Wrote ${outputPath}`);
   }
+  console.log(`Wrote restrooms.json and landmarks.json to ${outputDirectory}`);
 });

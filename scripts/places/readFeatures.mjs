@@ -47,12 +47,23 @@ function createFeature(osmId, tags, geometry) {
   };
 }
 
+// osmtogeojson would read a null coordinate as 0, and ignore an unknown type.
+function assertElement(element) {
+  const { lat, lon } = element.center ?? element;
+  if (lat === undefined) {
+    return;
+  }
+  assertPosition([lon, lat]);
+  const osmId = `${element.type}/${element.id}`;
+  if (!OSM_ID.test(osmId)) {
+    throw new Error(
+      `an element must be a node, way or relation with a numeric id, received "${osmId}"`,
+    );
+  }
+}
+
 function convertElements(elements) {
-  // osmtogeojson would convert a null coordinate to 0.
-  elements
-    .map(element => element.center ?? element)
-    .filter(({ lat }) => lat !== undefined)
-    .forEach(({ lat, lon }) => assertPosition([lon, lat]));
+  elements.forEach(assertElement);
   const geometries = new Map(
     osmtogeojson({ elements }).features.map(({ id, geometry }) => [
       id,

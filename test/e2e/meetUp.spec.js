@@ -51,7 +51,7 @@ test('a past time warns and saves', async ({ app }) => {
 test('each exceeded limit has its own error', async ({ app }) => {
   await app.getByTestId('meet-up-title').fill('a'.repeat(61));
   await app.getByRole('searchbox').fill('60, 181');
-  await app.getByLabel('Friend’s name').fill('a'.repeat(41));
+  await app.getByLabel('Friends').fill('a'.repeat(41));
   await app.getByLabel('Note').fill('a'.repeat(301));
   await app.getByTestId('meet-up-save').click();
   await expect(app.getByRole('alert')).toHaveText([
@@ -82,7 +82,7 @@ test.describe('a saved plan', () => {
     await app.getByRole('searchbox').fill('ateneum');
     await app.getByTestId('place-result').first().click();
     await app.getByLabel('Place name').fill('<b>Q&A</b>');
-    await app.getByLabel('Friend’s name').fill('Mira, Omar');
+    await app.getByLabel('Friends').fill('Mira, Omar');
     await getButton(app, 'Add friend').click();
     await app.getByTestId('meet-up-save').click();
   });
@@ -116,7 +116,7 @@ https://www.google.com/maps/search/?api=1&query=60.170022%2C24.944068`;
     expectWarning('commit failed');
     await getButton(app, 'Edit').click();
     await getButton(app, 'Remove Mira').click();
-    await app.getByLabel('Friend’s name').fill('Ines');
+    await app.getByLabel('Friends').fill('Ines');
     await simulator.setFault('storageWrite', true);
     await app.getByTestId('meet-up-save').click();
     await expect(app.getByRole('alert')).toContainText('Couldn’t save');
@@ -134,5 +134,22 @@ https://www.google.com/maps/search/?api=1&query=60.170022%2C24.944068`;
     await expect(app.getByText('No plans yet')).toBeVisible();
     await getButton(app, 'Undo').click();
     await expect(app.getByTestId('meet-up-row')).toContainText('Lunch 🎉');
+  });
+
+  test('warns when its restoration cannot be stored', async ({
+    app,
+    expectWarning,
+    simulator,
+  }) => {
+    expectWarning('commit failed');
+    await getButton(app, 'Delete').click();
+    await expect(getButton(app, 'Undo')).toBeVisible();
+    await simulator.setFault('storageWrite', true);
+    await getButton(app, 'Undo').click();
+    const notice = app.getByText('Changes aren’t being saved');
+    await expect(notice).toBeVisible();
+    await simulator.setFault('storageWrite', false);
+    await getButton(app, 'Try again').click();
+    await expect(notice).toHaveCount(0);
   });
 });

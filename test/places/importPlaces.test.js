@@ -78,6 +78,11 @@ it.each([
   ['map.osm', /extension must be/, '<osm/>'],
   ['cut.json', /JSON/, '{"elements": ['],
   ['null.json', /in degrees/, '{"elements": [{"lat": null, "lon": 20}]}'],
+  [
+    'type.json',
+    /node, way or relation/,
+    '{"elements": [{"type": "Node", "id": 1, "lat": 1, "lon": 2}]}',
+  ],
   ['other.json', /expected an "elements" array/, 'null'],
   ['latin1.json', /utf-8/, Buffer.from('{"name": "Töri"}', 'latin1')],
   [

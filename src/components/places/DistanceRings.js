@@ -7,7 +7,7 @@ const RING_STEPS_M = [50, 100, 250, 500];
 
 const DistanceRings = ({ width, height, radiusM, dpPerM }) => {
   const { colors } = useTheme();
-  const stepM = RING_STEPS_M.find(step => 2.5 * step >= radiusM) ?? radiusM / 2;
+  const stepM = RING_STEPS_M.find(step => 3 * step >= radiusM) ?? radiusM / 2;
   return (
     <Svg aria-hidden width={width} height={height}>
       <G

@@ -32,6 +32,7 @@ const MeetUpDetailScreen = ({ route }) => {
       <MeetUpMap
         label={`Map of ${meetUp.placeName}`}
         height={256}
+        radiusM={110}
         lat={meetUp.lat}
         lon={meetUp.lon}
       />

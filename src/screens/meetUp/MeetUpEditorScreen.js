@@ -16,7 +16,13 @@ const MeetUpEditorScreen = ({ route }) => {
       isScrollable
       scrollRef={editor.scrollRef}
       title={meetUpId ? 'Edit Meet Up' : 'New Meet Up'}
-      footer={<SaveFooter status={editor.status} onSave={editor.saveDraft} />}
+      footer={
+        <SaveFooter
+          status={editor.status}
+          isLocating={editor.form.location.isLocating}
+          onSave={editor.saveDraft}
+        />
+      }
     >
       <TitleCard form={editor.form} isInPast={editor.isInPast} />
       <PlaceCard form={editor.form} />

@@ -3,12 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { SectionList } from 'react-native';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import MeetUpRow from './MeetUpRow';
+import StorageNotice from './StorageNotice';
 import useMeetUpList from './useMeetUpList';
 
 const renderSectionHeader = ({ section }) => (
@@ -24,7 +24,6 @@ const MeetUpListScreen = () => {
     <Screen
       title="Meet Up"
       subtitle={list.subtitle}
-      contentStyle={styles.content}
       floatingAction={
         <Button
           testID="meet-up-create"
@@ -35,6 +34,7 @@ const MeetUpListScreen = () => {
         />
       }
     >
+      <StorageNotice />
       <SectionList
         sections={list.sections}
         stickySectionHeadersEnabled={false}
@@ -42,16 +42,6 @@ const MeetUpListScreen = () => {
         renderItem={({ item }) => (
           <MeetUpRow meetUp={item} now={list.now} onOpen={list.openMeetUp} />
         )}
-        ListHeaderComponent={
-          list.hasSaveFailed ? (
-            <Banner
-              tone="error"
-              title="Changes aren’t being saved"
-              message="Free up some space on your phone, then try again."
-              actions={[{ label: 'Retry', onPress: list.retrySave }]}
-            />
-          ) : null
-        }
         ListEmptyComponent={
           <EmptyState
             icon={CalendarHeart}
@@ -59,7 +49,8 @@ const MeetUpListScreen = () => {
             message="Pick a time and a place, then send the plan to your friends through any messaging app."
           />
         }
-        contentContainerStyle={styles.list}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
       />
     </Screen>
   );
@@ -67,8 +58,8 @@ const MeetUpListScreen = () => {
 
 const useStyles = createThemedStyles(
   ({ radius, shadow, spacing, touchTarget }) => ({
-    content: { paddingHorizontal: 0 },
-    list: {
+    list: { marginHorizontal: -spacing.lg },
+    listContent: {
       flexGrow: 1,
       gap: spacing.md,
       paddingHorizontal: spacing.lg,

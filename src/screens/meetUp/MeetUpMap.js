@@ -5,8 +5,6 @@ import { logFailure } from '../../application/logFailure';
 import PlaceMap from '../../components/places/PlaceMap';
 import useServices from '../../hooks/useServices';
 
-const MAP_RADIUS_M = 110;
-
 /** Shows the pin, or the bundled area while `lat` and `lon` are null. */
 const MeetUpMap = ({ lat, lon, height, ...mapProps }) => {
   const { restroomSource } = useServices();
@@ -25,7 +23,6 @@ const MeetUpMap = ({ lat, lon, height, ...mapProps }) => {
   return hasPin || defaultCenter ? (
     <PlaceMap
       center={hasPin ? pin : defaultCenter}
-      radiusM={MAP_RADIUS_M}
       pins={hasPin ? [pin] : []}
       height={height}
       {...mapProps}

@@ -23,6 +23,7 @@ const PlaceCard = ({ form }) => {
         <MeetUpMap
           label="Map for choosing the place"
           height={168}
+          radiusM={180}
           lat={lat}
           lon={lon}
           onPress={form.pickPoint}

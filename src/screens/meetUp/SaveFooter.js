@@ -4,7 +4,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
-const SaveFooter = ({ status, onSave }) => (
+const SaveFooter = ({ status, isLocating, onSave }) => (
   <View style={useStyles().footer}>
     {status === 'failed' && (
       <Banner
@@ -15,7 +15,7 @@ const SaveFooter = ({ status, onSave }) => (
     <Button
       testID="meet-up-save"
       label="Save"
-      disabled={status === 'saving'}
+      disabled={status === 'saving' || isLocating}
       onPress={onSave}
     />
   </View>

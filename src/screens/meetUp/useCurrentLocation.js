@@ -22,10 +22,10 @@ export default function useCurrentLocation(onPoint) {
       locateUser({ shouldPrompt: true }),
     );
     if (requestId === latestIdRef.current) {
-      setRequest({ ...IDLE, ...outcome });
       if (point && navigation.isFocused()) {
-        onPoint(point);
+        await onPoint(point);
       }
+      setRequest({ ...IDLE, ...outcome });
     }
   }
 

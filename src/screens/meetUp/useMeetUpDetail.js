@@ -17,7 +17,9 @@ export default function useMeetUpDetail(meetUpId) {
 
   return {
     meetUp,
-    location: useCurrentLocation(point => dispatch(shareLocation(point))),
+    location: useCurrentLocation(point => {
+      dispatch(shareLocation(point));
+    }),
     sharePlan: () => dispatch(sharePlan(meetUp)),
     copyPlan: () => dispatch(copyPlan(meetUp)),
     openMaps: () => dispatch(openInMaps(meetUp, meetUp.placeName)),

@@ -16,8 +16,8 @@ export default function useMeetUpDraft(meetUp, now) {
   const location = useCurrentLocation(pickPoint);
 
   async function pickPoint(point) {
-    location.cancelRequest();
     const namedPoint = await dispatch(namePoint(point));
+    location.cancelRequest();
     setDraft(current => applyPoint(current, namedPoint));
   }
 
