@@ -5,6 +5,11 @@ const POSITION_OPTIONS = {
   enableHighAccuracy: true,
   timeout: 8000,
   maximumAge: 30000,
+  // Closing the Play services settings dialog is a foreground event, on which
+  // Restrooms requests the position again, so a declined dialog would reopen.
+  showLocationDialog: false,
+  // Uses the enabled providers when high accuracy is switched off.
+  forceRequestLocation: true,
 };
 
 const getCurrentPosition = () =>

@@ -78,6 +78,16 @@ describe('location', () => {
     expect(options).toMatchObject({ timeout: 8000, maximumAge: 30000 });
   });
 
+  it('requests the position without the location settings dialog', () => {
+    services.location.getCurrentPosition();
+    const [options] =
+      nativeModules.RNFusedLocation.getCurrentPosition.mock.lastCall;
+    expect(options).toMatchObject({
+      showLocationDialog: false,
+      forceRequestLocation: true,
+    });
+  });
+
   it('rejects without a fix', async () => {
     nativeModules.RNFusedLocation.getCurrentPosition.mockImplementation(
       (options, reportPosition, reportError) =>
