@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import createThemedStyles from '../hooks/createThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
+import Subtitle from './Subtitle';
 import Touchable from './Touchable';
 
 /**
@@ -30,11 +31,7 @@ const ListRow = ({
         <AppText variant="strong" color={color}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="muted">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <Subtitle text={subtitle} />
       </View>
       {trailing === undefined && isButton ? (
         <Icon icon={ChevronRight} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import createThemedStyles from '../hooks/createThemedStyles';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import Subtitle from './Subtitle';
 
 const ScreenHeader = ({ title, subtitle, actions, hasBackButton }) => {
   const navigation = useNavigation();
@@ -24,11 +25,7 @@ const ScreenHeader = ({ title, subtitle, actions, hasBackButton }) => {
         <AppText role="heading" variant={hasBackButton ? 'heading' : 'title'}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="muted">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <Subtitle text={subtitle} />
       </View>
       {actions}
     </View>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import createThemedStyles from '../hooks/createThemedStyles';
 import AppText from './AppText';
 import Overlay from './Overlay';
+import Subtitle from './Subtitle';
 
 /**
  * A bottom sheet, open for as long as it is mounted. `leading` is an element
@@ -30,11 +31,7 @@ const Sheet = ({ title, subtitle, leading, onClose, testID, children }) => {
           >
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="muted">
-              {subtitle}
-            </AppText>
-          ) : null}
+          <Subtitle text={subtitle} />
         </View>
       </View>
       <ScrollView

@@ -9,6 +9,12 @@ const RECENT_HOUR_COUNT = 6;
 
 export const formatClockTime = time => format(time, 'HH:mm');
 
+/** Returns "09:12" on the day of `now`, and "6 Jan, 09:12" on another day. */
+export const formatPastTime = (time, now) =>
+  differenceInCalendarDays(now, time) === 0
+    ? formatClockTime(time)
+    : `${format(time, 'd MMM')}, ${formatClockTime(time)}`;
+
 export const formatLongDate = time => format(time, 'EEEE d MMMM');
 
 /** Returns "now", "2 min", "3 h", "Yesterday", "Mon" or "7 Jan". */

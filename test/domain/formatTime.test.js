@@ -1,4 +1,8 @@
-import { formatMinutes, formatRelativeTime } from '../../src/domain/formatTime';
+import {
+  formatMinutes,
+  formatPastTime,
+  formatRelativeTime,
+} from '../../src/domain/formatTime';
 
 it.each([
   ['2027-01-07T12:05', '2027-01-07T12:00', 'now'],
@@ -11,6 +15,14 @@ it.each([
   ['2026-12-31T23:00', '2027-01-07T12:00', '31 Dec'],
 ])('formats %s at %s as "%s"', (time, now, expected) => {
   expect(formatRelativeTime(Date.parse(time), Date.parse(now))).toBe(expected);
+});
+
+it.each([
+  ['2027-01-07T09:12', '09:12'],
+  ['2027-01-06T23:59', '6 Jan, 23:59'],
+])('formats the past time %s as "%s"', (time, expected) => {
+  const now = Date.parse('2027-01-07T12:00');
+  expect(formatPastTime(Date.parse(time), now)).toBe(expected);
 });
 
 it.each([

@@ -21,7 +21,7 @@ const RowLinks = ({ row, expansion, actions }) => {
               : 'Show all'
           }
           icon={ChevronDown}
-          aria-expanded={false}
+          accessibilityState={{ expanded: false }}
           onPress={() => actions.expandRow(row)}
         />
       )}
@@ -29,7 +29,7 @@ const RowLinks = ({ row, expansion, actions }) => {
         <RowLink
           label="Show less"
           icon={ChevronUp}
-          aria-expanded
+          accessibilityState={{ expanded: true }}
           onPress={() => actions.collapseRow(row)}
         />
       )}

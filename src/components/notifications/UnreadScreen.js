@@ -1,5 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../domain/formatCount';
 import Button from '../Button';
 import Screen from '../Screen';
@@ -21,10 +22,14 @@ const UnreadScreen = ({
         disabled={unreadCount === 0}
         testID={markAllReadTestID}
         onPress={onMarkAllRead}
+        style={styles.button}
       />
     }
     {...screenProps}
   />
 );
+
+// Enlarged text wraps the label instead of squeezing the title.
+const styles = StyleSheet.create({ button: { maxWidth: '55%' } });
 
 export default memo(UnreadScreen);

@@ -9,7 +9,8 @@ const TOP_TOLERANCE = 8;
 /**
  * Pages `liveGroups` and holds their order from the first press or scroll, so
  * that a deletion does not reorder them. Arrivals wait until the list is at the
- * top and untouched. A change of `filterKey` returns to the top of the live list.
+ * top and untouched. Changing `filterKey` or leaving the screen returns to the
+ * top of the live list.
  */
 export default function useHeldGroups(listRef, liveGroups, filterKey) {
   const isFocused = useIsFocused();
@@ -17,7 +18,7 @@ export default function useHeldGroups(listRef, liveGroups, filterKey) {
   const [isScrolled, setIsScrolled] = useState(false);
   const [maxRowCount, setMaxRowCount] = useState(ROW_PAGE_SIZE);
   const [heldGroups, setHeldGroups] = useState(null);
-  const [previousFilterKey, setPreviousFilterKey] = useState(filterKey);
+  const [previous, setPrevious] = useState({ filterKey, isFocused });
 
   const { groups, arrivalCount } = useMemo(
     () => holdArrivals(heldGroups ?? liveGroups, liveGroups),
@@ -31,24 +32,21 @@ export default function useHeldGroups(listRef, liveGroups, filterKey) {
   }
 
   const isInUse = isScrolled || isTouched;
-  if (filterKey !== previousFilterKey) {
-    setPreviousFilterKey(filterKey);
+  if (filterKey !== previous.filterKey || isFocused !== previous.isFocused) {
+    setPrevious({ filterKey, isFocused });
     setMaxRowCount(ROW_PAGE_SIZE);
     releaseHold();
   } else if (heldGroups === null) {
     if (isInUse) {
       setHeldGroups(liveGroups);
     }
-  } else if (
-    groups.length === 0 ||
-    (!isInUse && (arrivalCount > 0 || !isFocused))
-  ) {
+  } else if (groups.length === 0 || (!isInUse && arrivalCount > 0)) {
     releaseHold();
   }
 
   useLayoutEffect(() => {
     listRef.current.scrollToTop({ animated: false });
-  }, [filterKey, listRef]);
+  }, [filterKey, isFocused, listRef]);
 
   return {
     groups,

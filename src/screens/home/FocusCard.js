@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Pill from '../../components/Pill';
-import { formatClockTime, formatMinutes } from '../../domain/formatTime';
+import { formatMinutes, formatPastTime } from '../../domain/formatTime';
 import useTheme from '../../hooks/useTheme';
 import DurationChips from './DurationChips';
 import { FOCUS_MODE_DETAILS } from './focusModes';
@@ -11,7 +11,7 @@ import FocusSummaryCard from './FocusSummaryCard';
 import FocusToggle from './FocusToggle';
 import useFocus from './useFocus';
 
-function describeFocus({ mode, since }, minutesLeft, hasAccess) {
+function describeFocus({ mode, since }, now, minutesLeft, hasAccess) {
   const { activity, tone } = FOCUS_MODE_DETAILS[mode];
   if (mode === 'off') {
     return { tone, status: 'Off', headline: 'Focus is off' };
@@ -19,7 +19,11 @@ function describeFocus({ mode, since }, minutesLeft, hasAccess) {
   const status =
     minutesLeft === null ? 'On' : `On · ${formatMinutes(minutesLeft)} left`;
   return hasAccess
-    ? { tone, status, headline: `${activity} since ${formatClockTime(since)}` }
+    ? {
+        tone,
+        status,
+        headline: `${activity} since ${formatPastTime(since, now)}`,
+      }
     : { tone: 'neutral', status, headline: 'Waiting for access' };
 }
 
@@ -27,6 +31,7 @@ const FocusCard = ({ onOpenInbox }) => {
   const { colors } = useTheme();
   const {
     focus,
+    now,
     minutesLeft,
     hasAccess,
     selectMode,
@@ -36,6 +41,7 @@ const FocusCard = ({ onOpenInbox }) => {
   const { description, outline } = FOCUS_MODE_DETAILS[focus.mode];
   const { tone, status, headline } = describeFocus(
     focus,
+    now,
     minutesLeft,
     hasAccess,
   );
@@ -65,6 +71,7 @@ const FocusCard = ({ onOpenInbox }) => {
       {focus.summary && (
         <FocusSummaryCard
           {...focus.summary}
+          endTime={formatPastTime(focus.summary.endedAt, now)}
           onOpenInbox={onOpenInbox}
           onDismiss={dismissSummary}
         />

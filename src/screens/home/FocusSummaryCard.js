@@ -6,12 +6,13 @@ import Card from '../../components/Card';
 import Pill from '../../components/Pill';
 import { MINUTE_MS } from '../../domain/durations';
 import { formatNumber } from '../../domain/formatCount';
-import { formatClockTime, formatMinutes } from '../../domain/formatTime';
+import { formatMinutes } from '../../domain/formatTime';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const FocusSummaryCard = ({
   startedAt,
   endedAt,
+  endTime,
   collectedCount,
   hiddenCount,
   onOpenInbox,
@@ -22,10 +23,7 @@ const FocusSummaryCard = ({
   const duration =
     minuteCount === 0 ? 'under a minute' : formatMinutes(minuteCount);
   return (
-    <Card
-      testID="focus-summary"
-      title={`Focus ended at ${formatClockTime(endedAt)}`}
-    >
+    <Card testID="focus-summary" title={`Focus ended · ${endTime}`}>
       <AppText variant="heading">{`You focused for ${duration}`}</AppText>
       <View style={styles.row}>
         <Pill label={`${formatNumber(collectedCount)} collected`} />

@@ -39,6 +39,7 @@ export default function useFocus() {
 
   return {
     focus,
+    now,
     minutesLeft: getMinutesLeft(focus, now),
     hasAccess: accessStatus === null || accessStatus === 'connected',
     selectMode,
