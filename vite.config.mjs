@@ -34,17 +34,9 @@ const babelPlugin = {
   },
 };
 
-// Servers that share a cache replace each other's optimized dependencies.
-const cachePerPortPlugin = {
-  name: 'cache-per-port',
-  config: ({ server }) => ({
-    cacheDir: `../node_modules/.vite/${server.port}`,
-  }),
-};
-
 export default defineConfig(({ mode }) => ({
   root: 'dev',
-  plugins: [babelPlugin, cachePerPortPlugin],
+  plugins: [babelPlugin],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',
@@ -54,8 +46,6 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
-    // A cache that lacks a newly imported module reloads the page on first use.
-    force: true,
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
       plugins: [babelPlugin],
@@ -72,5 +62,5 @@ export default defineConfig(({ mode }) => ({
       checks: { moduleLevelDirective: false, pluginTimings: false },
     },
   },
-  server: { host: '127.0.0.1', port: 5173 },
+  server: { host: '127.0.0.1' },
 }));

@@ -1,3 +1,4 @@
+import './browser/setBackHandler';
 import './browser/setReactNativeVersion';
 import { createRoot } from 'react-dom/client';
 import { restroomSource } from '../src/adapters/restroomSource';

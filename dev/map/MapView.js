@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import useTheme from '../../src/hooks/useTheme';
 import { MAP_COLORS, createBasemapLayer } from './createBasemapLayer';
 import MapMarker from './MapMarker';
-import './setBackHandler';
 
 const MAP_OPTIONS = {
   attributionControl: false,

@@ -2,6 +2,8 @@ import { permissionChanged } from '../store/deviceSlice';
 import { contactsLoaded } from '../store/sharedActions';
 import { logFailure } from './logFailure';
 
+const MIN_PROMPT_DURATION_MS = 800;
+
 const selectPermission = (state, name) => state.device.permissions[name];
 
 /** Re-sorts stored texts. After a failed read they stay as they are. */
@@ -45,13 +47,20 @@ export const requestPermission =
   async (dispatch, getState, { permissions }) =>
     dispatch(applyPermission(name, await permissions.request(name)));
 
-/** Asks again, or opens system settings if the system no longer prompts. */
+/**
+ * Asks again, or opens system settings if the system no longer prompts. Android
+ * also reports a second refusal as `blocked`; only the delay tells them apart.
+ */
 export const requestPermissionOrOpenSettings =
   name =>
-  async (dispatch, getState, { permissions }) => {
-    const status = await dispatch(requestPermission(name));
-    if (status === 'blocked') {
+  async (dispatch, getState, { clock, permissions }) => {
+    const wasBlocked = selectPermission(getState(), name) === 'blocked';
+    const requestedAt = clock.getTime();
+    const status = await permissions.request(name);
+    const wasPrompted =
+      !wasBlocked && clock.getTime() - requestedAt >= MIN_PROMPT_DURATION_MS;
+    if (status === 'blocked' && !wasPrompted) {
       await permissions.openSettings();
     }
-    return status;
+    return dispatch(applyPermission(name, status));
   };

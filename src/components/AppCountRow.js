@@ -28,7 +28,7 @@ const AppCountRow = ({
     >
       <AppIcon packageName={packageName} appLabel={appLabel} size={26} />
       <View style={styles.label}>
-        <AppText numberOfLines={1} style={styles.labelText}>
+        <AppText numberOfLines={2} style={styles.labelText}>
           {appLabel}
         </AppText>
       </View>

@@ -15,6 +15,10 @@ export const formatPastTime = (time, now) =>
     ? formatClockTime(time)
     : `${format(time, 'd MMM')}, ${formatClockTime(time)}`;
 
+/** `formatTimeOfDay(9, 5)` is "09:05". */
+export const formatTimeOfDay = (hours, minutes) =>
+  [hours, minutes].map(part => String(part).padStart(2, '0')).join(':');
+
 export const formatLongDate = time => format(time, 'EEEE d MMMM');
 
 /** Returns "now", "2 min", "3 h", "Yesterday", "Mon" or "7 Jan". */

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
 import { set } from 'date-fns/set';
 import { formatCount } from './formatCount';
+import { formatClockTime } from './formatTime';
 
 export const DIGEST_ID = 'digest';
 export const INDICATOR_ID = 'focus';
@@ -25,7 +25,7 @@ export const buildDigest = unreadCount => ({
 
 export function buildIndicator({ mode, endsAt }) {
   const isHiding = mode === 'hide_all';
-  const end = endsAt === null ? 'you stop it' : lightFormat(endsAt, 'HH:mm');
+  const end = endsAt === null ? 'you stop it' : formatClockTime(endsAt);
   const effect = isHiding
     ? 'Hidden notifications are not kept.'
     : 'Notifications wait in your inbox.';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 /** While the caller is mounted, Android's Back calls `onBack` only. */
 export default function useBackButton(onBack) {
@@ -9,9 +9,6 @@ export default function useBackButton(onBack) {
   });
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
       handleBack(),
     );

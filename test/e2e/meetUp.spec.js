@@ -1,6 +1,4 @@
-import { expect, test } from './support';
-
-const getButton = (app, name) => app.getByRole('button', { name, exact: true });
+import { expect, getButton, test } from './support';
 
 test.beforeEach(async ({ app, openApp }) => {
   await openApp();
@@ -146,7 +144,7 @@ https://www.google.com/maps/search/?api=1&query=60.170022%2C24.944068`;
     await expect(getButton(app, 'Undo')).toBeVisible();
     await simulator.setFault('storageWrite', true);
     await getButton(app, 'Undo').click();
-    const notice = app.getByText('Changes aren’t being saved');
+    const notice = app.getByTestId('save-failed-banner');
     await expect(notice).toBeVisible();
     await simulator.setFault('storageWrite', false);
     await getButton(app, 'Try again').click();

@@ -1,11 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { DAY_MS } from '../../src/domain/durations';
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 
 const getPanel = page => page.getByRole('complementary', { name: 'Simulator' });
 
-const pressButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true }).click();
+const pressButton = (scope, name) => getButton(scope, name).click();
 
 test.use({ viewport: { width: 1280, height: 720 } });
 

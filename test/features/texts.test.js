@@ -84,3 +84,13 @@ it('opens system settings for a blocked permission', async () => {
   await app.dispatch(requestPermissionOrOpenSettings('contacts'));
   expect(app.simulator.getPhoneState().systemPage).toBe('permissions');
 });
+
+it('stays in the app when the user refuses the prompt a second time', async () => {
+  await app.simulator.setPermission('contacts', 'denied');
+  app.runtime.services.permissions.request = async () => {
+    await app.advanceTime(2000);
+    return 'blocked';
+  };
+  await app.dispatch(requestPermissionOrOpenSettings('contacts'));
+  expect(app.simulator.getPhoneState().systemPage).toBeNull();
+});

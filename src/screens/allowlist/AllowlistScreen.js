@@ -3,11 +3,11 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import RemovableChips from '../../components/RemovableChips';
 import Screen from '../../components/Screen';
 import Sheet from '../../components/Sheet';
 import AddField from './AddField';
 import ContactList from './ContactList';
-import RemovableChips from './RemovableChips';
 import useAllowlist from './useAllowlist';
 
 export default function AllowlistScreen() {

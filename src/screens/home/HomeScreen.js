@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
+import StorageBanners from '../../components/StorageBanners';
 import { formatNumber } from '../../domain/formatCount';
 import { formatLongDate } from '../../domain/formatTime';
 import createThemedStyles from '../../hooks/createThemedStyles';
@@ -14,8 +15,8 @@ import useReport from '../../hooks/useReport';
 import { selectSetRuleCount } from '../../store/selectors/rules';
 import AccessCard from './AccessCard';
 import FocusCard from './FocusCard';
+import InboxFullBanner from './InboxFullBanner';
 import ShortcutCard from './ShortcutCard';
-import StorageBanners from './StorageBanners';
 import TopSendersCard from './TopSendersCard';
 import UnreadCard from './UnreadCard';
 
@@ -44,7 +45,8 @@ const HomeScreen = ({ navigation }) => {
       }
     >
       <AccessCard />
-      <StorageBanners onOpenInbox={openInbox} />
+      <StorageBanners />
+      <InboxFullBanner onOpenInbox={openInbox} />
       <FocusCard onOpenInbox={openInbox} />
       <UnreadCard onPress={openInbox} />
       <TopSendersCard apps={report.apps} />

@@ -1,19 +1,23 @@
 import { memo } from 'react';
 import Card from '../../components/Card';
+import RemovableChips from '../../components/RemovableChips';
 import TextField from '../../components/TextField';
-import FriendChips from './FriendChips';
 import FriendsField from './FriendsField';
 
 // The chips follow the input, so that new rows cannot push it under the keyboard.
 const FriendsCard = ({ form }) => (
   <Card>
     <FriendsField form={form} />
-    {form.draft.friends.length > 0 && (
-      <FriendChips
-        friends={form.draft.friends}
-        onChange={friends => form.changeDraft({ friends })}
-      />
-    )}
+    <RemovableChips
+      labels={form.draft.friends}
+      onRemove={removedIndex =>
+        form.changeDraft({
+          friends: form.draft.friends.filter(
+            (_, index) => index !== removedIndex,
+          ),
+        })
+      }
+    />
     <TextField
       label="Note"
       placeholder="Anything they should know"

@@ -6,9 +6,9 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
+import StorageBanners from '../../components/StorageBanners';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import MeetUpRow from './MeetUpRow';
-import StorageNotice from './StorageNotice';
 import useMeetUpList from './useMeetUpList';
 
 const renderSectionHeader = ({ section }) => (
@@ -34,7 +34,7 @@ const MeetUpListScreen = () => {
         />
       }
     >
-      <StorageNotice />
+      <StorageBanners />
       <SectionList
         sections={list.sections}
         stickySectionHeadersEnabled={false}

@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import { formatTimeOfDay } from '../../domain/formatTimeOfDay';
+import { formatTimeOfDay } from '../../domain/formatTime';
 import HourlyChart from './HourlyChart';
 
 const describeHours = countsByHour =>

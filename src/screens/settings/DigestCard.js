@@ -4,7 +4,7 @@ import { setDigestEnabled } from '../../application/digest';
 import { requestPermissionOrOpenSettings } from '../../application/permissions';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
-import { formatTimeOfDay } from '../../domain/formatTimeOfDay';
+import { formatTimeOfDay } from '../../domain/formatTime';
 import { digestTimeChanged } from '../../store/settingsSlice';
 import PickerField from './PickerField';
 import SwitchRow from './SwitchRow';

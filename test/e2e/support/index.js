@@ -4,6 +4,9 @@ import { watchConsole } from './watchConsole';
 
 export { expect };
 
+export const getButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true });
+
 export const test = base.extend({
   /**
    * Fails the test on any console error, console warning or page error.

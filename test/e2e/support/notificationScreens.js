@@ -1,6 +1,6 @@
-import { expect, test as base } from './index';
+import { expect, getButton, test as base } from './index';
 
-export { expect };
+export { expect, getButton };
 
 export const test = base.extend({
   /** `startCollecting(tab, options)` opens the app at `tab` with Collect All on. */
@@ -15,9 +15,6 @@ export const test = base.extend({
   rows: ({ app }, provideFixture) =>
     provideFixture(app.getByTestId('inbox-row')),
 });
-
-export const getButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
 
 export const getUnreadMark = scope =>
   scope.getByRole('img', { name: 'Unread' });

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Chip from '../../components/Chip';
-import createThemedStyles from '../../hooks/createThemedStyles';
+import createThemedStyles from '../hooks/createThemedStyles';
+import Chip from './Chip';
 
+/** `onRemove` receives an index, because `labels` can repeat. */
 const RemovableChips = ({ labels, onRemove }) => {
   const styles = useStyles();
   return (
@@ -11,7 +12,7 @@ const RemovableChips = ({ labels, onRemove }) => {
       <View style={styles.chips}>
         {labels.map((label, index) => (
           <Chip
-            key={label}
+            key={index}
             isSelected
             label={label}
             aria-label={`Remove ${label}`}
