@@ -51,11 +51,11 @@ export function extractLandmarks(features) {
     .sort((first, second) => second.prominence - first.prominence)
     .filter(landmark => {
       const name = landmark.name.normalize('NFKC').toLowerCase();
-      const namesakes = landmarksByName.get(name) ?? [];
-      if (namesakes.some(other => isSamePlace(landmark, other))) {
+      const sameNameLandmarks = landmarksByName.get(name) ?? [];
+      if (sameNameLandmarks.some(other => isSamePlace(landmark, other))) {
         return false;
       }
-      landmarksByName.set(name, [...namesakes, landmark]);
+      landmarksByName.set(name, [...sameNameLandmarks, landmark]);
       return true;
     });
 }

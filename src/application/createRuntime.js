@@ -1,4 +1,5 @@
 import { createStore } from '../store/createStore';
+import { selectHasLoadFailed } from '../store/storageStatusSlice';
 import { handleAccessChange } from './access';
 import {
   cancelOrphanedSummary,
@@ -31,6 +32,10 @@ export function createRuntime(services) {
 
   // A handler never rejects: Android would not finish its headless task.
   const createHandler = (operation, createThunk) => async argument => {
+    // With the app closed, nobody can press Retry.
+    if (selectHasLoadFailed(store.getState()) && !appState.isForeground()) {
+      startRuntime();
+    }
     if (await loading) {
       await dispatchLogged(store.dispatch, operation, createThunk(argument));
       await effects?.waitUntilIdle();
@@ -54,7 +59,9 @@ export function createRuntime(services) {
   }
 
   async function startRuntime() {
-    loading = loading?.then(isLoaded => isLoaded || loadStore()) ?? loadStore();
+    if (loading === null || selectHasLoadFailed(store.getState())) {
+      loading = loadStore();
+    }
     await Promise.all([listener && handleSweep(), handleForeground()]);
   }
 

@@ -63,7 +63,11 @@ function matchesWords(post, entries, words) {
   return foldWords(words).some(word => containsWord(foldedText, word));
 }
 
-/** Whether one of the allowlist's `people` or `words` lets `post` through. */
+/**
+ * Whether one of the allowlist's `people` or `words` lets `post` through. A
+ * redacted post counts as a match, because its sender and text are unknown.
+ */
 export const isAllowlisted = (post, entries, { people, words }) =>
-  (people.length > 0 && matchesPeople(post, entries, people)) ||
-  (words.length > 0 && matchesWords(post, entries, words));
+  (people.length > 0 &&
+    (post.isRedacted || matchesPeople(post, entries, people))) ||
+  (words.length > 0 && (post.isRedacted || matchesWords(post, entries, words)));

@@ -1,7 +1,7 @@
 import { normalizeName, parseSender } from './senders';
 import { foldQuery } from './textSearch';
 
-export const MAX_ALLOWLIST_ENTRY_COUNT = 200;
+const MAX_ALLOWLIST_ENTRY_COUNT = 200;
 const MAX_INPUT_LENGTH = 60;
 
 export const SIGN_IN_WORDS = [

@@ -21,13 +21,13 @@ export function appendEvents(list, events) {
   return result;
 }
 
-const markCollected = (list, event) =>
-  replaceItem(list, event, [{ ...event, action: 'collected' }]);
-
 export default createPlainReducer(createList, {
-  [postCaptured.type]: (list, { newEvents, recollectedEvents }) =>
-    appendEvents(recollectedEvents.reduce(markCollected, list), newEvents),
+  [postCaptured.type]: (list, { action, newEvents, changedEvents }) => {
+    const changeAction = (events, event) =>
+      replaceItem(events, event, [{ ...event, action }]);
+    return appendEvents(changedEvents.reduce(changeAction, list), newEvents);
+  },
 
   [retentionApplied.type]: (list, { eventCutoff }) =>
-    filterItems(list, event => event.postedAt >= eventCutoff),
+    filterItems(list, event => (event.seenAt ?? event.postedAt) >= eventCutoff),
 });

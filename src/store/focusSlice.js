@@ -32,11 +32,11 @@ export default createPlainReducer(() => INITIAL_FOCUS, {
 
   [focusChecked.type]: (focus, { now }) => getEffectiveFocus(focus, now),
 
-  [postCaptured.type]: (focus, { action, newEvents, recollectedEvents, now }) =>
+  [postCaptured.type]: (focus, { action, newEvents, changedEvents, now }) =>
     countFocusEvents(
       focus,
       action,
-      newEvents.length + recollectedEvents.length,
+      newEvents.length + changedEvents.length,
       now,
     ),
 });

@@ -17,8 +17,8 @@ const slice = createSlice({
   },
 });
 
-export const selectIsLoaded = state =>
-  state.storageStatus.loadStatus === 'ready';
+export const selectHasLoadFailed = ({ storageStatus: { loadStatus } }) =>
+  loadStatus !== 'loading' && loadStatus !== 'ready';
 
 export const { loadStatusChanged, saveFinished } = slice.actions;
 export default slice.reducer;

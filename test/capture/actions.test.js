@@ -90,6 +90,14 @@ describe('group summaries', () => {
     expect(app.getActiveKeys()).toEqual(['summary']);
   });
 
+  it('leaves a summary that arrives alone long after a collected child', async () => {
+    const app = await startApp();
+    await app.post(child);
+    await app.advanceTime(61_000);
+    await app.post(summary);
+    expect(app.getActiveKeys()).toEqual(['summary']);
+  });
+
   it('leaves a summary while a child that was not stored is active', async () => {
     const app = await startApp();
     await app.post(summary);

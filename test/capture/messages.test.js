@@ -101,3 +101,39 @@ it('prefers a duplicate to a loss for messages with no sentAt', async () => {
   await postAfter(app, 5000, [message, message]);
   expect(app.getRecords()).toHaveLength(4);
 });
+
+it('stores each message that has no text once', async () => {
+  const app = await startApp();
+  const messages = [createMessage(null), createMessage(null, 1), SECOND];
+  await app.post({
+    key: 'chat',
+    text: 'Photo',
+    messages: messages.slice(0, 1),
+  });
+  await postAfter(app, 40_000, messages);
+  expect(app.getTexts()).toEqual(['Photo', 'Attachment', 'See you']);
+});
+
+it.each([
+  ['is older than the oldest event', { sentAt: START_TIME - 120 * DAY_MS }, {}],
+  [
+    'has a newly saved sender',
+    { senderName: '+358 40 1234567', senderUri: 'tel:+358401234567' },
+    { senderName: 'Mira' },
+  ],
+])(
+  'does not restore a deleted message that %s',
+  async (_, fields, repostedFields) => {
+    const app = await startApp();
+    await postAfter(app, 0, [{ ...FIRST, ...fields }]);
+    await app.dispatch(deleteRow('chat'));
+    await postAfter(app, DAY_MS, [{ ...FIRST, ...fields, ...repostedFields }]);
+    expect(app.getTexts()).toEqual([]);
+  },
+);
+
+it('dates a message whose sentAt is in seconds at its post', async () => {
+  const app = await startApp();
+  await postAfter(app, 0, [{ ...FIRST, sentAt: START_TIME / 1000 }]);
+  expect(app.getEvents()).toMatchObject([{ postedAt: START_TIME }]);
+});

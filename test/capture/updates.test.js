@@ -116,3 +116,31 @@ it('updates a record in a sealed chunk', async () => {
   await app.restart();
   expect(app.getTexts().filter(text => text !== 'Other')).toEqual(['Second']);
 });
+
+it('keeps the stored text when an update repeats only the title', async () => {
+  const app = await startApp();
+  await postAfter(app, 0, 'Paid €900');
+  await postAfter(app, 5 * SECOND_MS, null);
+  expect(app.getTexts()).toEqual(['Paid €900']);
+});
+
+it('counts an allowed notification as hidden when its update is hidden', async () => {
+  const app = await startApp({
+    focusMode: 'hide_all',
+    dataset: { allowlist: { words: ['outage'] } },
+  });
+  await postAfter(app, 0, 'Outage');
+  await postAfter(app, 30 * SECOND_MS, 'Resolved');
+  expect(app.getActions()).toEqual(['hidden']);
+  expect(app.getState().focus.hiddenCount).toBe(1);
+});
+
+it('stores a version once when a sweep delivered it before older ones', async () => {
+  const app = await startApp();
+  for (const version of [2, 1, 2]) {
+    await postAfter(app, 0, `Version ${version}`, {
+      postedAt: START_TIME + version,
+    });
+  }
+  expect(app.getTexts()).toEqual(['Version 1', 'Version 2']);
+});

@@ -2,7 +2,7 @@ import { createSimulator } from '../../dev/simulator/createSimulator';
 import { createRuntime } from '../../src/application/createRuntime';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/durations';
 import { getItems } from '../../src/store/chunkedList';
-import { selectIsLoaded } from '../../src/store/storageStatusSlice';
+import { selectHasLoadFailed } from '../../src/store/storageStatusSlice';
 import { flushPromises, START_TIME } from '../support/startApp';
 import {
   createFaultyStorage,
@@ -25,8 +25,10 @@ const getItemTexts = getList => [
  * Returns `{violations, callCount}`.
  */
 export async function runScenario(steps, faults) {
-  const disk = createFaultyStorage(faults);
-  const model = createModel(() => new Set(getItemTexts(disk.readItems)));
+  const faultyStorage = createFaultyStorage(faults);
+  const model = createModel(
+    () => new Set(getItemTexts(faultyStorage.readItems)),
+  );
   const { simulator, createServices } = createSimulator({
     getRealTime: () => START_TIME,
   });
@@ -36,7 +38,7 @@ export async function runScenario(steps, faults) {
   let store;
 
   async function startProcess() {
-    const processConnection = disk.openConnection();
+    const processConnection = faultyStorage.openConnection();
     const services = {
       ...createServices(),
       storage: processConnection.storage,
@@ -133,12 +135,15 @@ export async function runScenario(steps, faults) {
     while (
       !store ||
       connection.hasCrashed ||
-      !selectIsLoaded(store.getState())
+      selectHasLoadFailed(store.getState())
     ) {
       await startProcess();
     }
     await runStep(operations);
     model.checkStorage();
   }
-  return { violations: model.violations, callCount: disk.getCallCount() };
+  return {
+    violations: model.violations,
+    callCount: faultyStorage.getCallCount(),
+  };
 }

@@ -80,3 +80,18 @@ it.each([
 ])('rejects the person %j', (input, error) => {
   expect(parsePerson(input, allowlist.people)).toEqual({ error });
 });
+
+it.each([
+  [['code'], 'allowed'],
+  [[], 'hidden'],
+])(
+  'under Hide All with the words %j, a redacted post is %s',
+  async (words, action) => {
+    const app = await startApp({
+      focusMode: 'hide_all',
+      dataset: { allowlist: { words } },
+    });
+    await app.post({ text: 'Sensitive content hidden', isRedacted: true });
+    expect(app.getActions()).toEqual([action]);
+  },
+);

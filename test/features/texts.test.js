@@ -94,3 +94,15 @@ it('stays in the app when the user refuses the prompt a second time', async () =
   await app.dispatch(requestPermissionOrOpenSettings('contacts'));
   expect(app.simulator.getPhoneState().systemPage).toBeNull();
 });
+
+it('keeps the order of simultaneous messages when one sender is saved', async () => {
+  await app.post({
+    messages: [
+      createMessage('First'),
+      createMessage('Second', 0, { senderName: 'Ben' }),
+    ],
+  });
+  expect(getCounts()).toEqual({ contacts: 0, unknown: 1 });
+  await app.simulator.setContacts([{ displayName: 'Mira', phoneNumbers: [] }]);
+  expect(app.getRows()).toMatchObject([{ record: { text: 'Second' } }]);
+});

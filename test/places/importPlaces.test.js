@@ -64,7 +64,7 @@ Restrooms skipped (access=customers): 1
 Landmarks kept: 2`);
 });
 
-it('merges nearby namesakes into the most prominent landmark', () => {
+it('merges nearby sameNameLandmarks into the most prominent landmark', () => {
   runImporter(getFixturePath('overpass.json'));
   expect(readOutput('landmarks.json')).toMatchObject([
     { name: 'Museo', kind: 'Museum', aliases: ['The Museum'], lat: 10.0021 },

@@ -63,6 +63,17 @@ it('leaves posts in the status bar after a failed read, until Retry', async () =
   expect(app.getTexts()).toEqual(['Hello']);
 });
 
+it('retries a failed read at the next post while the app is closed', async () => {
+  const app = await startApp();
+  await app.simulator.setForeground(false);
+  await app.simulator.setFault('storageRead', true);
+  await app.restart();
+  await app.post({ text: 'One' });
+  await app.simulator.setFault('storageRead', false);
+  await app.post({ text: 'Two' });
+  expect(app.getTexts().sort()).toEqual(['One', 'Two']);
+});
+
 it('writes nothing over a newer format version', async () => {
   const entries = { version: '2', settings: '{"renamed":true}' };
   const app = await startWithEntries({}, entries);
@@ -137,6 +148,7 @@ it('keeps only the newer copy of a record that a crash left in two chunks', asyn
     { isCommitPartial: 'true', 'notifications:1': JSON.stringify([newerCopy]) },
   );
   expect(app.getTexts()).toEqual(['Updated']);
+  expect(await app.readStorage()).toMatchObject({ isCommitPartial: 'false' });
   await app.dispatch(deleteRow(newerCopy.key));
   await app.restart();
   expect(app.getTexts()).toEqual([]);

@@ -1,8 +1,12 @@
 import { isExempt, isGroupSummary } from '../../domain/capture/classifyPost';
 import { normalizePayload } from '../../domain/capture/normalizePayload';
+import { MINUTE_MS } from '../../domain/durations';
 import { logFailure } from '../logFailure';
 import { cancelAfterCommit } from './cancelAfterCommit';
 import { recordPost } from './recordPost';
+
+// A summary that arrives later than this after a child may have its own content.
+const SUMMARY_WINDOW_MS = MINUTE_MS;
 
 /**
  * Records a listener payload, then cancels it unless it is allowed. No timer
@@ -21,9 +25,11 @@ export const captureNotification =
     let shouldCancel = dispatch(recordPost(post, isSweep, now)) !== 'allowed';
     if (isGroupSummary(post)) {
       captureMemory.summaries.set(groupKey, { key, postedAt });
-      shouldCancel &&= captureMemory.cancelledGroups.get(groupKey);
+      const removedAt =
+        captureMemory.childRemovalTimes.get(groupKey) ?? -Infinity;
+      shouldCancel &&= Math.abs(now - removedAt) <= SUMMARY_WINDOW_MS;
     } else if (!shouldCancel) {
-      captureMemory.cancelledGroups.set(groupKey, false);
+      captureMemory.childRemovalTimes.set(groupKey, -Infinity);
     }
     await (shouldCancel
       ? cancelAfterCommit(post, dependencies)
@@ -37,12 +43,12 @@ export const captureNotification =
 export const cancelOrphanedSummary =
   ({ key, groupKey }) =>
   async (dispatch, getState, dependencies) => {
-    const { summaries, cancelledGroups } = dependencies.captureMemory;
+    const { summaries, childRemovalTimes } = dependencies.captureMemory;
     const summary = summaries.get(groupKey);
     if (!groupKey || summary?.key === key) {
       return;
     }
-    cancelledGroups.set(groupKey, true);
+    childRemovalTimes.set(groupKey, dependencies.clock.getTime());
     if (summary) {
       await cancelAfterCommit(summary, dependencies);
     }

@@ -26,6 +26,6 @@ export const createCaptureMemory = () => ({
   identities: createBoundedMap(),
   // groupKey → `{key, postedAt}` of the group's summary
   summaries: createBoundedMap(),
-  // groupKey → whether we cancelled a child since one was last allowed
-  cancelledGroups: createBoundedMap(),
+  // groupKey → when we last cancelled a child, unless one was allowed since
+  childRemovalTimes: createBoundedMap(),
 });

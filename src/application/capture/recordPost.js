@@ -3,6 +3,7 @@ import { isGroupSummary } from '../../domain/capture/classifyPost';
 import { extractEntries } from '../../domain/capture/extractEntries';
 import {
   identifyEntries,
+  isSuperseded,
   recoverIdentity,
 } from '../../domain/capture/identifyEntries';
 import { planCapture } from '../../domain/capture/planCapture';
@@ -43,11 +44,9 @@ export const recordPost =
     });
 
     const records = selectRow(state, post.key)?.records ?? [];
-    const identity = identifyEntries(
-      post,
-      entries,
-      captureMemory.identities.get(post.key) ?? recoverIdentity(records, post),
-    );
+    const previous =
+      captureMemory.identities.get(post.key) ?? recoverIdentity(records, post);
+    const identity = identifyEntries(post, entries, previous);
     const contactIndex = getContactIndex(state.device.contacts);
     const { appLabel } = rule;
     const plan = planCapture(
@@ -75,6 +74,8 @@ export const recordPost =
     if (isSummary) {
       return requestedAction;
     }
-    captureMemory.identities.set(post.key, identity);
+    if (!isSuperseded(post, previous)) {
+      captureMemory.identities.set(post.key, identity);
+    }
     return plan.action;
   };

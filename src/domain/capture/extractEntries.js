@@ -1,6 +1,12 @@
 import { parseSender } from '../senders';
 
-function createEntry(post, { text, sentAt, senderName, senderUri }) {
+const ATTACHMENT_TEXT = 'Attachment';
+
+function createEntry(
+  post,
+  { text, sentAt, senderName, senderUri },
+  substituteText,
+) {
   // The title of a group conversation names the group, not the sender.
   const isTitleSender = post.isMessage && post.conversationTitle === null;
   const sender = parseSender(
@@ -9,7 +15,8 @@ function createEntry(post, { text, sentAt, senderName, senderUri }) {
   );
   return {
     title: post.conversationTitle ?? post.title ?? sender.senderName ?? '',
-    text: text ?? '',
+    text: text ?? substituteText ?? '',
+    isTextSubstituted: text === null,
     sentAt: sentAt ?? null,
     senderName: sender.senderName,
     senderNumber: sender.senderNumber,
@@ -24,14 +31,15 @@ export function extractEntries(post) {
   if (post.messages.length === 0) {
     return [createEntry(post, { text: post.text })];
   }
-  // An attachment has no text of its own; the post's text describes the newest.
+  // The post's text describes only its newest message.
   const newest = post.messages[post.messages.length - 1];
   return post.messages
-    .filter(
-      message =>
-        !message.isOutgoing && (message.text !== null || message === newest),
-    )
+    .filter(message => !message.isOutgoing)
     .map(message =>
-      createEntry(post, { ...message, text: message.text ?? post.text }),
+      createEntry(
+        post,
+        message,
+        message === newest ? post.text : ATTACHMENT_TEXT,
+      ),
     );
 }

@@ -4,9 +4,17 @@ import { hashValues } from '../hashValues';
 const DUPLICATE_WINDOW_MS = 2 * SECOND_MS;
 const UPDATE_WINDOW_MS = 60 * SECOND_MS;
 
-// A conversation's title is excluded, because apps put the message count in it.
-const hashEntry = (post, { senderName, title, text }) =>
-  hashValues([post.key, senderName, post.isMessage ? '' : title, text]);
+/**
+ * Hashes only what stays the same when a message is reposted. Apps put the
+ * message count in the title, and a sender's name changes when it is saved.
+ */
+const hashEntry = (post, entry) =>
+  hashValues([
+    post.key,
+    entry.senderNumber ?? entry.senderName,
+    post.isMessage ? '' : entry.title,
+    entry.isTextSubstituted ? '' : entry.text,
+  ]);
 
 /** Returns the id that the entry's record and event share. */
 export const createEntryId = (post, entry, hash = hashEntry(post, entry)) =>
@@ -36,6 +44,12 @@ export function recoverIdentity(records, post) {
     collectedHash: contentHash,
   };
 }
+
+/** Whether a sweep has already delivered a newer version of `post`. */
+export const isSuperseded = (post, previous) =>
+  previous !== null &&
+  post.postedAt < previous.postedAt &&
+  previous.postedAt - post.postedAt <= UPDATE_WINDOW_MS;
 
 /**
  * Assigns ids to `entries`. A duplicate or an update is a continuation: it

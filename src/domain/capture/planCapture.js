@@ -1,81 +1,14 @@
+import { DAY_MS } from '../durations';
 import { MAX_ENTRY_LENGTH, MAX_RECORD_COUNT } from '../limits';
-import { classifySender } from '../senders';
+import { getEntryTime, planRecords } from './planRecords';
 
-const getEntryTime = (post, entry) =>
-  Math.min(entry.sentAt ?? post.postedAt, post.postedAt);
-
-const createRecord = (
-  { post, appLabel, contactIndex, now },
-  entry,
-  id,
-  isRead,
-) => ({
-  id,
-  key: post.key,
-  packageName: post.packageName,
-  appLabel,
-  title: entry.title,
-  text: entry.text,
-  postedAt: getEntryTime(post, entry),
-  capturedAt: now,
-  category: post.category,
-  isRead,
-  isMessage: post.isMessage,
-  senderName: entry.senderName,
-  senderNumber: entry.senderNumber,
-  senderKind: classifySender(entry, contactIndex),
-  isWorkProfile: post.isWorkProfile,
-  contentIntentAvailable: post.contentIntentAvailable,
-});
+const NO_RECORDS = { records: [], replacedRecord: null, storedIds: [] };
 
 function isStorable({ title, text, senderName }) {
   const length = title.length + text.length;
   return (
     length > 0 && Math.max(length, senderName?.length ?? 0) <= MAX_ENTRY_LENGTH
   );
-}
-
-/** Whether the entry has no record because the user deleted or hid it. */
-function wasDiscarded({ post, entries, identity, isSweep }, index, event) {
-  if (!post.isMessage) {
-    return identity.isContinuation
-      ? identity.collectedHash === identity.contentHash
-      : event?.action === 'collected';
-  }
-  if (event?.action !== 'hidden') {
-    return event?.action === 'collected';
-  }
-  // A sweep finds a hidden message last in its post only if the cancel failed.
-  const isStillActive = isSweep && index === entries.length - 1;
-  return !isStillActive && event.id === identity.ownIds[index];
-}
-
-function planRecords(capture, lookups) {
-  const { post, entries, identity } = capture;
-  const plan = { records: [], replacedRecord: null, storedIds: [] };
-  entries.forEach((entry, index) => {
-    const id = identity.ids[index];
-    const isUpdate = identity.isContinuation && !post.isMessage;
-    const stored = lookups.findRecord(
-      id,
-      isUpdate ? -Infinity : getEntryTime(post, entry),
-    );
-    if (!stored) {
-      if (wasDiscarded(capture, index, lookups.eventsById.get(id))) {
-        return;
-      }
-      plan.records.push(createRecord(capture, entry, id, false));
-    } else if (isUpdate) {
-      const isSameText =
-        stored.title === entry.title && stored.text === entry.text;
-      plan.replacedRecord = stored;
-      plan.records.push(
-        createRecord(capture, entry, id, isSameText && stored.isRead),
-      );
-    }
-    plan.storedIds.push(id);
-  });
-  return plan;
 }
 
 const canStore = (post, { records, replacedRecord }, recordCount) =>
@@ -85,7 +18,42 @@ const canStore = (post, { records, replacedRecord }, recordCount) =>
     replacedRecord !== null ||
     recordCount + records.length <= MAX_RECORD_COUNT);
 
-const NO_RECORDS = { records: [], replacedRecord: null, storedIds: [] };
+/** An old message's event expires from `seenAt`, so that it identifies reposts. */
+function createEvent(post, entry, id, action) {
+  const postedAt = getEntryTime(post, entry);
+  const event = { id, packageName: post.packageName, postedAt, action };
+  return post.postedAt - postedAt > DAY_MS
+    ? { ...event, seenAt: post.postedAt }
+    : event;
+}
+
+/** Returns `newEvents`, and the `changedEvents` whose action becomes `action`. */
+function planEvents(
+  { post, entries, identity, isSweep },
+  action,
+  storedIds,
+  eventsById,
+) {
+  const plan = { newEvents: [], changedEvents: [] };
+  if (isSweep && action === 'allowed') {
+    return plan;
+  }
+  const isHiddenUpdate = action === 'hidden' && !post.isMessage;
+  entries.forEach((entry, index) => {
+    const id = identity.ids[index];
+    const event = eventsById.get(id);
+    if (!event) {
+      plan.newEvents.push(createEvent(post, entry, id, action));
+    } else if (
+      isHiddenUpdate
+        ? event.action === 'allowed'
+        : event.action !== action && storedIds.includes(id)
+    ) {
+      plan.changedEvents.push(event);
+    }
+  });
+  return plan;
+}
 
 /**
  * Decides what a post changes in the store.
@@ -93,12 +61,12 @@ const NO_RECORDS = { records: [], replacedRecord: null, storedIds: [] };
  * `capture` is `{post, appLabel, entries, identity, isSweep, contactIndex, now}`
  * and `lookups` is
  * `{eventsById, findRecord(id, minPostedAt), recordCount}`. The returned
- * `action` is `allowed` when `requestedAction` is `collected` and the content
+ * `action` is `allowed` when the given `action` is `collected` and the content
  * cannot be stored.
  */
-export function planCapture(capture, requestedAction, lookups) {
-  const { post, entries, identity, isSweep } = capture;
-  const isCollected = requestedAction === 'collected';
+export function planCapture(capture, action, lookups) {
+  const { post, entries } = capture;
+  const isCollected = action === 'collected';
   const recordPlan = isCollected ? planRecords(capture, lookups) : NO_RECORDS;
   if (
     isCollected &&
@@ -106,22 +74,12 @@ export function planCapture(capture, requestedAction, lookups) {
   ) {
     return planCapture(capture, 'allowed', lookups);
   }
-
-  const action = requestedAction;
-  const newEvents = [];
-  const recollectedEvents = [];
-  entries.forEach((entry, index) => {
-    const id = identity.ids[index];
-    const event = lookups.eventsById.get(id);
-    if (!event) {
-      if (!isSweep || isCollected) {
-        const postedAt = getEntryTime(post, entry);
-        newEvents.push({ id, packageName: post.packageName, postedAt, action });
-      }
-    } else if (event.action !== action && recordPlan.storedIds.includes(id)) {
-      recollectedEvents.push(event);
-    }
-  });
-  const { records, replacedRecord } = recordPlan;
-  return { action, records, replacedRecord, newEvents, recollectedEvents };
+  const { records, replacedRecord, storedIds } = recordPlan;
+  const { newEvents, changedEvents } = planEvents(
+    capture,
+    action,
+    storedIds,
+    lookups.eventsById,
+  );
+  return { action, records, replacedRecord, newEvents, changedEvents };
 }

@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-import { isSameDay } from 'date-fns/isSameDay';
+import { formatPastTime } from '../formatTime';
 import { MAX_RESTROOM_COUNT, RESTROOM_RADIUS_M } from './findNearby';
 import { formatDistance } from './formatDistance';
 
@@ -60,8 +59,7 @@ export function summarizeRestroom({ landmarkName, fee, wheelchair }) {
 }
 
 export function formatResultSummary(count, fetchedAt, now) {
-  const pattern = isSameDay(fetchedAt, now) ? 'HH:mm' : 'd MMM, HH:mm';
-  const time = `Updated ${format(fetchedAt, pattern)}`;
+  const time = `Updated ${formatPastTime(fetchedAt, now)}`;
   if (count === 0) {
     return time;
   }

@@ -12,7 +12,7 @@ import { formatLongDate } from '../../domain/formatTime';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useNow from '../../hooks/useNow';
 import useReport from '../../hooks/useReport';
-import { selectSetRuleCount } from '../../store/selectors/rules';
+import { selectCustomRuleCount } from '../../store/selectors/rules';
 import AccessCard from './AccessCard';
 import FocusCard from './FocusCard';
 import InboxFullBanner from './InboxFullBanner';
@@ -24,7 +24,7 @@ const HomeScreen = ({ navigation }) => {
   const styles = useStyles();
   const now = useNow();
   const report = useReport(1, now);
-  const ruleCount = useSelector(selectSetRuleCount);
+  const ruleCount = useSelector(selectCustomRuleCount);
   const openInbox = useCallback(
     () => navigation.navigate('Inbox'),
     [navigation],

@@ -33,6 +33,7 @@ export function splitWrite(entries) {
     return [entries];
   }
   const ordered = entries
+    .filter(([key]) => key !== PARTIAL_COMMIT_KEY)
     .map(entry => ({ entry, ...parseKey(entry[0]) }))
     .sort(
       (a, b) =>

@@ -32,7 +32,7 @@ export function createPersistence(store, engine, onFailure) {
     return true;
   }
 
-  const commit = coalesceCalls(async () => {
+  const queueWrite = coalesceCalls(async () => {
     if (persistor === null || isClearing) {
       return false;
     }
@@ -60,7 +60,7 @@ export function createPersistence(store, engine, onFailure) {
       await new Promise(resolve => {
         persistor = persistStore(store, null, resolve);
       });
-      observeStore(store, STORED_SLICE_SELECTORS, commit);
+      observeStore(store, STORED_SLICE_SELECTORS, queueWrite);
       store.dispatch(loadStatusChanged('ready'));
       return true;
     },
@@ -68,7 +68,7 @@ export function createPersistence(store, engine, onFailure) {
     /** Resolves to whether the state at the time of the call is stored. */
     async commit() {
       const { lineage } = store.getState().notifications;
-      const isSaved = await commit();
+      const isSaved = await queueWrite();
       // The lineage changes when `clear` discards the state.
       return isSaved && lineage === store.getState().notifications.lineage;
     },
@@ -77,7 +77,7 @@ export function createPersistence(store, engine, onFailure) {
     clear: coalesceCalls(async () => {
       isClearing = true;
       try {
-        await commit();
+        await queueWrite();
         await engine.clear(() => {
           store.dispatch(allDataDeleted());
           persistor.flush();

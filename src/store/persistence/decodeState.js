@@ -47,13 +47,13 @@ function getRecoveryValues(corruptKeys, state, defaults) {
  * An item that moved to a newer chunk is stored twice if a commit of several
  * calls was interrupted. Keeps the newer copy.
  */
-function removeStaleCopies(listName, chunks, repair) {
+function removeStaleCopies(listName, chunks, queueRepair) {
   const ids = new Set();
   const isNewestCopy = ({ id }) => ids.size < ids.add(id).size;
   for (const chunk of chunks.slice().reverse()) {
     const items = chunk.items.filter(isNewestCopy);
     if (items.length < chunk.items.length) {
-      chunk.items = repair(formatChunkKey(listName, chunk.id), items);
+      chunk.items = queueRepair(formatChunkKey(listName, chunk.id), items);
     }
   }
 }
@@ -73,14 +73,14 @@ export function decodeState(entries) {
   const corruptKeys = [];
   let isCommitPartial = false;
 
-  const repair = (key, value) => {
+  const queueRepair = (key, value) => {
     repairs.set(key, JSON.stringify(value));
     return value;
   };
-  const quarantine = (key, json, replacement) => {
+  const quarantineValue = (key, json, replacement) => {
     corruptKeys.push(key);
     repairs.set(`${QUARANTINE_PREFIX}:${key}:${hashValues([json])}`, json);
-    return repair(key, replacement);
+    return queueRepair(key, replacement);
   };
 
   for (const [key, json] of entries) {
@@ -88,7 +88,7 @@ export function decodeState(entries) {
     const value = parseJson(json);
     if (key === VERSION_KEY) {
       if (!Number.isInteger(value)) {
-        quarantine(key, json, FORMAT_VERSION);
+        quarantineValue(key, json, FORMAT_VERSION);
       } else if (value > FORMAT_VERSION) {
         throw new NewerFormatError(
           `version must be at most ${FORMAT_VERSION}, received ${value}`,
@@ -98,14 +98,14 @@ export function decodeState(entries) {
       isCommitPartial = value !== false;
     } else if (VALUE_VALIDATORS.has(key)) {
       const isValid = VALUE_VALIDATORS.get(key)(value);
-      state[key] = isValid ? value : quarantine(key, json, defaults[key]);
+      state[key] = isValid ? value : quarantineValue(key, json, defaults[key]);
     } else if (LIST_VALIDATORS.has(name) && Number.isInteger(chunkId)) {
       const isItem = LIST_VALIDATORS.get(name);
       const isList = Array.isArray(value);
       const items =
         isList && value.every(isItem)
           ? value
-          : quarantine(key, json, isList ? value.filter(isItem) : []);
+          : quarantineValue(key, json, isList ? value.filter(isItem) : []);
       chunksByList.get(name).push({ id: chunkId, items });
     }
   }
@@ -113,14 +113,17 @@ export function decodeState(entries) {
   chunksByList.forEach((chunks, name) => {
     chunks.sort((a, b) => a.id - b.id);
     if (isCommitPartial) {
-      removeStaleCopies(name, chunks, repair);
+      removeStaleCopies(name, chunks, queueRepair);
     }
     state[name] = createList(chunks);
   });
+  if (isCommitPartial) {
+    queueRepair(PARTIAL_COMMIT_KEY, false);
+  }
   if (corruptKeys.length > 0) {
     const values = getRecoveryValues(corruptKeys, state, defaults);
     for (const [name, value] of Object.entries(values)) {
-      state[name] = repair(name, value);
+      state[name] = queueRepair(name, value);
     }
   }
   return { state, repairs };

@@ -1,5 +1,4 @@
 import { MAX_RECORD_COUNT } from '../../domain/limits';
-import { memoizeByReference } from '../../domain/memoizeByReference';
 import { getRetentionCutoff, isRecordExpired } from '../../domain/retention';
 import { getItems } from '../chunkedList';
 import { getInboxIndex } from './inboxIndex';
@@ -13,18 +12,18 @@ function createGroup(rowSet) {
   return { packageName, appLabel, rows, unreadCount };
 }
 
-const getGroups = memoizeByReference(notifications =>
-  Array.from(
-    getInboxIndex(notifications).appsByPackage.values(),
-    app => (app.group ??= createGroup(app.rows)),
-  ).sort((a, b) => compareRows(a.rows[0], b.rows[0])),
-);
-
 /**
  * Returns `[{packageName, appLabel, rows, unreadCount}]`, with groups and rows
  * newest first. Unchanged groups and rows keep their references.
  */
-export const selectInboxGroups = state => getGroups(state.notifications);
+export function selectInboxGroups(state) {
+  const index = getInboxIndex(state.notifications);
+  index.groups ??= Array.from(
+    index.appsByPackage.values(),
+    app => (app.group ??= createGroup(app.rows)),
+  ).sort((a, b) => compareRows(a.rows[0], b.rows[0]));
+  return index.groups;
+}
 
 export const selectRow = (state, key) =>
   getInboxIndex(state.notifications).rowsByKey.get(key);

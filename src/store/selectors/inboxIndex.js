@@ -18,6 +18,22 @@ function findUpperBound(records, postedAt) {
   return low;
 }
 
+const countUnread = record => (record === null || record.isRead ? 0 : 1);
+
+/** Replaces `removed` with `added` in `row`; either can be null. */
+function spliceRecord(row, removed, added) {
+  const { records } = row;
+  const end = findUpperBound(records, (removed ?? added).postedAt);
+  if (removed === null) {
+    records.splice(end, 0, added);
+  } else if (added === null) {
+    records.splice(records.lastIndexOf(removed, end - 1), 1);
+  } else {
+    records[records.lastIndexOf(removed, end - 1)] = added;
+  }
+  row.unreadRecordCount += countUnread(added) - countUnread(removed);
+}
+
 function detachRow(index, row) {
   const { packageName } = row.record;
   const app = index.appsByPackage.get(packageName);
@@ -65,17 +81,22 @@ function updateIndex(index, removedRecords, addedRecords) {
     return row;
   };
 
-  for (const record of removedRecords.reverse()) {
-    const row = getDraftRow(record.key);
-    const lastIndex = findUpperBound(row.records, record.postedAt) - 1;
-    row.records.splice(row.records.lastIndexOf(record, lastIndex), 1);
-    row.unreadRecordCount -= record.isRead ? 0 : 1;
-  }
+  // A changed record keeps its index among records that have the same time.
+  const removedById = new Map(
+    removedRecords.map(record => [record.id, record]),
+  );
+  const deletedRecords = new Set(removedRecords.reverse());
   for (const record of addedRecords) {
-    const row = getDraftRow(record.key);
-    row.records.splice(findUpperBound(row.records, record.postedAt), 0, record);
-    row.unreadRecordCount += record.isRead ? 0 : 1;
+    const removed = removedById.get(record.id);
+    const isInPlace =
+      removed?.postedAt === record.postedAt && deletedRecords.delete(removed);
+    spliceRecord(getDraftRow(record.key), isInPlace ? removed : null, record);
   }
+  deletedRecords.forEach(record =>
+    spliceRecord(getDraftRow(record.key), record, null),
+  );
+
+  index.groups = null;
   draftRows.forEach(row => {
     if (row.records.length === 0) {
       index.rowsByKey.delete(row.key);
@@ -94,9 +115,14 @@ function updateIndex(index, removedRecords, addedRecords) {
  * A row is `{key, record, records, earlierCount, isUnread}`, where `record` is
  * the newest. A changed row is a new object, but `records` (oldest first) is
  * shared between its versions, so a long conversation is never copied.
- * `row.searchText` and `app.group` are caches that the selectors fill.
+ * `row.searchText`, `app.group` and `groups` are caches that the selectors fill.
  */
 export const getInboxIndex = createListIndex(
-  () => ({ rowsByKey: new Map(), appsByPackage: new Map(), unreadCount: 0 }),
+  () => ({
+    rowsByKey: new Map(),
+    appsByPackage: new Map(),
+    unreadCount: 0,
+    groups: null,
+  }),
   updateIndex,
 );

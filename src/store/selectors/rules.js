@@ -19,5 +19,5 @@ export const selectInstalledRules = createSelector(
 );
 
 /** Counts the installed apps that do not follow focus. */
-export const selectSetRuleCount = state =>
+export const selectCustomRuleCount = state =>
   selectInstalledRules(state).filter(rule => rule.mode !== 'follow').length;
