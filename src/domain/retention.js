@@ -7,7 +7,5 @@ export const EVENT_RETENTION_DAYS = 90;
 export const getRetentionCutoff = (retentionDays, now) =>
   subDays(now, retentionDays).getTime();
 
-export const isRecordExpired = (record, cutoff) => record.capturedAt < cutoff;
-
 export const isRetentionDue = (ranAt, now) =>
   ranAt === null || ranAt > now || !isSameDay(ranAt, now);

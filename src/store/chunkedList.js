@@ -5,6 +5,8 @@
  * Versions whose `sealed` differ only by appended chunks share `sealedEpoch`.
  */
 
+import { memoizeByReference } from '../domain/memoizeByReference';
+
 const NO_ITEMS = [];
 
 const assembleList = (lineage, chunks) => ({
@@ -71,6 +73,22 @@ export const mapItems = (list, mapItem) =>
 export const filterItems = (list, isKept) =>
   transformChunks(list, items => items.filter(isKept));
 
+/**
+ * Returns `dropExpired(list, cutoff)`, which removes the items whose
+ * `getTime(item)` precedes `cutoff` and skips chunks that have none.
+ */
+export function createExpiryFilter(getTime) {
+  const getMinTime = memoizeByReference(items =>
+    Math.min(...items.map(getTime)),
+  );
+  return (list, cutoff) =>
+    transformChunks(list, items =>
+      getMinTime(items) >= cutoff
+        ? items
+        : items.filter(item => getTime(item) >= cutoff),
+    );
+}
+
 export const dropOldestChunk = list =>
   assembleList(list.lineage, getChunks(list).slice(1));
 
@@ -96,6 +114,9 @@ export function replaceItem(list, item, replacements) {
 
 /** Returns `[{id, previousItems, items}]` for chunks that differ by reference. */
 export function diffChunks(previousList, list) {
+  if (previousList === list) {
+    return [];
+  }
   const sharedCount =
     previousList.sealedEpoch === list.sealedEpoch
       ? Math.min(previousList.sealed.length, list.sealed.length)

@@ -1,9 +1,9 @@
 import { MAX_EVENT_COUNT } from '../domain/limits';
 import {
   appendItems,
+  createExpiryFilter,
   createList,
   dropOldestChunk,
-  filterItems,
   replaceItem,
 } from './chunkedList';
 import { createPlainReducer } from './createPlainReducer';
@@ -21,6 +21,10 @@ export function appendEvents(list, events) {
   return result;
 }
 
+const dropExpiredEvents = createExpiryFilter(
+  event => event.seenAt ?? event.postedAt,
+);
+
 export default createPlainReducer(createList, {
   [postCaptured.type]: (list, { action, newEvents, changedEvents }) => {
     const changeAction = (events, event) =>
@@ -29,5 +33,5 @@ export default createPlainReducer(createList, {
   },
 
   [retentionApplied.type]: (list, { eventCutoff }) =>
-    filterItems(list, event => (event.seenAt ?? event.postedAt) >= eventCutoff),
+    dropExpiredEvents(list, eventCutoff),
 });

@@ -1,8 +1,8 @@
 import { createAction } from '@reduxjs/toolkit';
-import { isRecordExpired } from '../domain/retention';
 import { classifySender, getContactIndex } from '../domain/senders';
 import {
   appendItems,
+  createExpiryFilter,
   createList,
   filterItems,
   getItems,
@@ -29,6 +29,10 @@ const fitsChunk = records =>
 
 export const appendRecords = (list, records) =>
   appendItems(list, records, fitsChunk);
+
+export const dropExpiredRecords = createExpiryFilter(
+  record => record.capturedAt,
+);
 
 const setRead = (record, isRead) =>
   record.isRead === isRead ? record : { ...record, isRead };
@@ -72,7 +76,7 @@ export default createPlainReducer(createList, {
   },
 
   [retentionApplied.type]: (list, { recordCutoff }) =>
-    filterItems(list, record => !isRecordExpired(record, recordCutoff)),
+    dropExpiredRecords(list, recordCutoff),
 
   [contactsLoaded.type]: (list, contacts) => {
     const contactIndex = getContactIndex(contacts);

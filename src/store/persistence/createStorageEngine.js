@@ -1,5 +1,6 @@
 import { createList, diffChunks } from '../chunkedList';
 import { splitIntoBatches, splitWrite } from './batches';
+import { createChunkEncoder } from './createChunkEncoder';
 import { decodeState } from './decodeState';
 import {
   FORMAT_VERSION,
@@ -26,6 +27,10 @@ export function createStorageEngine(storage) {
   // Kept until a write succeeds: a failed write may have been partly applied.
   let unwrittenEntries = new Map();
   const emptyChunkKeys = new Set();
+  const lists = LIST_NAMES.map(name => ({
+    name,
+    encodeChunk: createChunkEncoder(),
+  }));
 
   function trackKeys(entries) {
     for (const [key, json] of entries) {
@@ -39,13 +44,13 @@ export function createStorageEngine(storage) {
   }
 
   function encodeChanges(previousState, state) {
-    for (const name of LIST_NAMES) {
+    for (const { name, encodeChunk } of lists) {
       const changes = diffChunks(
         previousState[name] ?? createList(),
         state[name],
       );
       for (const { id, items } of changes) {
-        unwrittenEntries.set(formatChunkKey(name, id), JSON.stringify(items));
+        unwrittenEntries.set(formatChunkKey(name, id), encodeChunk(items));
       }
     }
     for (const name of VALUE_NAMES) {

@@ -1,6 +1,6 @@
 import { MAX_RECORD_COUNT } from '../../domain/limits';
-import { getRetentionCutoff, isRecordExpired } from '../../domain/retention';
-import { getItems } from '../chunkedList';
+import { getRetentionCutoff } from '../../domain/retention';
+import { dropExpiredRecords } from '../notificationsSlice';
 import { getInboxIndex } from './inboxIndex';
 
 export const compareRows = (a, b) => b.record.postedAt - a.record.postedAt;
@@ -38,7 +38,5 @@ export const selectIsInboxFull = state =>
 /** Counts the records that retention would delete at `now`. */
 export function countExpiredRecords(notifications, retentionDays, now) {
   const cutoff = getRetentionCutoff(retentionDays, now);
-  return getItems(notifications).filter(record =>
-    isRecordExpired(record, cutoff),
-  ).length;
+  return notifications.count - dropExpiredRecords(notifications, cutoff).count;
 }
