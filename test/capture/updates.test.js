@@ -137,10 +137,23 @@ it('counts an allowed notification as hidden when its update is hidden', async (
 
 it('stores a version once when a sweep delivered it before older ones', async () => {
   const app = await startApp();
-  for (const version of [2, 1, 2]) {
-    await postAfter(app, 0, `Version ${version}`, {
-      postedAt: START_TIME + version,
-    });
-  }
+  const postVersion = version =>
+    postAfter(app, 0, `Version ${version}`, { postedAt: START_TIME + version });
+  await app.simulator.setFault('listenerDisconnected', true);
+  await postVersion(2);
+  await app.simulator.setFault('listenerDisconnected', false);
+  await postVersion(1);
+  await postVersion(2);
   expect(app.getTexts()).toEqual(['Version 1', 'Version 2']);
 });
+
+it.each([null, 'msg'])(
+  'recognises a duplicate of category %s after the clock moved backwards',
+  async category => {
+    const app = await startApp();
+    await postAfter(app, 0, 'First', { category });
+    await postAfter(app, -30 * SECOND_MS, 'Second', { category });
+    await postAfter(app, SECOND_MS, 'Second', { category });
+    expect(app.getTexts()).toEqual(['First', 'Second']);
+  },
+);

@@ -46,7 +46,7 @@ export const recordPost =
     const records = selectRow(state, post.key)?.records ?? [];
     const previous =
       captureMemory.identities.get(post.key) ?? recoverIdentity(records, post);
-    const identity = identifyEntries(post, entries, previous);
+    const identity = identifyEntries(post, entries, previous, isSweep);
     const contactIndex = getContactIndex(state.device.contacts);
     const { appLabel } = rule;
     const plan = planCapture(

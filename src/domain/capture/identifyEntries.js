@@ -47,7 +47,8 @@ export function recoverIdentity(records, post) {
 
 /** Whether a sweep has already delivered a newer version of `post`. */
 export const isSuperseded = (post, previous) =>
-  previous !== null &&
+  !post.isMessage &&
+  previous?.isSweep === true &&
   post.postedAt < previous.postedAt &&
   previous.postedAt - post.postedAt <= UPDATE_WINDOW_MS;
 
@@ -56,7 +57,7 @@ export const isSuperseded = (post, previous) =>
  * inherits the ids of `previous`, the identity of the key's previous post.
  * `collectedHash` is the `contentHash` last collected under those ids.
  */
-export function identifyEntries(post, entries, previous) {
+export function identifyEntries(post, entries, previous, isSweep) {
   const hashes = entries.map(entry => hashEntry(post, entry));
   const ownIds = numberRepeatedIds(
     entries.map((entry, index) => createEntryId(post, entry, hashes[index])),
@@ -74,6 +75,7 @@ export function identifyEntries(post, entries, previous) {
   return {
     postedAt: post.postedAt,
     isMessage: post.isMessage,
+    isSweep,
     isContinuation,
     ownIds,
     ids: isContinuation ? previous.ids : ownIds,
