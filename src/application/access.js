@@ -3,13 +3,10 @@ import { snackbarShown } from '../store/snackbarSlice';
 import { sweepNotifications } from './capture/captureNotification';
 import { logFailure } from './logFailure';
 
-/** Resolves to the listener's access status. */
 export const refreshAccessStatus =
   () =>
   async (dispatch, getState, { listener }) => {
-    const status = await listener.getAccessStatus();
-    dispatch(accessStatusChanged(status));
-    return status;
+    dispatch(accessStatusChanged(await listener.getAccessStatus()));
   };
 
 export const handleAccessChange = status => async dispatch => {

@@ -13,15 +13,19 @@ export const refreshDevice =
   () =>
   (dispatch, getState, { appState, clock, listener }) => {
     dispatch(focusChecked({ now: clock.getTime() }));
+    // A headless start needs only the permission that the indicator depends on.
+    const isForeground = appState.isForeground();
     const steps = {
       commit: commitState(),
-      refreshLocationPermission: refreshPermission('location'),
       ...(listener && {
-        refreshAccessStatus: refreshAccessStatus(),
         refreshNotificationPermission: refreshPermission('notifications'),
       }),
+      ...(isForeground && {
+        refreshLocationPermission: refreshPermission('location'),
+      }),
       ...(listener &&
-        appState.isForeground() && {
+        isForeground && {
+          refreshAccessStatus: refreshAccessStatus(),
           refreshContacts: refreshPermission('contacts'),
           refreshInstalledApps: refreshInstalledApps(),
           applyRetention: applyRetentionIfDue(),

@@ -68,3 +68,14 @@ it.each([{ text: 'Hello' }, { messages: [createMessage('Hello')] }])(
     expect(app.getActions()).toEqual(['collected']);
   },
 );
+
+it('reads the access status when the app opens, not at a headless start', async () => {
+  const app = await startApp();
+  await app.simulator.setForeground(false);
+  await app.simulator.setAccessGranted(false);
+  await app.restart();
+  expect(app.getState().device.accessStatus).toBeNull();
+
+  await app.simulator.setForeground(true);
+  expect(app.getState().device.accessStatus).toBe('denied');
+});
