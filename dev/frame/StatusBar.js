@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import Plane from 'lucide-react-native/icons/plane';
 import Wifi from 'lucide-react-native/icons/wifi';
+import { formatClockTime } from '../../src/domain/formatTime';
 import usePhone from '../browser/usePhone';
 import { isAirplaneMode } from '../simulator/airplaneMode';
 import StatusIcons from './StatusIcons';
@@ -11,7 +11,7 @@ export default function StatusBar({ panelToggle }) {
   const NetworkIcon = isAirplaneMode(faults) ? Plane : Wifi;
   return (
     <div className="status-bar simulator-ui">
-      <time>{format(time, 'HH:mm')}</time>
+      <time>{formatClockTime(time)}</time>
       {platform === 'android' && <StatusIcons />}
       <span className="status-system">
         <NetworkIcon size={15} />

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/durations';
+import { formatClockTime } from '../../src/domain/formatTime';
 import usePhone from '../browser/usePhone';
 import Button from '../components/Button';
 import Section from '../components/Section';
@@ -28,7 +29,7 @@ export default function ClockSection() {
       {platform === 'android' &&
         (digest ? (
           <Button variant="tonal" onClick={advanceToDigest}>
-            Jump to the digest at {format(digest.firesAt, 'HH:mm')}
+            Jump to the digest at {formatClockTime(digest.firesAt)}
           </Button>
         ) : (
           <p className="hint">Turn the app’s digest on to jump to its time.</p>

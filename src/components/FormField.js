@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../hooks/createThemedStyles';
 import AppText from './AppText';
+import FieldError from './FieldError';
 
 /** Shows `label` above a control and `error` below it. */
 const FormField = ({ label, error, style, children, ...viewProps }) => (
@@ -10,11 +11,7 @@ const FormField = ({ label, error, style, children, ...viewProps }) => (
       {label}
     </AppText>
     {children}
-    {error ? (
-      <AppText role="alert" aria-live="polite" variant="caption" color="error">
-        {error}
-      </AppText>
-    ) : null}
+    <FieldError message={error} />
   </View>
 );
 

@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import usePlaceSearch from '../../hooks/usePlaceSearch';
 import AppText from '../AppText';
+import FieldError from '../FieldError';
 import ListRow from '../ListRow';
 import SearchField from '../SearchField';
 
@@ -27,16 +28,7 @@ const PlaceSearch = ({ value, error, onSelect, ...fieldProps }) => {
         onSubmitEditing={() => places?.length > 0 && selectPlace(places[0])}
         {...fieldProps}
       />
-      {message ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="error"
-        >
-          {message}
-        </AppText>
-      ) : null}
+      <FieldError message={message} />
       {places?.length === 0 && !searchError && (
         <AppText
           role="status"

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
+import { formatClockTime } from '../formatTime';
 import { buildSharedMapUrl } from '../places/mapLinks';
 
 const FULL_PATTERN = 'EEEE d MMMM yyyy, HH:mm';
@@ -18,7 +19,7 @@ export function formatStart(startsAt, now) {
 /** Adds to the time what a weekday and a day of the month leave open. */
 export function formatShortStart(startsAt, now) {
   if (isSameMonth(startsAt, now)) {
-    return format(startsAt, 'HH:mm');
+    return formatClockTime(startsAt);
   }
   return format(
     startsAt,
