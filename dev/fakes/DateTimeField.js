@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { memo, useState } from 'react';
-import DateTimeBox from '../../src/components/places/DateTimeBox';
+import DateTimeBox from '../../src/components/forms/DateTimeBox';
 import useTheme from '../../src/hooks/useTheme';
 
 const FIELD_STYLE = { position: 'relative', display: 'flex', flexGrow: 1 };

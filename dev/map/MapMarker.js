@@ -1,8 +1,8 @@
 import L from 'leaflet';
 import { memo, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
+import Touchable from '../../src/components/controls/Touchable';
 import MapPin, { PIN_SIZE } from '../../src/components/places/MapPin';
-import Touchable from '../../src/components/Touchable';
 
 const MapMarker = ({ map, pin, onPress }) => {
   const { id, lat, lon, label, icon, isSelected } = pin;

@@ -3,7 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { memo } from 'react';
 import { Platform } from 'react-native';
-import DateTimeBox from '../components/places/DateTimeBox';
+import DateTimeBox from '../components/forms/DateTimeBox';
 
 /** Edits the date or the time of `value` (epoch ms) with the system's picker. */
 const DateTimeField = ({ mode, value, label, onChange }) => {

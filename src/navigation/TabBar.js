@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import SnackbarAnchor from '../components/SnackbarAnchor';
+import SnackbarAnchor from '../components/feedback/SnackbarAnchor';
 import createThemedStyles from '../hooks/createThemedStyles';
 import { selectUnreadCount } from '../store/selectors/inbox';
 import TabBarItem from './TabBarItem';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../components/AppText';
-import Icon from '../components/Icon';
-import Touchable from '../components/Touchable';
+import Touchable from '../components/controls/Touchable';
+import AppText from '../components/typography/AppText';
+import Icon from '../components/typography/Icon';
 import createThemedStyles from '../hooks/createThemedStyles';
 
 const MAX_BADGE_COUNT = 99;

@@ -2,8 +2,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo } from 'react';
 import { formatNumber } from '../../domain/formatCount';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import Button from '../Button';
-import FadeInView from '../FadeInView';
+import Button from '../controls/Button';
+import FadeInView from '../layout/FadeInView';
 
 /** Floats over a list that is holding back `arrivalCount` arrivals. */
 const ArrivalsButton = ({ arrivalCount, onPress }) => {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../AppText';
+import AppText from '../typography/AppText';
 
 const GestureHint = () => (
   <AppText variant="caption" color="muted" style={useStyles().hint}>

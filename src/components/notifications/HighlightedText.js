@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { getExcerpt, PREVIEW_LINE_COUNT } from '../../domain/inbox/rowText';
 import { findMatchRanges } from '../../domain/textSearch';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../AppText';
+import AppText from '../typography/AppText';
 
 /** Marks the matches of `foldedQuery` in the whole text or in its excerpt. */
 const HighlightedText = ({ text, foldedQuery, isExpanded, ...textProps }) => {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { buildRowItems } from '../../domain/inbox/listItems';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useNow from '../../hooks/useNow';
-import CardSlice from '../CardSlice';
+import CardSlice from '../layout/CardSlice';
 import ArrivalsButton from './ArrivalsButton';
 import GestureHint from './GestureHint';
 import NotificationRow from './NotificationRow';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { isRecordTruncated } from '../../domain/inbox/rowText';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
 import getReadToggle from './getReadToggle';
 import RowAvatar from './RowAvatar';
 import RowDetails from './RowDetails';

@@ -4,9 +4,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { getInitials } from '../../domain/getInitials';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import AppIcon from '../AppIcon';
-import AppText from '../AppText';
-import Icon from '../Icon';
+import AppIcon from '../apps/AppIcon';
+import AppText from '../typography/AppText';
+import Icon from '../typography/Icon';
 import { AVATAR_SIZE } from './rowMetrics';
 
 /** The app's icon or, with `showsSender`, the sender's initials. */

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import { findMatchingRecord } from '../../store/selectors/inboxSearch';
-import AppText from '../AppText';
+import AppText from '../typography/AppText';
 import EarlierRecord from './EarlierRecord';
 
 /** Returns the newest `limit` earlier records, and an older one that matches. */

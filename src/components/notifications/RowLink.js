@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Pressable } from 'react-native-gesture-handler';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../AppText';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import AppText from '../typography/AppText';
+import Icon from '../typography/Icon';
 
 const RowLink = ({ label, icon, ...touchableProps }) => (
   <Touchable component={Pressable} style={useStyles().link} {...touchableProps}>

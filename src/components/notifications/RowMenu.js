@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import { memo } from 'react';
 import { getRecordTitle } from '../../domain/inbox/rowText';
-import Menu from '../Menu';
+import Menu from '../overlays/Menu';
 import getReadToggle from './getReadToggle';
 import RowAvatar from './RowAvatar';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatRelativeTime } from '../../domain/formatTime';
 import { getRecordBody, getRecordTitle } from '../../domain/inbox/rowText';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../AppText';
+import AppText from '../typography/AppText';
 import HighlightedText from './HighlightedText';
 
 /** The title, app, time and text of a row's newest record. */

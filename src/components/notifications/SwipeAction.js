@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../AppText';
-import Icon from '../Icon';
+import AppText from '../typography/AppText';
+import Icon from '../typography/Icon';
 
 export const SWIPE_ACTION_WIDTH = 88;
 

@@ -2,8 +2,8 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../domain/formatCount';
-import Button from '../Button';
-import Screen from '../Screen';
+import Button from '../controls/Button';
+import Screen from '../layout/Screen';
 
 /** A `Screen` whose header has the unread count and "Mark all read". */
 const UnreadScreen = ({

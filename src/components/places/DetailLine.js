@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../AppText';
-import Icon from '../Icon';
+import AppText from '../typography/AppText';
+import Icon from '../typography/Icon';
 
 /** Renders nothing without `text`. */
 const DetailLine = ({ icon, text }) => {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import Icon from '../Icon';
+import Icon from '../typography/Icon';
 
 /** The side of the square that a map centres on a pin's point. */
 export const PIN_SIZE = 48;

@@ -4,7 +4,7 @@ import {
   projectPoint,
   unprojectOffset,
 } from '../../domain/places/plotProjection';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
 import DistanceRings from './DistanceRings';
 import MapPin, { PIN_SIZE } from './MapPin';
 

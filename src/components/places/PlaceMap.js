@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useServices from '../../hooks/useServices';
-import AppText from '../AppText';
+import AppText from '../typography/AppText';
 
 // Leaves room for the content below the map on a small phone.
 const MAX_WINDOW_SHARE = 0.32;

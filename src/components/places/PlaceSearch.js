@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { Keyboard, View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import usePlaceSearch from '../../hooks/usePlaceSearch';
-import AppText from '../AppText';
-import FieldError from '../FieldError';
-import ListRow from '../ListRow';
-import SearchField from '../SearchField';
+import FieldError from '../forms/FieldError';
+import SearchField from '../forms/SearchField';
+import ListRow from '../layout/ListRow';
+import AppText from '../typography/AppText';
 
 /** A search field with its results. Other props go to the field. */
 const PlaceSearch = ({ value, error, onSelect, ...fieldProps }) => {

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
-import IconButton from '../../components/IconButton';
-import TextField from '../../components/TextField';
+import IconButton from '../../components/controls/IconButton';
+import TextField from '../../components/forms/TextField';
 
 /** `onAdd(input)` returns an error message, or nothing when it added the input. */
 const AddField = ({ addLabel, onAdd, ...fieldProps }) => {

@@ -1,8 +1,8 @@
 import { memo, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import AppText from '../../components/AppText';
-import ListRow from '../../components/ListRow';
-import SearchField from '../../components/SearchField';
+import SearchField from '../../components/forms/SearchField';
+import ListRow from '../../components/layout/ListRow';
+import AppText from '../../components/typography/AppText';
 import { searchContacts } from '../../domain/searchContacts';
 
 const MAX_ROW_COUNT = 30;

@@ -5,7 +5,7 @@ import {
   openAccessSettings,
   reconnectListener,
 } from '../../application/access';
-import Banner from '../../components/Banner';
+import Banner from '../../components/feedback/Banner';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const ACCESS_PROBLEMS = {

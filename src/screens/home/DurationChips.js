@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Chip from '../../components/Chip';
+import Chip from '../../components/controls/Chip';
 import { FOCUS_DURATIONS_MINUTES } from '../../domain/focus';
 import { formatCount } from '../../domain/formatCount';
 import createThemedStyles from '../../hooks/createThemedStyles';

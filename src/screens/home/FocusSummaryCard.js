@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import Pill from '../../components/Pill';
+import Button from '../../components/controls/Button';
+import Pill from '../../components/feedback/Pill';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
 import { MINUTE_MS } from '../../domain/durations';
 import { formatNumber } from '../../domain/formatCount';
 import { formatMinutes } from '../../domain/formatTime';

@@ -5,9 +5,9 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import Touchable from '../../components/Touchable';
+import Touchable from '../../components/controls/Touchable';
+import AppText from '../../components/typography/AppText';
+import Icon from '../../components/typography/Icon';
 import { FOCUS_MODES } from '../../domain/focus';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useTheme from '../../hooks/useTheme';

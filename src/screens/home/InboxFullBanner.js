@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import Banner from '../../components/Banner';
+import Banner from '../../components/feedback/Banner';
 import { selectIsInboxFull } from '../../store/selectors/inbox';
 
 const InboxFullBanner = ({ onOpenInbox }) =>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import Card from '../../components/Card';
-import ListRow from '../../components/ListRow';
+import Card from '../../components/layout/Card';
+import ListRow from '../../components/layout/ListRow';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const MIN_WIDTH = 132;

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import AppCountRow from '../../components/AppCountRow';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import AppCountRow from '../../components/apps/AppCountRow';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
 
 const MAX_APP_COUNT = 3;
 

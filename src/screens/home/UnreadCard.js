@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import AppIcon from '../../components/AppIcon';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Icon from '../../components/Icon';
+import AppIcon from '../../components/apps/AppIcon';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
+import Icon from '../../components/typography/Icon';
 import { formatCount } from '../../domain/formatCount';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import {

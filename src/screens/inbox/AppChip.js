@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Chip from '../../components/Chip';
+import Chip from '../../components/controls/Chip';
 
 /** Pressing the selected chip returns to all apps, whose `packageName` is null. */
 const AppChip = ({ packageName, appLabel, isSelected, onChange }) => (

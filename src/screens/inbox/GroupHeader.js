@@ -3,11 +3,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import IconButton from '../../components/IconButton';
-import Pill from '../../components/Pill';
-import Touchable from '../../components/Touchable';
+import IconButton from '../../components/controls/IconButton';
+import Touchable from '../../components/controls/Touchable';
+import Pill from '../../components/feedback/Pill';
+import AppText from '../../components/typography/AppText';
+import Icon from '../../components/typography/Icon';
 import { formatNumber } from '../../domain/formatCount';
 import createThemedStyles from '../../hooks/createThemedStyles';
 

@@ -3,8 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useDispatch } from 'react-redux';
 import { clearApp } from '../../application/inbox';
-import AppIcon from '../../components/AppIcon';
-import Menu from '../../components/Menu';
+import AppIcon from '../../components/apps/AppIcon';
+import Menu from '../../components/overlays/Menu';
 import { formatCount, formatNumber } from '../../domain/formatCount';
 import { rowsMarked } from '../../store/notificationsSlice';
 

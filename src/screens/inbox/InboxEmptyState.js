@@ -3,7 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
 
 const NO_MATCH = {
   icon: SearchX,

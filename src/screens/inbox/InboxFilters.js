@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
-import Chip from '../../components/Chip';
-import SearchField from '../../components/SearchField';
+import Chip from '../../components/controls/Chip';
+import SearchField from '../../components/forms/SearchField';
 import { memoizeByReference } from '../../domain/memoizeByReference';
 import { foldText } from '../../domain/textSearch';
 import createThemedStyles from '../../hooks/createThemedStyles';

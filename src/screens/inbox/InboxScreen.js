@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import NotificationList from '../../components/notifications/NotificationList';
 import UnreadScreen from '../../components/notifications/UnreadScreen';
 import { formatNumber } from '../../domain/formatCount';

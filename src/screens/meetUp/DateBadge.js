@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
+import AppText from '../../components/typography/AppText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const DateBadge = ({ time, isMuted }) => {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import Card from '../../components/Card';
-import RemovableChips from '../../components/RemovableChips';
-import TextField from '../../components/TextField';
+import RemovableChips from '../../components/controls/RemovableChips';
+import TextField from '../../components/forms/TextField';
+import Card from '../../components/layout/Card';
 import FriendsField from './FriendsField';
 
 // The chips follow the input, so that new rows cannot push it under the keyboard.

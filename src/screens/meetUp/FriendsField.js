@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import Chip from '../../components/Chip';
-import TextField from '../../components/TextField';
+import Chip from '../../components/controls/Chip';
+import TextField from '../../components/forms/TextField';
 import { getFriends } from '../../domain/meetUp/meetUpDraft';
 import { getFriendsError } from '../../domain/meetUp/validateMeetUp';
 import createThemedStyles from '../../hooks/createThemedStyles';

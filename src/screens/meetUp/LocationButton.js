@@ -1,7 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { memo } from 'react';
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
+import Banner from '../../components/feedback/Banner';
 import useServices from '../../hooks/useServices';
 
 const MESSAGES = {

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import IconButton from '../../components/IconButton';
-import Screen from '../../components/Screen';
+import IconButton from '../../components/controls/IconButton';
+import Screen from '../../components/layout/Screen';
 import MeetUpMap from './MeetUpMap';
 import PlanActions from './PlanActions';
 import PlanCard from './PlanCard';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import Dialog from '../../components/Dialog';
-import Screen from '../../components/Screen';
+import Screen from '../../components/layout/Screen';
+import Dialog from '../../components/overlays/Dialog';
 import FriendsCard from './FriendsCard';
 import PlaceCard from './PlaceCard';
 import SaveFooter from './SaveFooter';

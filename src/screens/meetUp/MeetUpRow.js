@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Icon from '../../components/Icon';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
+import Icon from '../../components/typography/Icon';
 import {
   formatShortStart,
   summarizeFriends,

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import FormField from '../../components/FormField';
+import FormField from '../../components/forms/FormField';
+import TextField from '../../components/forms/TextField';
+import Card from '../../components/layout/Card';
 import PlaceSearch from '../../components/places/PlaceSearch';
-import TextField from '../../components/TextField';
+import AppText from '../../components/typography/AppText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import LocationButton from './LocationButton';
 import MeetUpMap from './MeetUpMap';

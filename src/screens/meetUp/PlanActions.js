@@ -3,7 +3,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import LocationButton from './LocationButton';
 

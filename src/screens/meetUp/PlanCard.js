@@ -3,9 +3,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import Card from '../../components/layout/Card';
 import DetailLine from '../../components/places/DetailLine';
+import AppText from '../../components/typography/AppText';
 import { formatStart } from '../../domain/meetUp/formatMeetUp';
 import useNow from '../../hooks/useNow';
 

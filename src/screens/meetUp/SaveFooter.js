@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
+import Banner from '../../components/feedback/Banner';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const SaveFooter = ({ status, isLocating, onSave }) => (

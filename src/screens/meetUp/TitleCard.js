@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import FormField from '../../components/FormField';
-import TextField from '../../components/TextField';
+import FormField from '../../components/forms/FormField';
+import TextField from '../../components/forms/TextField';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useServices from '../../hooks/useServices';
 

@@ -1,9 +1,9 @@
 import BellDot from 'lucide-react-native/icons/bell-dot';
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Icon from '../../components/Icon';
+import Button from '../../components/controls/Button';
+import AppText from '../../components/typography/AppText';
+import Icon from '../../components/typography/Icon';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const OnboardingHeader = ({ onSkip }) => {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
-import AppText from '../../components/AppText';
+import AppText from '../../components/typography/AppText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import PanelIllustration from './PanelIllustration';
 

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
-import SnackbarAnchor from '../../components/SnackbarAnchor';
+import Button from '../../components/controls/Button';
+import Banner from '../../components/feedback/Banner';
+import SnackbarAnchor from '../../components/feedback/SnackbarAnchor';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import OnboardingHeader from './OnboardingHeader';
 import OnboardingPanel from './OnboardingPanel';

@@ -2,7 +2,7 @@ import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import Icon from '../../components/Icon';
+import Icon from '../../components/typography/Icon';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import SampleNotification from './SampleNotification';
 

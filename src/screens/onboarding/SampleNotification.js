@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Icon from '../../components/Icon';
-import Pill from '../../components/Pill';
+import Pill from '../../components/feedback/Pill';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
+import Icon from '../../components/typography/Icon';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useTheme from '../../hooks/useTheme';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
+import AppText from '../../components/typography/AppText';
 import { formatNumber } from '../../domain/formatCount';
 import createThemedStyles from '../../hooks/createThemedStyles';
 

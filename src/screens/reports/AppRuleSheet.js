@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import AppIcon from '../../components/AppIcon';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import RuleModeControl from '../../components/RuleModeControl';
-import Sheet from '../../components/Sheet';
+import AppIcon from '../../components/apps/AppIcon';
+import RuleModeControl from '../../components/apps/RuleModeControl';
+import Button from '../../components/controls/Button';
+import Sheet from '../../components/overlays/Sheet';
+import AppText from '../../components/typography/AppText';
 import { formatCount } from '../../domain/formatCount';
 
 const MODE_DESCRIPTIONS = {

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
 import { formatTimeOfDay } from '../../domain/formatTime';
 import HourlyChart from './HourlyChart';
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import AppText from '../../components/AppText';
+import AppText from '../../components/typography/AppText';
 import useTheme from '../../hooks/useTheme';
 
 const CHART_HEIGHT = 104;

@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
-import SegmentedControl from '../../components/SegmentedControl';
+import SegmentedControl from '../../components/controls/SegmentedControl';
+import EmptyState from '../../components/feedback/EmptyState';
+import Screen from '../../components/layout/Screen';
 import AppRuleSheet from './AppRuleSheet';
 import HourlyCard from './HourlyCard';
 import { PERIODS } from './periods';

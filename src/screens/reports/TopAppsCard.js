@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppCountRow from '../../components/AppCountRow';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import AppCountRow from '../../components/apps/AppCountRow';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const TOP_APP_COUNT = 10;

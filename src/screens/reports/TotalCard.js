@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Pill from '../../components/Pill';
+import Pill from '../../components/feedback/Pill';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
 import { formatNumber } from '../../domain/formatCount';
 import { getChangePercent } from '../../domain/reports';
 import createThemedStyles from '../../hooks/createThemedStyles';

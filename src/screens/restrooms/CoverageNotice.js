@@ -2,8 +2,8 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import MapIcon from 'lucide-react-native/icons/map';
 import Toilet from 'lucide-react-native/icons/toilet';
 import { memo } from 'react';
-import Banner from '../../components/Banner';
-import EmptyState from '../../components/EmptyState';
+import Banner from '../../components/feedback/Banner';
+import EmptyState from '../../components/feedback/EmptyState';
 import { RESTROOM_RADIUS_M } from '../../domain/places/findNearby';
 import { formatDistance } from '../../domain/places/formatDistance';
 

@@ -2,8 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { memo } from 'react';
-import Banner from '../../components/Banner';
-import EmptyState from '../../components/EmptyState';
+import Banner from '../../components/feedback/Banner';
+import EmptyState from '../../components/feedback/EmptyState';
 
 const LOCATION_OFF = {
   icon: LocateOff,

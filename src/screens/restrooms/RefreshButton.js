@@ -1,7 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
-import IconButton from '../../components/IconButton';
+import IconButton from '../../components/controls/IconButton';
 import useTheme from '../../hooks/useTheme';
 
 const RefreshButton = ({ isLoading, onPress }) => {

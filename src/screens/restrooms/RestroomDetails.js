@@ -5,8 +5,8 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
 import DetailLine from '../../components/places/DetailLine';
+import AppText from '../../components/typography/AppText';
 import {
   formatDistance,
   formatWalkingTime,

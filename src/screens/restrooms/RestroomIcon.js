@@ -1,6 +1,6 @@
 import Toilet from 'lucide-react-native/icons/toilet';
 import { memo } from 'react';
-import Icon from '../../components/Icon';
+import Icon from '../../components/typography/Icon';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const RestroomIcon = ({ size }) => (

@@ -1,7 +1,7 @@
 import { Fragment, memo } from 'react';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import Divider from '../../components/Divider';
+import Button from '../../components/controls/Button';
+import Card from '../../components/layout/Card';
+import Divider from '../../components/layout/Divider';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import { SEARCH_MAPS_ACTION } from './CoverageNotice';
 import RestroomMap from './RestroomMap';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import ListRow from '../../components/ListRow';
+import ListRow from '../../components/layout/ListRow';
+import AppText from '../../components/typography/AppText';
 import {
   formatDistance,
   formatWalkingTime,

@@ -2,7 +2,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { memo, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { formatRestroomName } from '../../domain/places/formatRestroom';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useBackButton from '../../hooks/useBackButton';

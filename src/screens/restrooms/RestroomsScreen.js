@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import LoadingState from '../../components/LoadingState';
+import LoadingState from '../../components/feedback/LoadingState';
+import Screen from '../../components/layout/Screen';
+import Portal from '../../components/overlays/Portal';
 import PlaceSearch from '../../components/places/PlaceSearch';
-import Portal from '../../components/Portal';
-import Screen from '../../components/Screen';
 import CoverageNotice from './CoverageNotice';
 import LookupFailure from './LookupFailure';
 import RefreshButton from './RefreshButton';

@@ -1,8 +1,8 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Chip from '../../components/Chip';
+import Chip from '../../components/controls/Chip';
+import AppText from '../../components/typography/AppText';
 import { formatVicinity } from '../../domain/places/formatRestroom';
 import createThemedStyles from '../../hooks/createThemedStyles';
 

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppIcon from '../../components/AppIcon';
-import AppText from '../../components/AppText';
-import CardSlice from '../../components/CardSlice';
-import RuleModeControl from '../../components/RuleModeControl';
+import AppIcon from '../../components/apps/AppIcon';
+import RuleModeControl from '../../components/apps/RuleModeControl';
+import CardSlice from '../../components/layout/CardSlice';
+import AppText from '../../components/typography/AppText';
 import { formatNumber } from '../../domain/formatCount';
 import createThemedStyles from '../../hooks/createThemedStyles';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import AppText from '../../components/AppText';
-import CardSlice from '../../components/CardSlice';
-import ListRow from '../../components/ListRow';
+import CardSlice from '../../components/layout/CardSlice';
+import ListRow from '../../components/layout/ListRow';
+import AppText from '../../components/typography/AppText';
 import { formatCount } from '../../domain/formatCount';
 import createThemedStyles from '../../hooks/createThemedStyles';
 

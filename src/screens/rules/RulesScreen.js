@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
-import SearchField from '../../components/SearchField';
+import EmptyState from '../../components/feedback/EmptyState';
+import SearchField from '../../components/forms/SearchField';
+import Screen from '../../components/layout/Screen';
 import RuleRow from './RuleRow';
 import RulesHeader from './RulesHeader';
 import useRules from './useRules';

@@ -2,10 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { deleteAllData } from '../../application/deleteAllData';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import Dialog from '../../components/Dialog';
+import Button from '../../components/controls/Button';
+import Card from '../../components/layout/Card';
+import Dialog from '../../components/overlays/Dialog';
+import AppText from '../../components/typography/AppText';
 
 const DataCard = () => {
   const dispatch = useDispatch();

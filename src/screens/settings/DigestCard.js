@@ -2,12 +2,12 @@ import { memo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { setDigestEnabled } from '../../application/digest';
 import { requestPermissionOrOpenSettings } from '../../application/permissions';
-import Banner from '../../components/Banner';
-import Card from '../../components/Card';
+import SwitchRow from '../../components/controls/SwitchRow';
+import Banner from '../../components/feedback/Banner';
+import Card from '../../components/layout/Card';
 import { formatTimeOfDay } from '../../domain/formatTime';
 import { digestTimeChanged } from '../../store/settingsSlice';
 import PickerField from './PickerField';
-import SwitchRow from './SwitchRow';
 
 const TIME_OPTIONS = Array.from({ length: 24 }, (_, hours) =>
   [0, 15, 30, 45].map(minutes => formatTimeOfDay(hours, minutes)),

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import Button from '../../components/Button';
-import ListRow from '../../components/ListRow';
-import Pill from '../../components/Pill';
+import Button from '../../components/controls/Button';
+import Pill from '../../components/feedback/Pill';
+import ListRow from '../../components/layout/ListRow';
 
 const PROBLEMS = {
   denied: 'Not allowed',

@@ -6,7 +6,7 @@ import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { openAccessSettings } from '../../application/access';
 import { requestPermissionOrOpenSettings } from '../../application/permissions';
-import Card from '../../components/Card';
+import Card from '../../components/layout/Card';
 import PermissionRow from './PermissionRow';
 
 const PERMISSIONS = {

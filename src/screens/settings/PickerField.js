@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { memo } from 'react';
 import { View } from 'react-native';
-import FormField from '../../components/FormField';
+import FormField from '../../components/forms/FormField';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useTheme from '../../hooks/useTheme';
 

@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import Card from '../../components/layout/Card';
+import AppText from '../../components/typography/AppText';
 import { formatCount } from '../../domain/formatCount';
 import { EVENT_RETENTION_DAYS } from '../../domain/retention';
 import { MAX_RETENTION_DAYS } from '../../domain/settings';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText';
-import Screen from '../../components/Screen';
+import Screen from '../../components/layout/Screen';
+import AppText from '../../components/typography/AppText';
 import useServices from '../../hooks/useServices';
 import DataCard from './DataCard';
 import DigestCard from './DigestCard';

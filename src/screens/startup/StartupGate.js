@@ -4,8 +4,8 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import EmptyState from '../../components/EmptyState';
-import LoadingState from '../../components/LoadingState';
+import EmptyState from '../../components/feedback/EmptyState';
+import LoadingState from '../../components/feedback/LoadingState';
 
 const LOAD_ERRORS = {
   read_failed: {

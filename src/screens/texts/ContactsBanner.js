@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useDispatch } from 'react-redux';
 import { dispatchLogged } from '../../application/logFailure';
 import { requestPermissionOrOpenSettings } from '../../application/permissions';
-import Banner from '../../components/Banner';
+import Banner from '../../components/feedback/Banner';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const ContactsBanner = ({ isBlocked }) => {

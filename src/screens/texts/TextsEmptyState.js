@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { dispatchLogged } from '../../application/logFailure';
 import { setRuleMode } from '../../application/rules';
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
 import { selectRule } from '../../store/selectors/rules';
 
 const TITLES = {

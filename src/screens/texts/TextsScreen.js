@@ -1,7 +1,7 @@
 import { memo } from 'react';
+import SegmentedControl from '../../components/controls/SegmentedControl';
 import NotificationList from '../../components/notifications/NotificationList';
 import UnreadScreen from '../../components/notifications/UnreadScreen';
-import SegmentedControl from '../../components/SegmentedControl';
 import { formatNumber } from '../../domain/formatCount';
 import ContactsBanner from './ContactsBanner';
 import TextsEmptyState from './TextsEmptyState';

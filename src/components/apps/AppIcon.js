@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { Image, View } from 'react-native';
+import { getInitials } from '../../domain/getInitials';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import useAppIconUri from '../../hooks/useAppIconUri';
+import AppText from '../typography/AppText';
+
+/** An app's launcher icon, or the initial of `appLabel` if it has none. */
+const AppIcon = ({ packageName, appLabel, size = 36 }) => {
+  const styles = useStyles();
+  const uri = useAppIconUri(packageName);
+  const shape = { width: size, height: size, borderRadius: size * 0.28 };
+  if (uri !== null) {
+    return <Image aria-hidden source={{ uri }} style={shape} />;
+  }
+  return (
+    <View aria-hidden style={[styles.fallback, shape]}>
+      <AppText
+        variant="strong"
+        color="link"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.48, lineHeight: size }}
+      >
+        {getInitials(appLabel, 1)}
+      </AppText>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fallback: { alignItems: 'center', backgroundColor: colors.tint },
+}));
+
+export default memo(AppIcon);

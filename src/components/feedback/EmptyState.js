@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import Button from '../controls/Button';
+import AppText from '../typography/AppText';
+import Icon from '../typography/Icon';
+
+/** Each of `actions` holds the props of a `Button`. */
+const EmptyState = ({ icon, title, message, actions = [], style, testID }) => {
+  const styles = useStyles();
+  return (
+    <View testID={testID} style={[styles.container, style]}>
+      <Icon icon={icon} color="link" size={32} style={styles.icon} />
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="heading"
+        style={styles.text}
+      >
+        {title}
+      </AppText>
+      <AppText color="secondary" style={[styles.text, styles.message]}>
+        {message}
+      </AppText>
+      {actions.map(action => (
+        <Button key={action.label} {...action} />
+      ))}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  icon: {
+    marginBottom: spacing.sm,
+    padding: 20,
+    borderRadius: radius.xl,
+    backgroundColor: colors.tint,
+  },
+  text: { maxWidth: 320, textAlign: 'center' },
+  message: { marginBottom: spacing.md },
+}));
+
+export default memo(EmptyState);

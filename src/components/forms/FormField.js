@@ -1,0 +1,22 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import AppText from '../typography/AppText';
+import FieldError from './FieldError';
+
+/** Shows `label` above a control and `error` below it. */
+const FormField = ({ label, error, style, children, ...viewProps }) => (
+  <View style={[useStyles().field, style]} {...viewProps}>
+    <AppText variant="captionStrong" color="secondary">
+      {label}
+    </AppText>
+    {children}
+    <FieldError message={error} />
+  </View>
+);
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  field: { gap: spacing.sm },
+}));
+
+export default memo(FormField);

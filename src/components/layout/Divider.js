@@ -1,0 +1,11 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import createThemedStyles from '../../hooks/createThemedStyles';
+
+const Divider = ({ style }) => <View style={[useStyles().divider, style]} />;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));
+
+export default memo(Divider);

@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { View } from 'react-native';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import Touchable from '../controls/Touchable';
+import AppText from '../typography/AppText';
+import Icon from '../typography/Icon';
+import Subtitle from '../typography/Subtitle';
+
+/**
+ * Starts with the lucide `icon` or the element `leading`. With `onPress` the
+ * row is a button, and `trailing` defaults to a chevron.
+ */
+const ListRow = ({
+  icon,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  color,
+  style,
+  ...containerProps
+}) => {
+  const styles = useStyles();
+  const isButton = Boolean(containerProps.onPress);
+  const Container = isButton ? Touchable : View;
+  return (
+    <Container style={[styles.row, style]} {...containerProps}>
+      {icon ? <Icon icon={icon} color={color ?? 'link'} size={22} /> : leading}
+      <View style={styles.body}>
+        <AppText variant="strong" color={color}>
+          {title}
+        </AppText>
+        <Subtitle text={subtitle} />
+      </View>
+      {trailing === undefined && isButton ? (
+        <Icon icon={ChevronRight} />
+      ) : (
+        trailing
+      )}
+    </Container>
+  );
+};
+
+const useStyles = createThemedStyles(({ spacing, touchTarget }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: touchTarget,
+  },
+  body: { flex: 1 },
+}));
+
+export default memo(ListRow);
