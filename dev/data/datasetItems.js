@@ -1,4 +1,6 @@
-import { createEntryId } from '../../src/domain/capture/identifyEntries';
+import { isGroupTitle } from '../../src/domain/capture/classifyPost';
+import { createEntryIds } from '../../src/domain/capture/entryIds';
+import { hashValues } from '../../src/domain/hashValues';
 import { deriveRule } from '../../src/domain/rules';
 import {
   classifySender,
@@ -9,6 +11,13 @@ import { DEMO_CONTACTS } from './contacts';
 
 export const getConversationKey = title => `conversation|${title}`;
 
+function createId({ key, postedAt, text, isMessage }) {
+  const post = { key, postedAt, occurredAt: postedAt, messages: [] };
+  const contentHash = hashValues([key, null, text]);
+  const sentAt = isMessage ? postedAt : null;
+  return createEntryIds(post, [{ contentHash, sentAt }])[0];
+}
+
 /** Creates a stored record. One with a `senderName` is a message. */
 export function createRecord(fields) {
   const { app, title, text, postedAt, isRead, senderName = null } = fields;
@@ -16,7 +25,7 @@ export function createRecord(fields) {
   const key = fields.key ?? `0|${app.packageName}|${postedAt}`;
   const sender = parseSender(senderName, null);
   return {
-    id: createEntryId({ key, postedAt, isMessage }, { ...sender, title, text }),
+    id: createId({ key, postedAt, text, isMessage }),
     key,
     ...app,
     title,
@@ -30,12 +39,15 @@ export function createRecord(fields) {
     senderKind: classifySender(sender, getContactIndex(DEMO_CONTACTS)),
     isWorkProfile: false,
     contentIntentAvailable: true,
+    ...(isGroupTitle(title, sender.senderName) && {
+      isGroupConversation: true,
+    }),
   };
 }
 
 /** Creates the event of a post that has no record; `key` makes its id unique. */
 export const createEvent = ({ app, key, postedAt, action }) => ({
-  id: createEntryId({ key, postedAt }, {}),
+  id: createId({ key, postedAt }),
   packageName: app.packageName,
   postedAt,
   action,
@@ -63,5 +75,5 @@ export const createDataset = ({ apps, ruleModes, records, events, now }) => ({
     mode: ruleModes?.get(app) ?? 'follow',
   })),
   settings: { hasCompletedOnboarding: true },
-  history: { retentionRanAt: now },
+  metadata: { retentionRanAt: now },
 });

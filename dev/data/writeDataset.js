@@ -22,10 +22,10 @@ export async function writeDataset(storage, dataset) {
     allowlist: { ...defaults.allowlist, ...dataset.allowlist },
     focus: { ...defaults.focus, ...dataset.focus },
     settings: { ...defaults.settings, ...dataset.settings },
-    history: {
-      ...defaults.history,
+    metadata: {
+      ...defaults.metadata,
       startedAt: events[0]?.postedAt ?? null,
-      ...dataset.history,
+      ...dataset.metadata,
     },
   });
   await engine.write();

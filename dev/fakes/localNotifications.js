@@ -34,7 +34,7 @@ export function scheduleLocalNotification(phone, notification, firesAt) {
 export function createFakeLocalNotifications(phone) {
   const { appProcess, state } = phone;
   return {
-    display: async notification =>
+    displayNotification: async notification =>
       displayLocalNotification(phone, notification),
 
     displayOngoing: async (notification, { action, timeoutMs }) =>

@@ -22,7 +22,7 @@ export function createFakeServices(phone, { getAppIcon, hasPermissionPrompt }) {
     localNotifications: isAndroid ? createFakeLocalNotifications(phone) : null,
     contacts: isAndroid ? createFakeContacts(phone) : null,
     backgroundJob: isAndroid ? createFakeBackgroundJob(phone) : null,
-    clock: { getTime: phone.getTime },
+    clock: { getTime: phone.getTime, is24Hour: () => phone.state.is24Hour },
     appState: createFakeAppState(phone),
     permissions: createFakePermissions(phone, hasPermissionPrompt),
     location: createFakeLocation(phone),

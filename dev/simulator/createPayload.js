@@ -5,6 +5,7 @@ const createMessage = (fields, postedAt) => ({
   sentAt: postedAt,
   senderName: null,
   senderUri: null,
+  senderKey: null,
   isOutgoing: false,
   ...fields,
 });
@@ -22,12 +23,15 @@ export function createPayload(fields, uniqueTime) {
   } = fields;
   return {
     appLabel: getAppLabel(packageName),
+    occurredAt: postedAt,
     groupKey: null,
     title: null,
+    subText: null,
     text: null,
     bigText: null,
     textLines: [],
     conversationTitle: null,
+    isGroupConversation: false,
     category: null,
     flags: 0,
     template: null,
@@ -38,6 +42,7 @@ export function createPayload(fields, uniqueTime) {
     hasFullScreenIntent: false,
     isRedacted: false,
     isFromDefaultSmsApp: packageName === DEFAULT_SMS_APP.packageName,
+    isFromCalendarApp: packageName === APPS.calendar.packageName,
     isWorkProfile: false,
     contentIntentAvailable: true,
     ...fields,

@@ -22,6 +22,7 @@ const createDefaultSnapshot = realTime => ({
   contacts: [],
   location: DEFAULT_LOCATION,
   clockOffsetMs: 0,
+  is24Hour: true,
   lastPostedAt: 0,
   lastDailyJobAt: realTime,
   localNotifications: [],

@@ -36,6 +36,7 @@ export function createSettingsControls(phone) {
     setAccessGranted: addForegroundEvent(systemSettings.setAccessGranted),
     setPermission: addForegroundEvent(systemSettings.setPermission),
     setContacts: addForegroundEvent(contacts => updateState({ contacts })),
+    set24Hour: addForegroundEvent(is24Hour => updateState({ is24Hour })),
     setLocation: addForegroundEvent(location => updateState({ location })),
 
     setForeground: addForegroundEvent(isForeground => {

@@ -44,14 +44,14 @@ async function prepareNotification({ id, title, body, url }, androidOptions) {
   };
 }
 
-async function display(notification, androidOptions) {
+async function displayNotification(notification, androidOptions) {
   await notifee.displayNotification(
     await prepareNotification(notification, androidOptions),
   );
 }
 
 const displayOngoing = (notification, { action, timeoutMs }) =>
-  display(notification, {
+  displayNotification(notification, {
     ongoing: true,
     autoCancel: false,
     onlyAlertOnce: true,
@@ -108,7 +108,7 @@ export function createLocalNotifications() {
   notifee.onForegroundEvent(handleEvent);
 
   return {
-    display,
+    displayNotification,
     displayOngoing,
     dismiss: id => notifee.cancelDisplayedNotification(id),
     scheduleDaily,

@@ -1,6 +1,6 @@
 import { accessStatusChanged, appsChecked } from '../store/deviceSlice';
 import { snackbarShown } from '../store/snackbarSlice';
-import { sweepNotifications } from './capture/captureNotification';
+import { backfillNotifications } from './capture/backfillNotifications';
 import { logFailure } from './logFailure';
 
 export const refreshAccessStatus =
@@ -12,7 +12,7 @@ export const refreshAccessStatus =
 export const handleAccessChange = status => async dispatch => {
   dispatch(accessStatusChanged(status));
   if (status === 'connected') {
-    await dispatch(sweepNotifications());
+    await dispatch(backfillNotifications());
   }
 };
 

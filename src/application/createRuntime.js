@@ -1,14 +1,11 @@
 import { createStore } from '../store/createStore';
 import { selectHasLoadFailed } from '../store/storageStatusSlice';
 import { handleAccessChange } from './access';
-import {
-  cancelOrphanedSummary,
-  captureNotification,
-  sweepNotifications,
-} from './capture/captureNotification';
-import { createCaptureMemory } from './capture/createCaptureMemory';
+import { backfillNotifications } from './capture/backfillNotifications';
+import { cancelOrphanedSummary } from './capture/groupSummaries';
+import { handlePost } from './capture/handlePost';
 import { handleNotificationAction } from './focus';
-import { dispatchLogged, logFailure } from './logFailure';
+import { dispatchAndLogFailure, logFailure } from './logFailure';
 import { refreshDevice } from './refreshDevice';
 import { applyRetention } from './retention';
 import { startEffects } from './startEffects';
@@ -22,9 +19,8 @@ import { startEffects } from './startEffects';
  */
 export function createRuntime(services) {
   const { appState, backgroundJob, listener, localNotifications } = services;
-  const captureMemory = createCaptureMemory();
   const { store, persistence } = createStore(
-    { ...services, captureMemory, contactReads: { latestId: 0 } },
+    { ...services, contactReads: { latestId: 0 } },
     logFailure,
   );
   let loading = null;
@@ -37,7 +33,11 @@ export function createRuntime(services) {
       startRuntime();
     }
     if (await loading) {
-      await dispatchLogged(store.dispatch, operation, createThunk(argument));
+      await dispatchAndLogFailure(
+        store.dispatch,
+        operation,
+        createThunk(argument),
+      );
       await effects?.waitUntilIdle();
     }
   };
@@ -45,15 +45,15 @@ export function createRuntime(services) {
   // A reboot, a force-stop or a clock change invalidates our notifications.
   const syncAfter = createThunk => () => async dispatch => {
     await dispatch(createThunk());
-    effects?.syncAll();
+    effects?.syncOwnNotifications();
   };
   const handleForeground = createHandler('refresh', syncAfter(refreshDevice));
-  const handleSweep = createHandler('sweep', sweepNotifications);
+  const handleBackfill = createHandler('backfill', backfillNotifications);
 
   async function loadStore() {
-    const isLoaded = await persistence.load();
+    const isLoaded = await persistence.load(services.clock.getTime());
     if (isLoaded && listener) {
-      effects = startEffects(store, captureMemory);
+      effects = startEffects(store);
     }
     return isLoaded;
   }
@@ -62,12 +62,12 @@ export function createRuntime(services) {
     if (loading === null || selectHasLoadFailed(store.getState())) {
       loading = loadStore();
     }
-    await Promise.all([listener && handleSweep(), handleForeground()]);
+    await Promise.all([listener && handleBackfill(), handleForeground()]);
   }
 
   appState.onForeground(handleForeground);
   if (listener) {
-    listener.onPosted(createHandler('capture', captureNotification));
+    listener.onPosted(createHandler('capture', handlePost));
     listener.onRemoved(createHandler('cancelSummary', cancelOrphanedSummary));
     listener.onStatusChanged(createHandler('connect', handleAccessChange));
     localNotifications.onAction(

@@ -2,12 +2,14 @@ import { snackbarShown } from '../store/snackbarSlice';
 import { commitState } from './commitState';
 import { logFailure } from './logFailure';
 
-/** The digest and the indicator go as a result of the emptied state. */
+/** `startEffects` observes the reset state and cancels our own notifications. */
 export const deleteAllData =
   () =>
   async (dispatch, getState, { listener, persistence }) => {
+    await listener
+      .clearCaches()
+      .catch(error => logFailure('clearCaches', error));
     try {
-      await listener.clearCaches();
       await persistence.clear();
     } catch (error) {
       logFailure('deleteAllData', error);

@@ -11,6 +11,12 @@ import { requestPermission } from './permissions';
 export const selectDigestCount = state =>
   state.settings.digestEnabled ? selectUnreadCount(state) : 0;
 
+/** `syncDigest` runs when the result of one of these changes. */
+export const DIGEST_SELECTORS = [
+  selectDigestCount,
+  state => state.settings.digestTime,
+];
+
 /** Resolves to whether the digest is on, which needs the notification permission. */
 export const setDigestEnabled = isRequested => async dispatch => {
   const isEnabled =
@@ -34,7 +40,7 @@ export const syncDigest =
     const scheduledAt = await localNotifications.getScheduledTime(DIGEST_ID);
     // Replacing a trigger whose alarm is late would skip that day's digest.
     if (scheduledAt !== null && scheduledAt <= clock.getTime()) {
-      await localNotifications.display(digest);
+      await localNotifications.displayNotification(digest);
     }
     await localNotifications.scheduleDaily(
       digest,

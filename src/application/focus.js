@@ -10,7 +10,7 @@ import {
   focusSummaryDismissed,
 } from '../store/focusSlice';
 import { focusFirstUsed } from '../store/settingsSlice';
-import { sweepNotifications } from './capture/captureNotification';
+import { backfillNotifications } from './capture/backfillNotifications';
 import { commitState } from './commitState';
 import { requestPermission } from './permissions';
 
@@ -27,7 +27,7 @@ export const setFocusMode =
     dispatch(focusModeChanged({ mode, now: clock.getTime() }));
     if (mode !== 'off') {
       await Promise.all([
-        dispatch(sweepNotifications()),
+        dispatch(backfillNotifications()),
         dispatch(requestIndicatorPermission()),
       ]);
     }

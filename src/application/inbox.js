@@ -5,17 +5,14 @@ import {
 } from '../store/notificationsSlice';
 import { selectInboxGroups, selectRow } from '../store/selectors/inbox';
 import { snackbarShown } from '../store/snackbarSlice';
-import { logFailure } from './logFailure';
+import { openRecordSource } from './capture/openRecordSource';
 
 /** Marks the row read and resolves to `thread`, `app` or `unavailable`. */
 export const openRow =
   ({ key, record }) =>
-  (dispatch, getState, { listener }) => {
+  dispatch => {
     dispatch(rowsMarked({ keys: [key], isRead: true }));
-    return listener.openSource(record.packageName, key).catch(error => {
-      logFailure('openSource', error);
-      return 'unavailable';
-    });
+    return dispatch(openRecordSource(record));
   };
 
 const deleteRows = (rows, message) => dispatch => {

@@ -7,7 +7,7 @@ export function logFailure(operation, error) {
 }
 
 /** Dispatches `thunk` and logs its failure instead of rejecting. */
-export async function dispatchLogged(dispatch, operation, thunk) {
+export async function dispatchAndLogFailure(dispatch, operation, thunk) {
   try {
     await dispatch(thunk);
   } catch (error) {

@@ -1,7 +1,7 @@
 import { focusChecked } from '../store/focusSlice';
 import { refreshAccessStatus, refreshInstalledApps } from './access';
 import { commitState } from './commitState';
-import { dispatchLogged } from './logFailure';
+import { dispatchAndLogFailure } from './logFailure';
 import { refreshPermission } from './permissions';
 import { applyRetentionIfDue } from './retention';
 
@@ -33,7 +33,7 @@ export const refreshDevice =
     };
     return Promise.all(
       Object.entries(steps).map(([operation, thunk]) =>
-        dispatchLogged(dispatch, operation, thunk),
+        dispatchAndLogFailure(dispatch, operation, thunk),
       ),
     );
   };

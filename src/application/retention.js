@@ -1,31 +1,39 @@
 import {
   EVENT_RETENTION_DAYS,
+  findClockJump,
   getRetentionCutoff,
   isRetentionDue,
 } from '../domain/retention';
+import { retentionSkipped } from '../store/metadataSlice';
 import { retentionApplied } from '../store/sharedActions';
 import { commitState } from './commitState';
 
 export const applyRetention =
   () =>
-  (dispatch, getState, { clock }) => {
+  async (dispatch, getState, { clock }) => {
+    const { metadata, settings } = getState();
+    if (!settings.hasCompletedOnboarding) {
+      return;
+    }
     const now = clock.getTime();
-    const { retentionDays } = getState().settings;
+    const clockJumpedAt = findClockJump(metadata, now);
     dispatch(
-      retentionApplied({
-        recordCutoff: getRetentionCutoff(retentionDays, now),
-        eventCutoff: getRetentionCutoff(EVENT_RETENTION_DAYS, now),
-        now,
-      }),
+      clockJumpedAt === null
+        ? retentionApplied({
+            recordCutoff: getRetentionCutoff(settings.retentionDays, now),
+            eventCutoff: getRetentionCutoff(EVENT_RETENTION_DAYS, now),
+            now,
+          })
+        : retentionSkipped({ clockJumpedAt, now }),
     );
-    return dispatch(commitState());
+    await dispatch(commitState());
   };
 
 /** Runs as a background job, so that it finishes if the user leaves the app. */
 export const applyRetentionIfDue =
   () =>
   async (dispatch, getState, { backgroundJob, clock }) => {
-    if (isRetentionDue(getState().history.retentionRanAt, clock.getTime())) {
+    if (isRetentionDue(getState().metadata.retentionRanAt, clock.getTime())) {
       await backgroundJob.runJob(() => dispatch(applyRetention()));
     }
   };

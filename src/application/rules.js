@@ -1,5 +1,5 @@
 import { ruleChanged } from '../store/rulesSlice';
-import { sweepNotifications } from './capture/captureNotification';
+import { backfillNotifications } from './capture/backfillNotifications';
 import { commitState } from './commitState';
 
 export const setRuleMode =
@@ -8,7 +8,7 @@ export const setRuleMode =
     const updatedAt = clock.getTime();
     dispatch(ruleChanged({ packageName, appLabel, mode, updatedAt }));
     if (mode === 'collect') {
-      await dispatch(sweepNotifications());
+      await dispatch(backfillNotifications());
     }
     await dispatch(commitState());
   };

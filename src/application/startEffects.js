@@ -1,19 +1,19 @@
 import { coalesceCalls } from '../store/coalesceCalls';
 import { observeStore } from '../store/observeStore';
-import { sweepNotifications } from './capture/captureNotification';
-import { selectDigestCount, syncDigest } from './digest';
+import { backfillNotifications } from './capture/backfillNotifications';
+import { DIGEST_SELECTORS, syncDigest } from './digest';
 import { syncIndicator } from './focus';
-import { dispatchLogged } from './logFailure';
+import { dispatchAndLogFailure } from './logFailure';
 
 /**
  * Keeps the digest, the indicator and the status bar in step with the loaded
- * `store`. Returns `{syncAll, waitUntilIdle}`.
+ * `store`. Returns `{syncOwnNotifications, waitUntilIdle}`.
  */
-export function startEffects(store, captureMemory) {
+export function startEffects(store) {
   const runs = new Set();
   const createEffect = (operation, createThunk) => {
     const startRun = coalesceCalls(() =>
-      dispatchLogged(store.dispatch, operation, createThunk()),
+      dispatchAndLogFailure(store.dispatch, operation, createThunk()),
     );
     return () => {
       const run = startRun();
@@ -25,13 +25,9 @@ export function startEffects(store, captureMemory) {
   };
   const updateDigest = createEffect('syncDigest', syncDigest);
   const updateIndicator = createEffect('syncIndicator', syncIndicator);
-  const startSweep = createEffect('sweep', sweepNotifications);
+  const startBackfill = createEffect('backfill', backfillNotifications);
 
-  observeStore(
-    store,
-    [selectDigestCount, state => state.settings.digestTime],
-    updateDigest,
-  );
+  observeStore(store, DIGEST_SELECTORS, updateDigest);
   observeStore(
     store,
     [
@@ -43,18 +39,12 @@ export function startEffects(store, captureMemory) {
   );
   observeStore(store, [state => state.storageStatus.hasSaveFailed], state => {
     if (!state.storageStatus.hasSaveFailed) {
-      startSweep();
+      startBackfill();
     }
   });
-  // The lineage changes when all data is deleted.
-  observeStore(
-    store,
-    [state => state.notifications.lineage],
-    captureMemory.identities.clear,
-  );
 
   return {
-    syncAll() {
+    syncOwnNotifications() {
       updateDigest();
       updateIndicator();
     },

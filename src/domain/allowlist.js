@@ -56,8 +56,8 @@ function matchesPeople(post, entries, people) {
 }
 
 function matchesWords(post, entries, words) {
-  const { title, conversationTitle, text, collapsedText } = post;
-  const texts = new Set([title, conversationTitle, text, collapsedText]);
+  const { title, conversationTitle, text, subText } = post;
+  const texts = new Set([title, conversationTitle, text, subText]);
   entries.forEach(entry => texts.add(entry.text));
   const foldedText = foldText(Array.from(texts).join('\0'));
   return foldWords(words).some(word => containsWord(foldedText, word));

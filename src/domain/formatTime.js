@@ -7,22 +7,29 @@ const DAYS_PER_WEEK = 7;
 // Shortly after midnight, "3 h" says more than "Yesterday".
 const RECENT_HOUR_COUNT = 6;
 
-export const formatClockTime = time => format(time, 'HH:mm');
+/** `formatTimeOfDay(21, 5, is24Hour)` is "21:05" or "9:05 PM". */
+export function formatTimeOfDay(hours, minutes, is24Hour = true) {
+  const padDigits = value => String(value).padStart(2, '0');
+  return is24Hour
+    ? `${padDigits(hours)}:${padDigits(minutes)}`
+    : `${hours % 12 || 12}:${padDigits(minutes)} ${hours < 12 ? 'AM' : 'PM'}`;
+}
+
+export function formatClockTime(time, is24Hour) {
+  const date = new Date(time);
+  return formatTimeOfDay(date.getHours(), date.getMinutes(), is24Hour);
+}
 
 /** Returns "09:12" on the day of `now`, and "6 Jan, 09:12" on another day. */
-export const formatPastTime = (time, now) =>
+export const formatPastTime = (time, now, is24Hour) =>
   differenceInCalendarDays(now, time) === 0
-    ? formatClockTime(time)
-    : `${format(time, 'd MMM')}, ${formatClockTime(time)}`;
-
-/** `formatTimeOfDay(9, 5)` is "09:05". */
-export const formatTimeOfDay = (hours, minutes) =>
-  [hours, minutes].map(part => String(part).padStart(2, '0')).join(':');
+    ? formatClockTime(time, is24Hour)
+    : `${format(time, 'd MMM')}, ${formatClockTime(time, is24Hour)}`;
 
 export const formatLongDate = time => format(time, 'EEEE d MMMM');
 
 /** Returns "now", "2 min", "3 h", "Yesterday", "Mon" or "7 Jan". */
-export function formatRelativeTime(time, now) {
+export function formatElapsedTime(time, now) {
   const elapsedMs = now - time;
   if (elapsedMs < MINUTE_MS) {
     return 'now';

@@ -1,5 +1,4 @@
-import MurmurHash3 from 'imurmurhash';
+import cyrb53 from 'cyrb53';
 
-/** Returns a base-36, 32-bit hash of `values`. Stored ids depend on it. */
-export const hashValues = values =>
-  MurmurHash3(values.join('\0')).result().toString(36);
+/** Returns a base-36, 53-bit hash of `values`. Stored ids depend on it. */
+export const hashValues = values => cyrb53(values.join('\0')).toString(36);

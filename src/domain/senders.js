@@ -26,12 +26,14 @@ export function normalizeName(name) {
 }
 
 /** Returns `{senderName, senderNumber}`; the number has digits only. */
-export function parseSender(name, uri) {
+export function parseSender(name, uri, key) {
   const senderName = (name && normalizeName(name)) || null;
   const uriNumber = uri?.match(TEL_URI)?.[1].replace(PERCENT_ESCAPES, '');
-  const isNameNumber =
-    senderName !== null && PHONE_NUMBER.test(convertDigits(senderName));
-  const number = uriNumber ?? (isNameNumber ? senderName : null);
+  const number =
+    uriNumber ??
+    [senderName, key].find(
+      text => text && PHONE_NUMBER.test(convertDigits(text)),
+    );
   return {
     senderName,
     senderNumber: (number && extractDigits(number)) || null,

@@ -4,9 +4,9 @@ import { logFailure } from '../application/logFailure';
 import { memoizeByReference } from '../domain/memoizeByReference';
 import useServices from './useServices';
 
-// Deleting all data removes the icon files and changes the lineage.
+// Deleting all data removes the icon files and changes the listIdentity.
 const getIconCache = memoizeByReference(() => new Map());
-const selectIconCache = state => getIconCache(state.notifications.lineage);
+const selectIconCache = state => getIconCache(state.notifications.listIdentity);
 
 function requestIcon(listener, packageName) {
   const entry = { uri: null };

@@ -5,10 +5,10 @@ import { selectReport } from '../store/selectors/events';
 /** Returns the report of the last `dayCount` days; see `selectReport`. */
 export default function useReport(dayCount, now) {
   const events = useSelector(state => state.events);
-  const history = useSelector(state => state.history);
+  const metadata = useSelector(state => state.metadata);
   const rules = useSelector(state => state.rules);
   return useMemo(
-    () => selectReport({ events, history, rules }, dayCount, now),
-    [events, history, rules, dayCount, now],
+    () => selectReport({ events, metadata, rules }, dayCount, now),
+    [events, metadata, rules, dayCount, now],
   );
 }

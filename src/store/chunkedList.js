@@ -1,7 +1,7 @@
 /**
  * An immutable list held as `sealed` chunks plus a `tail`, so that an append
  * copies and stores one small chunk. A chunk is `{id, items}`, and ids ascend.
- * All versions of one list share the `lineage` object, which keys its indexes.
+ * All versions of one list share the `listIdentity` object, which keys its indexes.
  * Versions whose `sealed` differ only by appended chunks share `sealedEpoch`.
  */
 
@@ -9,8 +9,8 @@ import { memoizeByReference } from '../domain/memoizeByReference';
 
 const NO_ITEMS = [];
 
-const assembleList = (lineage, chunks) => ({
-  lineage,
+const assembleList = (listIdentity, chunks) => ({
+  listIdentity,
   sealedEpoch: {},
   sealed: chunks.slice(0, -1).filter(chunk => chunk.items.length > 0),
   tail: chunks[chunks.length - 1] ?? { id: 0, items: NO_ITEMS },
@@ -64,7 +64,7 @@ function transformChunks(list, transformItems) {
   });
   return areItemsEqual(chunks, transformed)
     ? list
-    : assembleList(list.lineage, transformed);
+    : assembleList(list.listIdentity, transformed);
 }
 
 export const mapItems = (list, mapItem) =>
@@ -90,7 +90,7 @@ export function createExpiryFilter(getTime) {
 }
 
 export const dropOldestChunk = list =>
-  assembleList(list.lineage, getChunks(list).slice(1));
+  assembleList(list.listIdentity, getChunks(list).slice(1));
 
 /**
  * Replaces `item`, which must be in `list`, with zero or one `replacements`.

@@ -32,12 +32,12 @@ export default createPlainReducer(() => INITIAL_DEVICE, {
 
   [contactsLoaded.type]: (device, contacts) => ({ ...device, contacts }),
 
-  [postCaptured.type]: (device, { rule }) =>
-    device.uninstalledPackages.includes(rule.packageName)
+  [postCaptured.type]: (device, { post }) =>
+    device.uninstalledPackages.includes(post.packageName)
       ? {
           ...device,
           uninstalledPackages: device.uninstalledPackages.filter(
-            packageName => packageName !== rule.packageName,
+            packageName => packageName !== post.packageName,
           ),
         }
       : device,

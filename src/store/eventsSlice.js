@@ -26,10 +26,10 @@ const dropExpiredEvents = createExpiryFilter(
 );
 
 export default createPlainReducer(createList, {
-  [postCaptured.type]: (list, { action, newEvents, changedEvents }) => {
-    const changeAction = (events, event) =>
-      replaceItem(events, event, [{ ...event, action }]);
-    return appendEvents(changedEvents.reduce(changeAction, list), newEvents);
+  [postCaptured.type]: (list, { newEvents, eventChanges }) => {
+    const applyChange = (events, { previous, event }) =>
+      replaceItem(events, previous, [event]);
+    return appendEvents(eventChanges.reduce(applyChange, list), newEvents);
   },
 
   [retentionApplied.type]: (list, { eventCutoff }) =>

@@ -32,11 +32,14 @@ export default createPlainReducer(() => INITIAL_FOCUS, {
 
   [focusChecked.type]: (focus, { now }) => getEffectiveFocus(focus, now),
 
-  [postCaptured.type]: (focus, { action, newEvents, changedEvents, now }) =>
+  [postCaptured.type]: (focus, { action, newEvents, eventChanges, now }) =>
     countFocusEvents(
       focus,
       action,
-      newEvents.length + changedEvents.length,
+      newEvents.length +
+        eventChanges.filter(
+          ({ previous, event }) => previous.action !== event.action,
+        ).length,
       now,
     ),
 });

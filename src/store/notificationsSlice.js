@@ -7,7 +7,6 @@ import {
   filterItems,
   getItems,
   mapItems,
-  replaceItem,
 } from './chunkedList';
 import { createPlainReducer } from './createPlainReducer';
 import {
@@ -46,12 +45,7 @@ export const rowsDeleted = createAction('notifications/rowsDeleted');
 export const recordsRestored = createAction('notifications/recordsRestored');
 
 export default createPlainReducer(createList, {
-  // An updated record moves to the tail, so a sealed chunk never grows.
-  [postCaptured.type]: (list, { records, replacedRecord }) =>
-    appendRecords(
-      replacedRecord ? replaceItem(list, replacedRecord, []) : list,
-      records,
-    ),
+  [postCaptured.type]: (list, { records }) => appendRecords(list, records),
 
   [rowsMarked.type]: (list, { keys, isRead }) => {
     const keySet = new Set(keys);

@@ -3,9 +3,10 @@ import allowlist from './allowlistSlice';
 import device from './deviceSlice';
 import events from './eventsSlice';
 import focus from './focusSlice';
-import history from './historySlice';
 import meetUps from './meetUpsSlice';
+import metadata from './metadataSlice';
 import notifications from './notificationsSlice';
+import quarantine from './quarantineSlice';
 import restroomCache from './restroomCacheSlice';
 import rules from './rulesSlice';
 import settings from './settingsSlice';
@@ -18,9 +19,10 @@ const reduceSlices = combineReducers({
   device,
   events,
   focus,
-  history,
   meetUps,
+  metadata,
   notifications,
+  quarantine,
   restroomCache,
   rules,
   settings,

@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import { deriveRule } from '../domain/rules';
 import { createPlainReducer } from './createPlainReducer';
 import { postCaptured } from './sharedActions';
 
@@ -14,6 +15,9 @@ export const ruleChanged = createAction('rules/ruleChanged');
 
 export default createPlainReducer(() => [], {
   [ruleChanged.type]: mergeRule,
-  [postCaptured.type]: (rules, { rule, isRuleChanged }) =>
-    isRuleChanged ? mergeRule(rules, rule) : rules,
+  [postCaptured.type]: (rules, { post, now }) => {
+    const stored = rules.find(rule => rule.packageName === post.packageName);
+    const rule = deriveRule(stored, post, now);
+    return rule === stored ? rules : mergeRule(rules, rule);
+  },
 });

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
-/** The result of `planCapture`, plus `rule`, `isRuleChanged`, `observedAt` and `now`. */
+/** `CaptureChanges`, plus `post`, `isBackfill`, `observedAt` and `now`. */
 export const postCaptured = createAction('postCaptured');
 
 /** `{recordCutoff, eventCutoff, now}` */

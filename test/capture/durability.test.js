@@ -1,4 +1,4 @@
-import { createMany } from '../support/createItems';
+import { createArray } from '../support/createItems';
 import { createPausableStorage } from '../support/createPausableStorage';
 import { recordWarnings } from '../support/recordWarnings';
 import { flushPromises, startApp } from '../support/startApp';
@@ -41,7 +41,7 @@ it('stores a burst in arrival order with one write', async () => {
   const storage = createPausableStorage();
   const app = await startApp({ storage });
   storage.setMany.mockClear();
-  const texts = createMany(500, index => `Text ${index}`);
+  const texts = createArray(500, index => `Text ${index}`);
   await Promise.all(texts.map(text => app.post({ text })));
   expect(app.getTexts()).toEqual(texts);
   expect(storage.setMany).toHaveBeenCalledTimes(1);

@@ -135,7 +135,7 @@ it('counts an allowed notification as hidden when its update is hidden', async (
   expect(app.getState().focus.hiddenCount).toBe(1);
 });
 
-it('stores a version once when a sweep delivered it before older ones', async () => {
+it('stores a version once when a backfill delivered it before older ones', async () => {
   const app = await startApp();
   const postVersion = version =>
     postAfter(app, 0, `Version ${version}`, { postedAt: START_TIME + version });

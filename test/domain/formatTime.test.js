@@ -1,7 +1,7 @@
 import {
   formatMinutes,
   formatPastTime,
-  formatRelativeTime,
+  formatElapsedTime,
 } from '../../src/domain/formatTime';
 
 it.each([
@@ -14,7 +14,7 @@ it.each([
   ['2027-01-01T08:00', '2027-01-07T12:00', 'Fri'],
   ['2026-12-31T23:00', '2027-01-07T12:00', '31 Dec'],
 ])('formats %s at %s as "%s"', (time, now, expected) => {
-  expect(formatRelativeTime(Date.parse(time), Date.parse(now))).toBe(expected);
+  expect(formatElapsedTime(Date.parse(time), Date.parse(now))).toBe(expected);
 });
 
 it.each([

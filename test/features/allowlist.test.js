@@ -1,6 +1,6 @@
 import { setRuleMode } from '../../src/application/rules';
 import { parsePerson, parseWords } from '../../src/domain/allowlistInput';
-import { createMany, createMessage } from '../support/createItems';
+import { createArray, createMessage } from '../support/createItems';
 import { startApp } from '../support/startApp';
 
 const allowlist = {
@@ -66,7 +66,7 @@ it.each([
   ['CAFE', { error: 'Already on your list' }],
   ['x'.repeat(61), { error: 'Use at most 60 characters' }],
   [
-    createMany(200, index => `w${index}`).join(),
+    createArray(200, index => `w${index}`).join(),
     { error: 'You can list up to 200 words' },
   ],
 ])('parses word input %#', (input, expected) => {

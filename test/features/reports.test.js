@@ -1,20 +1,20 @@
 import { DAY_MS, HOUR_MS } from '../../src/domain/durations';
 import { getChangePercent, getReportRange } from '../../src/domain/reports';
 import { selectReport } from '../../src/store/selectors/events';
-import { createEvent, createMany, createRule } from '../support/createItems';
+import { createEvent, createArray, createRule } from '../support/createItems';
 import { START_TIME, startApp } from '../support/startApp';
 
 async function buildReport(eventFields, dayCount, time = START_TIME) {
   const events = eventFields.map((fields, index) => createEvent(index, fields));
   const app = await startApp({
     time,
-    dataset: { events, rules: createMany(2, createRule) },
+    dataset: { events, rules: createArray(2, createRule) },
   });
   return selectReport(app.getState(), dayCount, time);
 }
 
 const createHourlyEvents = (count, end) =>
-  createMany(count, index => ({
+  createArray(count, index => ({
     postedAt: end - (count - 1 - index) * HOUR_MS,
   }));
 
@@ -80,7 +80,7 @@ it('covers 25 hours on the day that the clocks go back', async () => {
   expect(end - start).toBe(25 * HOUR_MS);
   const report = await buildReport(createHourlyEvents(100, time), 1, time);
   expect(report.countsByHour).toEqual(
-    createMany(24, hour => (hour === 2 ? 2 : 1)),
+    createArray(24, hour => (hour === 2 ? 2 : 1)),
   );
 });
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../src/domain/durations';
 import { countExpiredRecords } from '../../src/store/selectors/inbox';
 import { retentionChanged } from '../../src/store/settingsSlice';
-import { createEvent, createMany, createRecord } from '../support/createItems';
+import { createEvent, createArray, createRecord } from '../support/createItems';
 import { START_TIME, startApp } from '../support/startApp';
 
 it.each([true, false])(
@@ -35,8 +35,8 @@ it('counts from the capture, not from when a message was sent', async () => {
 it('trims events after 90 days and removes the emptied keys', async () => {
   const app = await startApp({
     dataset: {
-      notifications: createMany(50, createRecord),
-      events: createMany(200, createEvent),
+      notifications: createArray(50, createRecord),
+      events: createArray(200, createEvent),
     },
   });
   await app.advanceTime(89 * DAY_MS);

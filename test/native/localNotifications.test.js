@@ -27,7 +27,7 @@ beforeEach(() => {
 });
 
 it('displays a notification on its own channel, and a tap launches the app', async () => {
-  await localNotifications.display(DIGEST);
+  await localNotifications.displayNotification(DIGEST);
   expect(nativeModule.displayNotification.mock.lastCall[0]).toMatchObject({
     id: 'digest',
     title: '3 unread',

@@ -68,7 +68,7 @@ test('a closed app gets the daily job and no foreground event', async () => {
 
 test('pressing a notification removes it and launches the app', async () => {
   await simulator.setForeground(false);
-  await localNotifications.display(DIGEST);
+  await localNotifications.displayNotification(DIGEST);
 
   await simulator.pressNotification('digest');
 

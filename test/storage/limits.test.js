@@ -4,7 +4,7 @@ import {
   selectIsInboxFull,
   selectUnreadCount,
 } from '../../src/store/selectors/inbox';
-import { createEvent, createMany, createRecord } from '../support/createItems';
+import { createEvent, createArray, createRecord } from '../support/createItems';
 import { createPausableStorage } from '../support/createPausableStorage';
 import { startApp } from '../support/startApp';
 
@@ -13,7 +13,7 @@ const getWrittenKeys = storage =>
 
 it('allows posts once 100,000 records are stored, until one is deleted', async () => {
   const app = await startApp({
-    dataset: { notifications: createMany(99_999, createRecord) },
+    dataset: { notifications: createArray(99_999, createRecord) },
   });
   await app.post({ key: 'last', text: 'Fits' });
   await app.post({ key: 'overflow', text: 'Does not fit' });
@@ -27,7 +27,7 @@ it('allows posts once 100,000 records are stored, until one is deleted', async (
 
 it('drops the oldest chunk of events above 300,000', async () => {
   const app = await startApp({
-    dataset: { events: createMany(300_000, createEvent) },
+    dataset: { events: createArray(300_000, createEvent) },
   });
   await app.post({ text: 'Newest' });
   const events = app.getEvents();
@@ -40,11 +40,11 @@ it('keeps values under 512 KB when records grow to the longest escaped text', as
   const app = await startApp();
   for (const text of ['Short', `a${'\u0001'.repeat(15_999)}`]) {
     await Promise.all(
-      createMany(20, index => app.post({ key: `k${index}`, text })),
+      createArray(20, index => app.post({ key: `k${index}`, text })),
     );
   }
   expect(app.getTexts().map(text => text.length)).toEqual(
-    createMany(20, () => 16_000),
+    createArray(20, () => 16_000),
   );
   expect(app.simulator.getStorageStats().maxValueBytes).toBeLessThan(
     512 * 1024,
@@ -56,8 +56,8 @@ it('writes only the two tails and the focus counts for a capture', async () => {
   const app = await startApp({
     storage,
     dataset: {
-      notifications: createMany(100, createRecord),
-      events: createMany(300, createEvent),
+      notifications: createArray(100, createRecord),
+      events: createArray(300, createEvent),
     },
   });
   await app.post({ text: 'Creates the rule' });
@@ -72,7 +72,7 @@ it('splits a commit above 900 keys, with the tail first', async () => {
   const storage = createPausableStorage();
   const app = await startApp({
     storage,
-    dataset: { notifications: createMany(16_000, createRecord) },
+    dataset: { notifications: createArray(16_000, createRecord) },
   });
   storage.setMany.mockClear();
   await app.dispatch(allRowsRead());

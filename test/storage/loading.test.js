@@ -4,7 +4,7 @@ import { deleteRow } from '../../src/application/inbox';
 import { DAY_MS } from '../../src/domain/durations';
 import {
   createEvent,
-  createMany,
+  createArray,
   createRecord,
   createRule,
 } from '../support/createItems';
@@ -28,9 +28,9 @@ const readQuarantine = async app =>
 it('keeps every count through a restart, a failed read and Retry', async () => {
   const app = await startApp({
     dataset: {
-      notifications: createMany(9000, createRecord),
-      events: createMany(27_000, createEvent),
-      rules: createMany(12, createRule),
+      notifications: createArray(9000, createRecord),
+      events: createArray(27_000, createEvent),
+      rules: createArray(12, createRule),
     },
   });
   const getCounts = () =>
@@ -91,12 +91,12 @@ it.each([
   [JSON.stringify([createRecord(0), null, { id: 'x' }]), 25],
 ])('quarantines the chunk %s and loads the rest', async (json, recordCount) => {
   const app = await startWithEntries(
-    { notifications: createMany(40, createRecord) },
+    { notifications: createArray(40, createRecord) },
     { 'notifications:0': json },
   );
   await app.restart();
   expect(app.getRecords()).toHaveLength(recordCount);
-  expect(app.getState().history.hasQuarantineNotice).toBe(true);
+  expect(app.getState().metadata.hasQuarantineNotice).toBe(true);
   expect(await readQuarantine(app)).toEqual([json]);
 });
 
@@ -106,7 +106,7 @@ it.each([
   'allowlist',
   'focus',
   'settings',
-  'history',
+  'metadata',
   'restroomCache',
   'events:0',
   'meetUps:0',

@@ -37,7 +37,7 @@ export const createRule = (index, fields) => ({
   ...fields,
 });
 
-export const createMany = (count, createItem) =>
+export const createArray = (count, createItem) =>
   Array.from({ length: count }, (_, index) => createItem(index));
 
 export const createMessage = (text, offsetMs = 0, fields) => ({

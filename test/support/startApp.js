@@ -24,8 +24,9 @@ export async function startApp({
   time = START_TIME,
   wrapServices = services => services,
 } = {}) {
-  if (dataset) {
-    await writeDataset(storage, dataset);
+  if (dataset || (await storage.getAllKeys()).length === 0) {
+    const settings = { hasCompletedOnboarding: true, ...dataset?.settings };
+    await writeDataset(storage, { ...dataset, settings });
   }
   const { simulator, createServices } = createSimulator({
     storage,

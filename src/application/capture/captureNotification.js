@@ -1,69 +1,82 @@
-import { isExempt, isGroupSummary } from '../../domain/capture/classifyPost';
+import { isExempt } from '../../domain/capture/classifyPost';
+import { computeChanges } from '../../domain/capture/computeChanges';
+import { extractEntries } from '../../domain/capture/extractEntries';
+import { identifyEntries } from '../../domain/capture/identifyEntries';
+import {
+  countContentChanges,
+  isLiveStatus,
+} from '../../domain/capture/liveStatus';
 import { normalizePayload } from '../../domain/capture/normalizePayload';
-import { MINUTE_MS } from '../../domain/durations';
-import { logFailure } from '../logFailure';
+import { selectCaptureLookups } from '../../store/selectors/captureLookups';
+import { selectDecision } from '../../store/selectors/decision';
+import { postCaptured } from '../../store/sharedActions';
 import { cancelAfterCommit } from './cancelAfterCommit';
-import { recordPost } from './recordPost';
+import { selectCaptureCache } from './captureCache';
 
-// A summary that arrives later than this after a child may have its own content.
-const SUMMARY_WINDOW_MS = MINUTE_MS;
+/** Returns the post in `payload`, or null if capture must leave it untouched. */
+export function readEligiblePost(payload, state, { appInfo, clock }) {
+  const post = normalizePayload(payload, clock.getTime());
+  const isEligible =
+    state.settings.hasCompletedOnboarding &&
+    post !== null &&
+    !isExempt(post, appInfo.packageName);
+  return isEligible ? post : null;
+}
 
 /**
- * Records a listener payload, then cancels it unless it is allowed. No timer
- * may lie on this path, because Android suspends timers in the background.
+ * Takes one notification from payload to cancel. Everything before the commit
+ * is synchronous, so posts apply in arrival order. No step may wait for a
+ * timer, because Android suspends timers in the background.
  */
 export const captureNotification =
-  (payload, isSweep = false) =>
-  async (dispatch, getState, dependencies) => {
-    const { appInfo, captureMemory, clock, persistence } = dependencies;
-    const now = clock.getTime();
-    const post = normalizePayload(payload, now);
-    if (post === null || isExempt(post, appInfo.packageName)) {
+  (payload, isBackfill) => async (dispatch, getState, dependencies) => {
+    const state = getState();
+    const cache = selectCaptureCache(state);
+    const now = dependencies.clock.getTime();
+
+    // 1. Read the payload.
+    const post = readEligiblePost(payload, state, dependencies);
+    if (post === null) {
       return;
     }
-    const { key, postedAt, groupKey } = post;
-    let shouldCancel = dispatch(recordPost(post, isSweep, now)) !== 'allowed';
-    if (isGroupSummary(post)) {
-      captureMemory.summaries.set(groupKey, { key, postedAt });
-      const removedAt =
-        captureMemory.childRemovalTimes.get(groupKey) ?? -Infinity;
-      shouldCancel &&= Math.abs(now - removedAt) <= SUMMARY_WINDOW_MS;
-    } else if (!shouldCancel) {
-      captureMemory.childRemovalTimes.set(groupKey, -Infinity);
-    }
-    await (shouldCancel
-      ? cancelAfterCommit(post, dependencies)
-      : persistence.commit());
-  };
 
-/**
- * Cancels the summary of a notification that we cancelled. The listener
- * refuses while another child is active.
- */
-export const cancelOrphanedSummary =
-  ({ key, groupKey }) =>
-  async (dispatch, getState, dependencies) => {
-    const { summaries, childRemovalTimes } = dependencies.captureMemory;
-    const summary = summaries.get(groupKey);
-    if (!groupKey || summary?.key === key) {
+    // 2. Split it into entries, and recognise those that were posted before.
+    const lookups = selectCaptureLookups(state);
+    const entries = identifyEntries(post, extractEntries(post), lookups);
+    const newestEntry = entries[entries.length - 1];
+
+    // 3. Leave a live status untouched.
+    const observedAt = isBackfill ? now : post.postedAt;
+    const contentChanges = countContentChanges(
+      cache.contentChanges.get(post.key),
+      newestEntry.contentHash,
+      observedAt,
+    );
+    cache.contentChanges.set(post.key, contentChanges);
+    if (isLiveStatus(post, contentChanges)) {
       return;
     }
-    childRemovalTimes.set(groupKey, dependencies.clock.getTime());
-    if (summary) {
-      await cancelAfterCommit(summary, dependencies);
-    }
-  };
 
-/** Captures what is already in the status bar. Never rejects. */
-export const sweepNotifications =
-  () =>
-  async (dispatch, getState, { listener }) => {
-    try {
-      const payloads = await listener.getActiveNotifications();
-      await Promise.all(
-        payloads.map(payload => dispatch(captureNotification(payload, true))),
-      );
-    } catch (error) {
-      logFailure('sweep', error);
+    // 4. Decide the action, and append the records and events.
+    const capture = { post, entries, isBackfill, now };
+    const decision = selectDecision(state, capture);
+    const changes = computeChanges(capture, decision, lookups);
+    for (const { id } of [...changes.records, newestEntry]) {
+      cache.intentTimes.set(id, post.postedAt);
+    }
+    dispatch(postCaptured({ ...changes, post, isBackfill, observedAt, now }));
+
+    // 5. Commit, and only then cancel.
+    if (changes.action === 'allowed') {
+      await dependencies.persistence.commit();
+    } else if (changes.action === 'collected') {
+      await cancelAfterCommit(post, dependencies);
+    } else {
+      const hiddenPost = { postedAt: post.postedAt, hasCancelFailed: false };
+      cache.hiddenPosts.set(post.key, hiddenPost);
+      hiddenPost.hasCancelFailed = !(await cancelAfterCommit(
+        post,
+        dependencies,
+      ));
     }
   };

@@ -2,14 +2,14 @@ import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { commitState } from '../../application/commitState';
 import useServices from '../../hooks/useServices';
-import { quarantineNoticeDismissed } from '../../store/historySlice';
+import { quarantineNoticeDismissed } from '../../store/metadataSlice';
 import Banner from './Banner';
 
 const StorageBanners = () => {
   const dispatch = useDispatch();
   const hasSaveFailed = useSelector(state => state.storageStatus.hasSaveFailed);
   const hasQuarantineNotice = useSelector(
-    state => state.history.hasQuarantineNotice,
+    state => state.metadata.hasQuarantineNotice,
   );
   const consequence = useServices().listener
     ? 'New notifications stay in the status bar until saving works again.'

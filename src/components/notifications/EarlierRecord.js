@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatRelativeTime } from '../../domain/formatTime';
+import { formatElapsedTime } from '../../domain/formatTime';
 import { getRecordBody } from '../../domain/inbox/rowText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import AppText from '../typography/AppText';
@@ -25,7 +25,7 @@ const EarlierRecord = ({ record, rowTitle, now, foldedQuery, isExpanded }) => {
         style={styles.text}
       />
       <AppText variant="caption" color="muted">
-        {formatRelativeTime(record.postedAt, now)}
+        {formatElapsedTime(record.postedAt, now)}
       </AppText>
     </View>
   );

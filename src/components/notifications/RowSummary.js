@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatRelativeTime } from '../../domain/formatTime';
+import { formatElapsedTime } from '../../domain/formatTime';
 import { getRecordBody, getRecordTitle } from '../../domain/inbox/rowText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import AppText from '../typography/AppText';
@@ -31,7 +31,7 @@ const RowSummary = ({ row, now, foldedQuery, isExpanded }) => {
             {record.appLabel}
           </AppText>
           <AppText variant="caption" color="muted">
-            {` · ${formatRelativeTime(record.postedAt, now)}`}
+            {` · ${formatElapsedTime(record.postedAt, now)}`}
           </AppText>
           {hasHeldArrival && (
             <AppText

@@ -1,85 +1,109 @@
-import { SECOND_MS } from '../durations';
-import { hashValues } from '../hashValues';
+import { MINUTE_MS, SECOND_MS } from '../durations';
+import { createEntryIds, parseEntryId } from './entryIds';
+import { adoptVersion1Ids } from './version1Ids';
 
-const DUPLICATE_WINDOW_MS = 2 * SECOND_MS;
-const UPDATE_WINDOW_MS = 60 * SECOND_MS;
+const MESSAGE_REPOST_WINDOW_MS = 2 * SECOND_MS;
+const REPOST_WINDOW_MS = MINUTE_MS;
+const OCCURRENCE_WINDOW_MS = 30 * MINUTE_MS;
+const CONTENT_REASONS = ['person', 'word', 'code'];
 
-/**
- * Hashes only what stays the same when a message is reposted. Apps put the
- * message count in the title, and a sender's name changes when it is saved.
- */
-const hashEntry = (post, entry) =>
-  hashValues([
-    post.key,
-    entry.senderNumber ?? entry.senderName,
-    post.isMessage ? '' : entry.title,
-    entry.isTextSubstituted ? '' : entry.text,
-  ]);
-
-/** Returns the id that the entry's record and event share. */
-export const createEntryId = (post, entry, hash = hashEntry(post, entry)) =>
-  `${(entry.sentAt ?? post.postedAt).toString(36)}-${hash}`;
-
-/** Identical messages with the same time are numbered by occurrence. */
-const numberRepeatedIds = ids =>
-  ids.map((id, index) => {
-    const earlierCount = ids
-      .slice(0, index)
-      .filter(other => other === id).length;
-    return earlierCount === 0 ? id : `${id}-${earlierCount}`;
-  });
-
-/** Rebuilds the previous identity of a key from its `records` after a restart. */
-export function recoverIdentity(records, post) {
-  const record = records.findLast(({ postedAt }) => postedAt <= post.postedAt);
-  if (!record) {
-    return null;
-  }
-  const contentHash = hashEntry(record, record);
-  return {
-    postedAt: record.postedAt,
-    isMessage: record.isMessage,
-    ids: [record.id],
-    contentHash,
-    collectedHash: contentHash,
-  };
+function isPostedWithin(post, event, windowMs) {
+  const lastPostedAt = event.seenAt ?? event.postedAt;
+  return Math.abs(post.postedAt - lastPostedAt) <= windowMs;
 }
 
-/** Whether a sweep has already delivered a newer version of `post`. */
-export const isSuperseded = (post, previous) =>
-  !post.isMessage &&
-  previous?.isSweep === true &&
-  post.postedAt < previous.postedAt &&
-  previous.postedAt - post.postedAt <= UPDATE_WINDOW_MS;
+/** Gives the entry of a post with no message list the id of what it repeats. */
+function adoptRepostId(post, entry, lookups) {
+  const { contentHash, keyHash, occurrenceHash } = parseEntryId(entry.id);
+  const earlierIds = lookups.getParsedIds(keyHash);
+  const isRepostOf = (earlier, windowMs) =>
+    earlier?.contentHash === contentHash &&
+    isPostedWithin(post, lookups.getEvent(earlier.id), windowMs);
+
+  const previous = earlierIds[earlierIds.length - 1];
+  // Only the item's latest content counts: "open, closed, open" is three states.
+  const sameItem = earlierIds.findLast(
+    earlier => occurrenceHash && earlier.occurrenceHash === occurrenceHash,
+  );
+  const windowMs = post.isMessage ? MESSAGE_REPOST_WINDOW_MS : REPOST_WINDOW_MS;
+  if (isRepostOf(previous, windowMs)) {
+    entry.id = previous.id;
+  } else if (isRepostOf(sameItem, OCCURRENCE_WINDOW_MS)) {
+    entry.id = sameItem.id;
+  }
+}
 
 /**
- * Assigns ids to `entries`. A duplicate or an update is a continuation: it
- * inherits the ids of `previous`, the identity of the key's previous post.
- * `collectedHash` is the `contentHash` last collected under those ids.
+ * Returns the ids at the end of `earlierIds` that match all of `entries`, or
+ * null. It skips the extra copies that reposts of a newest message left.
  */
-export function identifyEntries(post, entries, previous, isSweep) {
-  const hashes = entries.map(entry => hashEntry(post, entry));
-  const ownIds = numberRepeatedIds(
-    entries.map((entry, index) => createEntryId(post, entry, hashes[index])),
-  );
-  // A message with `sentAt` is new unless that time is also the same.
-  const contentHash = entries
-    .map((entry, index) => (entry.sentAt === null ? hashes : ownIds)[index])
-    .join();
-  const elapsedMs = previous ? post.postedAt - previous.postedAt : Infinity;
-  const isContinuation =
-    elapsedMs >= 0 &&
-    (post.isMessage
-      ? elapsedMs <= DUPLICATE_WINDOW_MS && contentHash === previous.contentHash
-      : elapsedMs <= UPDATE_WINDOW_MS && !previous.isMessage);
-  return {
-    postedAt: post.postedAt,
-    isMessage: post.isMessage,
-    isSweep,
-    isContinuation,
-    ownIds,
-    ids: isContinuation ? previous.ids : ownIds,
-    contentHash,
-    collectedHash: isContinuation ? previous.collectedHash : null,
-  };
+function matchListEnd(earlierIds, entries) {
+  const ids = [];
+  for (let index = earlierIds.length - 1; index >= 0; index -= 1) {
+    const { id, contentHash } = earlierIds[index];
+    if (contentHash === entries[entries.length - 1 - ids.length].contentHash) {
+      ids.unshift(id);
+    } else if (contentHash !== earlierIds[index + 1]?.contentHash) {
+      return null;
+    }
+    if (ids.length === entries.length) {
+      return ids;
+    }
+  }
+  return null;
+}
+
+/** Gives messages with no `sentAt` the ids they had in the key's previous list. */
+function adoptOverlapIds(post, entries, lookups) {
+  const untimed = entries.filter(entry => entry.sentAt === null);
+  if (untimed.length === 0) {
+    return;
+  }
+  const earlierIds = lookups.getParsedIds(parseEntryId(untimed[0].id).keyHash);
+  let ids = null;
+  for (let count = untimed.length; count > 0 && ids === null; count -= 1) {
+    ids = matchListEnd(earlierIds, untimed.slice(0, count));
+  }
+  ids?.forEach((id, index) => {
+    // The sender can have written the same text again.
+    if (
+      untimed[index] !== entries[entries.length - 1] ||
+      isPostedWithin(post, lookups.getEvent(id), MESSAGE_REPOST_WINDOW_MS)
+    ) {
+      untimed[index].id = id;
+    }
+  });
+}
+
+/**
+ * Adds `id` and `isNew` to copies of `extractedEntries`. An entry that an
+ * earlier post carried gets the id and the time that it had then.
+ *
+ * @param {import('../types').Post} post
+ * @param {import('../types').Entry[]} extractedEntries
+ * @param {import('../types').CaptureLookups} lookups
+ */
+export function identifyEntries(post, extractedEntries, lookups) {
+  const entries = createEntryIds(post, extractedEntries).map((id, index) => ({
+    ...extractedEntries[index],
+    id,
+  }));
+  if (post.messages.length > 0) {
+    adoptOverlapIds(post, entries, lookups);
+  } else if (!lookups.getEvent(entries[0].id)) {
+    adoptRepostId(post, entries[0], lookups);
+  }
+  adoptVersion1Ids(post, entries, lookups);
+
+  // A message that let its post through stays new until another one follows,
+  // so that a backfill makes the same decision.
+  const newestReason = lookups.getEvent(entries[entries.length - 1].id)?.reason;
+  for (const entry of entries) {
+    const event = lookups.getEvent(entry.id);
+    entry.postedAt = event?.postedAt ?? entry.postedAt;
+    entry.isNew =
+      !event ||
+      (event.reason === newestReason && CONTENT_REASONS.includes(newestReason));
+  }
+  return entries;
 }

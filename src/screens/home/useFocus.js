@@ -5,7 +5,7 @@ import {
   setFocusDuration,
   setFocusMode,
 } from '../../application/focus';
-import { dispatchLogged } from '../../application/logFailure';
+import { dispatchAndLogFailure } from '../../application/logFailure';
 import { MINUTE_MS, SECOND_MS } from '../../domain/durations';
 import { getEffectiveFocus } from '../../domain/focus';
 import useNow from '../../hooks/useNow';
@@ -28,7 +28,7 @@ export default function useFocus() {
   const selectMode = useCallback(
     mode => {
       haptics.triggerImpact();
-      dispatchLogged(dispatch, 'setFocusMode', setFocusMode(mode));
+      dispatchAndLogFailure(dispatch, 'setFocusMode', setFocusMode(mode));
     },
     [dispatch, haptics],
   );

@@ -4,7 +4,7 @@ import {
   openAccessSettings,
   refreshAccessStatus,
 } from '../../application/access';
-import { dispatchLogged } from '../../application/logFailure';
+import { dispatchAndLogFailure } from '../../application/logFailure';
 import useServices from '../../hooks/useServices';
 import { onboardingCompleted } from '../../store/settingsSlice';
 
@@ -30,7 +30,7 @@ export default function useOnboarding() {
       return undefined;
     }
     return appState.onForeground(async () => {
-      await dispatchLogged(
+      await dispatchAndLogFailure(
         dispatch,
         'refreshAccessStatus',
         refreshAccessStatus(),

@@ -1,7 +1,7 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import { memo } from 'react';
 import { useDispatch } from 'react-redux';
-import { dispatchLogged } from '../../application/logFailure';
+import { dispatchAndLogFailure } from '../../application/logFailure';
 import { requestPermissionOrOpenSettings } from '../../application/permissions';
 import Banner from '../../components/feedback/Banner';
 import createThemedStyles from '../../hooks/createThemedStyles';
@@ -9,7 +9,7 @@ import createThemedStyles from '../../hooks/createThemedStyles';
 const ContactsBanner = ({ isBlocked }) => {
   const dispatch = useDispatch();
   const requestContacts = () =>
-    dispatchLogged(
+    dispatchAndLogFailure(
       dispatch,
       'requestPermission',
       requestPermissionOrOpenSettings('contacts'),

@@ -1,7 +1,7 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { dispatchLogged } from '../../application/logFailure';
+import { dispatchAndLogFailure } from '../../application/logFailure';
 import { setRuleMode } from '../../application/rules';
 import EmptyState from '../../components/feedback/EmptyState';
 import { selectRule } from '../../store/selectors/rules';
@@ -26,7 +26,7 @@ const TextsEmptyState = ({ segment }) => {
           {
             label: `Set ${smsApp.appLabel} to Collect`,
             onPress: () =>
-              dispatchLogged(
+              dispatchAndLogFailure(
                 dispatch,
                 'setRuleMode',
                 setRuleMode(smsApp, 'collect'),

@@ -1,11 +1,4 @@
-import {
-  LIST_NAMES,
-  MAX_KEYS_PER_CALL,
-  parseKey,
-  PARTIAL_COMMIT_KEY,
-  QUARANTINE_PREFIX,
-  VERSION_KEY,
-} from './format';
+import { LIST_NAMES, MAX_KEYS_PER_CALL, parseKey } from './format';
 
 export function splitIntoBatches(items) {
   const batches = [];
@@ -15,35 +8,27 @@ export function splitIntoBatches(items) {
   return batches;
 }
 
-const WRITE_ORDER = [VERSION_KEY, QUARANTINE_PREFIX, ...LIST_NAMES];
-
-function getWriteRank(name) {
-  const index = WRITE_ORDER.indexOf(name);
-  return index === -1 ? WRITE_ORDER.length : index;
-}
-
 /**
  * Splits `[key, json]` entries into batches, ordered so that a crash between
- * two of them loses nothing. Newer chunks come first, because a moved record
- * must reach its new chunk before it leaves the old one. Records precede
- * events, because a `collected` event without its record means "deleted".
+ * two of them loses nothing:
+ *
+ * - Lists follow the order of `LIST_NAMES`.
+ * - Newer chunks come first, so a restored item reaches its new chunk before it
+ *   leaves the old one.
+ * - The version shares the last batch with the values that depend on it.
  */
 export function splitWrite(entries) {
   if (entries.length <= MAX_KEYS_PER_CALL) {
     return [entries];
   }
-  const ordered = entries
-    .filter(([key]) => key !== PARTIAL_COMMIT_KEY)
-    .map(entry => ({ entry, ...parseKey(entry[0]) }))
-    .sort(
-      (a, b) =>
-        getWriteRank(a.name) - getWriteRank(b.name) ||
-        b.chunkId - a.chunkId ||
-        0,
-    );
-  return splitIntoBatches([
-    [PARTIAL_COMMIT_KEY, 'true'],
-    ...ordered.map(({ entry }) => entry),
-    [PARTIAL_COMMIT_KEY, 'false'],
-  ]);
+  const parsed = entries.map(entry => ({ entry, ...parseKey(entry[0]) }));
+  const chunks = LIST_NAMES.flatMap(listName =>
+    parsed
+      .filter(({ name }) => name === listName)
+      .sort((a, b) => b.chunkId - a.chunkId),
+  );
+  const values = parsed.filter(({ name }) => !LIST_NAMES.includes(name));
+  return [...splitIntoBatches(chunks), values]
+    .filter(batch => batch.length > 0)
+    .map(batch => batch.map(({ entry }) => entry));
 }

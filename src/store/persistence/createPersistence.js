@@ -27,8 +27,8 @@ export function createPersistence(store, engine, onFailure) {
       return false;
     }
     await engine
-      .removeEmptyChunks()
-      .catch(error => onFailure('removeEmptyChunks', error));
+      .removeUnusedKeys()
+      .catch(error => onFailure('removeUnusedKeys', error));
     return true;
   }
 
@@ -45,10 +45,10 @@ export function createPersistence(store, engine, onFailure) {
 
   return {
     /** Resolves to whether the store is loaded. A failed load writes nothing. */
-    async load() {
+    async load(now) {
       store.dispatch(loadStatusChanged('loading'));
       try {
-        await engine.load();
+        await engine.load(now);
       } catch (error) {
         onFailure('load', error);
         const isNewer = error instanceof NewerFormatError;
@@ -67,10 +67,12 @@ export function createPersistence(store, engine, onFailure) {
 
     /** Resolves to whether the state at the time of the call is stored. */
     async commit() {
-      const { lineage } = store.getState().notifications;
+      const { listIdentity } = store.getState().notifications;
       const isSaved = await queueWrite();
-      // The lineage changes when `clear` discards the state.
-      return isSaved && lineage === store.getState().notifications.lineage;
+      // `listIdentity` changes when `clear` discards the state.
+      return (
+        isSaved && listIdentity === store.getState().notifications.listIdentity
+      );
     },
 
     /** Empties storage and the store. Commits that are waiting resolve to false. */

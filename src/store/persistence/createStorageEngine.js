@@ -1,19 +1,19 @@
 import { createList, diffChunks } from '../chunkedList';
 import { splitIntoBatches, splitWrite } from './batches';
-import { createChunkEncoder } from './createChunkEncoder';
 import { decodeState } from './decodeState';
 import {
   FORMAT_VERSION,
   formatChunkKey,
   LIST_NAMES,
   parseKey,
-  QUARANTINE_PREFIX,
   VALUE_NAMES,
   VERSION_KEY,
 } from './format';
+import { isVersion1Key } from './migrateVersion1';
 
-const isEmptyChunk = (key, json) =>
-  json === '[]' && LIST_NAMES.includes(parseKey(key).name);
+const isUnused = (key, json) =>
+  (json === '[]' && LIST_NAMES.includes(parseKey(key).name)) ||
+  isVersion1Key(key);
 
 /**
  * A redux-persist storage engine that receives state objects and writes only
@@ -26,31 +26,27 @@ export function createStorageEngine(storage) {
   let hasVersionKey = false;
   // Kept until a write succeeds: a failed write may have been partly applied.
   let unwrittenEntries = new Map();
-  const emptyChunkKeys = new Set();
-  const lists = LIST_NAMES.map(name => ({
-    name,
-    encodeChunk: createChunkEncoder(),
-  }));
+  const unusedKeys = new Set();
 
   function trackKeys(entries) {
     for (const [key, json] of entries) {
       hasVersionKey ||= key === VERSION_KEY;
-      if (isEmptyChunk(key, json)) {
-        emptyChunkKeys.add(key);
+      if (isUnused(key, json)) {
+        unusedKeys.add(key);
       } else {
-        emptyChunkKeys.delete(key);
+        unusedKeys.delete(key);
       }
     }
   }
 
   function encodeChanges(previousState, state) {
-    for (const { name, encodeChunk } of lists) {
+    for (const name of LIST_NAMES) {
       const changes = diffChunks(
         previousState[name] ?? createList(),
         state[name],
       );
       for (const { id, items } of changes) {
-        unwrittenEntries.set(formatChunkKey(name, id), encodeChunk(items));
+        unwrittenEntries.set(formatChunkKey(name, id), JSON.stringify(items));
       }
     }
     for (const name of VALUE_NAMES) {
@@ -62,15 +58,13 @@ export function createStorageEngine(storage) {
 
   return {
     /** Reads every key. Rejects on a failed read or a newer format version. */
-    async load() {
-      const keys = (await storage.getAllKeys()).filter(
-        key => !key.startsWith(QUARANTINE_PREFIX),
-      );
+    async load(now) {
+      const keys = await storage.getAllKeys();
       const entries = [];
       for (const batch of splitIntoBatches(keys)) {
         entries.push(...Object.entries(await storage.getMany(batch)));
       }
-      const { state, repairs } = decodeState(entries);
+      const { state, repairs } = decodeState(entries, now);
       trackKeys(entries);
       stagedState = encodedState = state;
       unwrittenEntries = repairs;
@@ -103,11 +97,11 @@ export function createStorageEngine(storage) {
     },
 
     /** Call only directly after a successful `write`. */
-    async removeEmptyChunks() {
-      for (const batch of splitIntoBatches(Array.from(emptyChunkKeys))) {
+    async removeUnusedKeys() {
+      for (const batch of splitIntoBatches(Array.from(unusedKeys))) {
         await storage.removeMany(batch);
       }
-      emptyChunkKeys.clear();
+      unusedKeys.clear();
     },
 
     /** Removes every key, then calls `stageInitialState` synchronously. */
@@ -123,7 +117,7 @@ export function createStorageEngine(storage) {
       stageInitialState();
       encodedState = stagedState;
       unwrittenEntries.clear();
-      emptyChunkKeys.clear();
+      unusedKeys.clear();
     },
   };
 }

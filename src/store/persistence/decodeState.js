@@ -1,19 +1,20 @@
 import { hashValues } from '../../domain/hashValues';
 import { MAX_RETENTION_DAYS } from '../../domain/settings';
-import { createList } from '../chunkedList';
+import { createList, diffChunks, getItems } from '../chunkedList';
+import { appendQuarantinedItems } from '../quarantineSlice';
 import rootReducer from '../rootReducer';
 import {
   FORMAT_VERSION,
   formatChunkKey,
   LIST_NAMES,
-  LIST_VALIDATORS,
+  LIST_SCHEMAS,
   parseKey,
-  PARTIAL_COMMIT_KEY,
-  QUARANTINE_PREFIX,
   VALUE_NAMES,
-  VALUE_VALIDATORS,
+  VALUE_SCHEMAS,
   VERSION_KEY,
 } from './format';
+import { migrateVersion1 } from './migrateVersion1';
+import { switchFocusOff } from './schemas/focusSchema';
 
 export class NewerFormatError extends Error {
   name = 'NewerFormatError';
@@ -27,9 +28,55 @@ function parseJson(json) {
   }
 }
 
+/** Parses `[key, json]` entries and migrates them to `FORMAT_VERSION`. */
+function readEntries(storedEntries, defaults) {
+  const entries = storedEntries.map(([key, json]) => ({
+    key,
+    json,
+    value: parseJson(json),
+  }));
+  const findEntry = key => entries.find(entry => entry.key === key);
+  const version = findEntry(VERSION_KEY)?.value;
+  if (Number.isInteger(version) && version > FORMAT_VERSION) {
+    throw new NewerFormatError(
+      `version must be at most ${FORMAT_VERSION}, received ${version}`,
+    );
+  }
+  // If the version is corrupt, the key `history` identifies version 1.
+  const isVersion1 =
+    version === 1 || (version !== FORMAT_VERSION && findEntry('history'));
+  return isVersion1
+    ? migrateVersion1(entries, defaults.metadata)
+    : { entries, quarantined: [] };
+}
+
+/**
+ * Returns the usable `value` of `entry`, and the `invalidJson` of the rest if
+ * there is any. A list keeps the items that pass `isValidItem`.
+ */
+function validateList({ json, value }, isValidItem) {
+  if (!Array.isArray(value)) {
+    return { value: [], invalidJson: json };
+  }
+  if (value.every(isValidItem)) {
+    return { value };
+  }
+  const invalidJson = JSON.stringify(value.filter(item => !isValidItem(item)));
+  return { value: value.filter(isValidItem), invalidJson };
+}
+
+function validateValue(entry, isValid, defaultValue) {
+  if (Array.isArray(defaultValue)) {
+    return validateList(entry, item => isValid([item]));
+  }
+  return isValid(entry.value)
+    ? { value: entry.value }
+    : { value: defaultValue, invalidJson: entry.json };
+}
+
 /** Returns replacement slices, chosen so that a lost value discards nothing more. */
 function getRecoveryValues(corruptKeys, state, defaults) {
-  const values = { history: { ...state.history, hasQuarantineNotice: true } };
+  const values = { metadata: { ...state.metadata, hasQuarantineNotice: true } };
   if (corruptKeys.includes('settings')) {
     values.settings = {
       ...defaults.settings,
@@ -38,7 +85,7 @@ function getRecoveryValues(corruptKeys, state, defaults) {
     };
   }
   if (corruptKeys.includes('rules') || corruptKeys.includes('allowlist')) {
-    values.focus = defaults.focus;
+    values.focus = switchFocusOff(state.focus);
   }
   return values;
 }
@@ -58,68 +105,85 @@ function removeStaleCopies(listName, chunks, queueRepair) {
   }
 }
 
+/** Appends the `{key, json}` values that the quarantine `list` lacks. */
+function extendQuarantine(list, values, now, queueRepair) {
+  const storedIds = getItems(list).map(item => item.id);
+  const items = values
+    .map(({ key, json }) => ({
+      id: hashValues([key, json]),
+      key,
+      json,
+      quarantinedAt: now,
+    }))
+    .filter(item => !storedIds.includes(item.id));
+  const extendedList = appendQuarantinedItems(list, items);
+  for (const chunk of diffChunks(list, extendedList)) {
+    queueRepair(formatChunkKey('quarantine', chunk.id), chunk.items);
+  }
+  return extendedList;
+}
+
 /**
  * Converts stored `[key, json]` entries to the stored slices. `repairs` maps
- * keys to the JSON that must be written, including a copy of each corrupt value
- * under a quarantine key.
+ * keys to the JSON that must be written after a migration or corruption.
  */
-export function decodeState(entries) {
+export function decodeState(storedEntries, now) {
   const defaults = rootReducer(undefined, { type: 'decodeState' });
+  const { entries, quarantined } = readEntries(storedEntries, defaults);
   const state = Object.fromEntries(
     VALUE_NAMES.map(name => [name, defaults[name]]),
   );
   const chunksByList = new Map(LIST_NAMES.map(name => [name, []]));
-  const repairs = new Map();
   const corruptKeys = [];
-  let isCommitPartial = false;
-
+  const repairs = new Map();
   const queueRepair = (key, value) => {
     repairs.set(key, JSON.stringify(value));
     return value;
   };
-  const quarantineValue = (key, json, replacement) => {
+  const acceptValue = ({ key, isChanged }, { value, invalidJson }) => {
+    if (invalidJson === undefined) {
+      return isChanged ? queueRepair(key, value) : value;
+    }
     corruptKeys.push(key);
-    repairs.set(`${QUARANTINE_PREFIX}:${key}:${hashValues([json])}`, json);
-    return queueRepair(key, replacement);
+    quarantined.push({ key, json: invalidJson });
+    return queueRepair(key, value);
   };
 
-  for (const [key, json] of entries) {
+  for (const entry of entries) {
+    const { key } = entry;
     const { name, chunkId } = parseKey(key);
-    const value = parseJson(json);
     if (key === VERSION_KEY) {
-      if (!Number.isInteger(value)) {
-        quarantineValue(key, json, FORMAT_VERSION);
-      } else if (value > FORMAT_VERSION) {
-        throw new NewerFormatError(
-          `version must be at most ${FORMAT_VERSION}, received ${value}`,
-        );
-      }
-    } else if (key === PARTIAL_COMMIT_KEY) {
-      isCommitPartial = value !== false;
-    } else if (VALUE_VALIDATORS.has(key)) {
-      const isValid = VALUE_VALIDATORS.get(key)(value);
-      state[key] = isValid ? value : quarantineValue(key, json, defaults[key]);
-    } else if (LIST_VALIDATORS.has(name) && Number.isInteger(chunkId)) {
-      const isItem = LIST_VALIDATORS.get(name);
-      const isList = Array.isArray(value);
-      const items =
-        isList && value.every(isItem)
-          ? value
-          : quarantineValue(key, json, isList ? value.filter(isItem) : []);
+      acceptValue(
+        entry,
+        validateValue(entry, Number.isInteger, FORMAT_VERSION),
+      );
+    } else if (VALUE_SCHEMAS.has(key)) {
+      const { isValid } = VALUE_SCHEMAS.get(key);
+      state[key] = acceptValue(
+        entry,
+        validateValue(entry, isValid, defaults[key]),
+      );
+    } else if (LIST_SCHEMAS.has(name) && Number.isInteger(chunkId)) {
+      const { isValid } = LIST_SCHEMAS.get(name);
+      const items = acceptValue(entry, validateList(entry, isValid));
       chunksByList.get(name).push({ id: chunkId, items });
     }
   }
 
   chunksByList.forEach((chunks, name) => {
     chunks.sort((a, b) => a.id - b.id);
-    if (isCommitPartial) {
+    // Events never move between chunks.
+    if (name !== 'events') {
       removeStaleCopies(name, chunks, queueRepair);
     }
     state[name] = createList(chunks);
   });
-  if (isCommitPartial) {
-    queueRepair(PARTIAL_COMMIT_KEY, false);
-  }
+  state.quarantine = extendQuarantine(
+    state.quarantine,
+    quarantined,
+    now,
+    queueRepair,
+  );
   if (corruptKeys.length > 0) {
     const values = getRecoveryValues(corruptKeys, state, defaults);
     for (const [name, value] of Object.entries(values)) {

@@ -11,12 +11,12 @@ const subtractItems = (items, excluded) =>
  * since its previous call.
  */
 export function createListIndex(createIndex, updateIndex) {
-  const entriesByLineage = new WeakMap();
+  const entriesByListIdentity = new WeakMap();
   return list => {
-    let entry = entriesByLineage.get(list.lineage);
+    let entry = entriesByListIdentity.get(list.listIdentity);
     if (!entry) {
       entry = { list: createList(), index: createIndex() };
-      entriesByLineage.set(list.lineage, entry);
+      entriesByListIdentity.set(list.listIdentity, entry);
     }
     if (entry.list !== list) {
       const removedItems = [];

@@ -1,18 +1,7 @@
 import { memoizeByReference } from '../../domain/memoizeByReference';
 import { buildReport } from '../../domain/reports';
 import { getChunks } from '../chunkedList';
-import { createListIndex } from './createListIndex';
 import { selectRule } from './rules';
-
-const getEventsById = createListIndex(
-  () => new Map(),
-  (eventsById, removedEvents, addedEvents) => {
-    removedEvents.forEach(event => eventsById.delete(event.id));
-    addedEvents.forEach(event => eventsById.set(event.id, event));
-  },
-);
-
-export const selectEventsById = state => getEventsById(state.events);
 
 const getEventChunks = memoizeByReference(events =>
   getChunks(events).map(chunk => chunk.items),
@@ -26,7 +15,7 @@ const getEventChunks = memoizeByReference(events =>
 export function selectReport(state, dayCount, now) {
   const report = buildReport(
     getEventChunks(state.events),
-    state.history.startedAt,
+    state.metadata.startedAt,
     dayCount,
     now,
   );

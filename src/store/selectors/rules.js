@@ -8,6 +8,18 @@ const getRulesByPackage = memoizeByReference(
 export const selectRule = (state, packageName) =>
   getRulesByPackage(state.rules).get(packageName);
 
+export const selectRuleMode = (state, app) =>
+  selectRule(state, app.packageName)?.mode ?? 'follow';
+
+/** `app.appLabel` is the package name when Android hides the app from us. */
+export const selectAppLabel = (
+  state,
+  { packageName, appLabel = packageName },
+) =>
+  appLabel === packageName
+    ? selectRule(state, packageName)?.appLabel ?? packageName
+    : appLabel;
+
 /** Work-profile packages are invisible to us, so their rules stay listed. */
 export const selectInstalledRules = createSelector(
   [state => state.rules, state => state.device.uninstalledPackages],

@@ -1,4 +1,5 @@
 import { expect, test as base } from '@playwright/test';
+import { checkScreen } from './checkScreen';
 import { createSimulatorProxy, waitForSimulator } from './simulatorProxy';
 import { watchConsole } from './watchConsole';
 
@@ -41,6 +42,10 @@ export const test = base.extend({
   /** `window.simulator`, with every call returning a promise. */
   simulator: ({ page }, provideFixture) =>
     provideFixture(createSimulatorProxy(page)),
+
+  /** `checkScreen(name)` runs axe and saves a screenshot. */
+  checkScreen: ({ page }, provideFixture, testInfo) =>
+    provideFixture(name => checkScreen(page, testInfo, name)),
 
   /** The locator of the app, without the system UI and the panel. */
   app: ({ page }, provideFixture) =>

@@ -1,0 +1,147 @@
+/**
+ * A group summary that describes children is cancelled after them and is not
+ * stored. One that stays alone for `SUMMARY_WINDOW_MS` has its own content, and
+ * the next backfill or post in its group captures it.
+ */
+
+import { isGroupSummary } from '../../domain/capture/classifyPost';
+import { extractEntries } from '../../domain/capture/extractEntries';
+import { SECOND_MS } from '../../domain/durations';
+import { selectDecision } from '../../store/selectors/decision';
+import { cancelAfterCommit } from './cancelAfterCommit';
+import { selectCaptureCache } from './captureCache';
+import { captureNotification, readEligiblePost } from './captureNotification';
+
+/**
+ * @typedef {object} GroupState
+ * @property {?object} summary The payload of a summary that is not captured.
+ * @property {boolean} hasChildren Whether `summary` describes children.
+ * @property {string} [loneSummaryKey] The key of a summary that was captured.
+ * @property {number} [childPostedAt] When the latest child was posted.
+ * @property {number} [childCancelledAt] When we last cancelled a child.
+ */
+
+const SUMMARY_WINDOW_MS = 5 * SECOND_MS;
+
+const isWithinWindow = (time, otherTime) =>
+  Math.abs(time - otherTime) <= SUMMARY_WINDOW_MS;
+
+const findChildren = ({ groupKey }, payloads) =>
+  payloads.filter(
+    other => groupKey && other.groupKey === groupKey && !isGroupSummary(other),
+  );
+
+/** @returns {GroupState} */
+function getGroup(state, { groupKey, key }) {
+  const { groups } = selectCaptureCache(state);
+  const group = groups.get(groupKey ?? key) ?? {
+    summary: null,
+    hasChildren: false,
+  };
+  groups.set(groupKey ?? key, group);
+  return group;
+}
+
+/** Cancels `summary` without storing it, unless the rules now allow it. */
+const cancelSummary = summary => async (dispatch, getState, dependencies) => {
+  const post = readEligiblePost(summary, getState(), dependencies);
+  if (post === null) {
+    return;
+  }
+  const { action } = selectDecision(getState(), {
+    post,
+    entries: extractEntries(post),
+    isBackfill: true,
+    now: dependencies.clock.getTime(),
+  });
+  if (action !== 'allowed') {
+    await cancelAfterCommit(post, dependencies);
+  }
+};
+
+const captureLoneSummary = summary => (dispatch, getState, dependencies) => {
+  const group = getGroup(getState(), summary);
+  group.summary = null;
+  group.loneSummaryKey = summary.key;
+  const post = readEligiblePost(summary, getState(), dependencies);
+  const hasText =
+    post && (post.title ?? post.text ?? post.subText ?? post.messages[0]);
+  return dispatch(
+    hasText ? captureNotification(summary, true) : cancelSummary(summary),
+  );
+};
+
+/** Captures the summary of the group if it was alone until `payload` arrived. */
+export const captureEarlierSummary = payload => (dispatch, getState) => {
+  const { summary, hasChildren } = getGroup(getState(), payload);
+  const wasAlone =
+    summary !== null &&
+    !hasChildren &&
+    !isWithinWindow(payload.postedAt, summary.postedAt);
+  return wasAlone ? dispatch(captureLoneSummary(summary)) : null;
+};
+
+export function registerChild(state, payload) {
+  const group = getGroup(state, payload);
+  group.hasChildren = true;
+  group.childPostedAt = payload.postedAt;
+}
+
+export const handleSummaryPost =
+  summary =>
+  async (dispatch, getState, { listener }) => {
+    const group = getGroup(getState(), summary);
+    const isOrphan = isWithinWindow(summary.postedAt, group.childCancelledAt);
+    group.summary = summary;
+    group.hasChildren =
+      isOrphan || isWithinWindow(summary.postedAt, group.childPostedAt);
+    if (isOrphan) {
+      await dispatch(cancelSummary(summary));
+    } else if (!group.hasChildren && group.childPostedAt !== undefined) {
+      // The listener does not report children that the user dismissed.
+      const payloads = await listener.getActiveNotifications();
+      group.hasChildren ||=
+        group.summary === summary && findChildren(summary, payloads).length > 0;
+    }
+  };
+
+/** Handles a `summary` that a backfill found among `payloads`. */
+export const backfillSummary =
+  (summary, payloads) =>
+  async (dispatch, getState, { clock }) => {
+    const now = clock.getTime();
+    const group = getGroup(getState(), summary);
+    const hadChildren =
+      group.hasChildren && group.summary?.postedAt === summary.postedAt;
+    const isOrphan = hadChildren && isWithinWindow(now, group.childCancelledAt);
+    const hasChildren = findChildren(summary, payloads).some(
+      child =>
+        hadChildren || child.postedAt - summary.postedAt <= SUMMARY_WINDOW_MS,
+    );
+    if (isOrphan) {
+      await dispatch(cancelSummary(summary));
+    } else if (hasChildren || isWithinWindow(now, summary.postedAt)) {
+      group.summary = summary;
+      group.hasChildren = hasChildren || hadChildren;
+    } else {
+      await dispatch(captureLoneSummary(summary));
+    }
+  };
+
+/**
+ * Cancels the summary of a notification that we cancelled. The listener
+ * refuses while another child is active.
+ */
+export const cancelOrphanedSummary =
+  removed =>
+  async (dispatch, getState, { clock }) => {
+    const group = getGroup(getState(), removed);
+    if ([group.summary?.key, group.loneSummaryKey].includes(removed.key)) {
+      return;
+    }
+    group.childCancelledAt = clock.getTime();
+    if (group.summary !== null) {
+      group.hasChildren = true;
+      await dispatch(cancelSummary(group.summary));
+    }
+  };

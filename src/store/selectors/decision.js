@@ -1,0 +1,11 @@
+import { decideAction } from '../../domain/decideAction';
+import { selectEffectiveFocus } from './focus';
+import { selectRuleMode } from './rules';
+
+/** @param {import('../../domain/types').Capture} capture */
+export const selectDecision = (state, capture) =>
+  decideAction(capture, {
+    allowlist: state.allowlist,
+    ruleMode: selectRuleMode(state, capture.post),
+    focusMode: selectEffectiveFocus(state, capture.now).mode,
+  });
