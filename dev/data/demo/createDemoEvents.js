@@ -1,11 +1,21 @@
 import { getHours } from 'date-fns/getHours';
 import { isWeekend } from 'date-fns/isWeekend';
-import { resolveAction } from '../../../src/domain/capture/resolveAction';
 import { HOUR_MS } from '../../../src/domain/durations';
 import { APPS, DAILY_APPS } from '../apps';
 import { createRandom } from '../createRandom';
 import { pickTimeOfDay } from '../dailyRhythm';
 import { createEvent } from '../datasetItems';
+
+const ACTIONS_BY_MODE = {
+  allow: 'allowed',
+  collect: 'collected',
+  off: 'allowed',
+  collect_all: 'collected',
+  hide_all: 'hidden',
+};
+
+const resolveAction = ({ ruleMode, focusMode }) =>
+  ACTIONS_BY_MODE[ruleMode] ?? ACTIONS_BY_MODE[focusMode];
 
 // Reports compares 30 days with the 30 before them.
 const DAY_COUNT = 62;
