@@ -31,7 +31,12 @@ export function createStore(dependencies, onStorageFailure) {
       }),
     devTools: false,
   });
-  const persistence = createPersistence(store, engine, onStorageFailure);
+  const persistence = createPersistence(
+    store,
+    engine,
+    dependencies.appState,
+    onStorageFailure,
+  );
   extraArgument.persistence = persistence;
   return { store, persistence };
 }

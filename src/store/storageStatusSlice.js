@@ -6,6 +6,7 @@ const slice = createSlice({
     // `loading`, `ready`, `read_failed` or `newer_format`
     loadStatus: 'loading',
     hasSaveFailed: false,
+    isSaveStalled: false,
   },
   reducers: {
     loadStatusChanged(status, { payload: loadStatus }) {
@@ -13,6 +14,10 @@ const slice = createSlice({
     },
     saveFinished(status, { payload: isSaved }) {
       status.hasSaveFailed = !isSaved;
+      status.isSaveStalled = false;
+    },
+    saveStalled(status) {
+      status.isSaveStalled = true;
     },
   },
 });
@@ -20,5 +25,5 @@ const slice = createSlice({
 export const selectHasLoadFailed = ({ storageStatus: { loadStatus } }) =>
   loadStatus !== 'loading' && loadStatus !== 'ready';
 
-export const { loadStatusChanged, saveFinished } = slice.actions;
+export const { loadStatusChanged, saveFinished, saveStalled } = slice.actions;
 export default slice.reducer;

@@ -2,7 +2,12 @@ import { persistStore } from 'redux-persist';
 import { coalesceCalls } from '../coalesceCalls';
 import { observeStore } from '../observeStore';
 import { allDataDeleted } from '../sharedActions';
-import { loadStatusChanged, saveFinished } from '../storageStatusSlice';
+import {
+  loadStatusChanged,
+  saveFinished,
+  saveStalled,
+} from '../storageStatusSlice';
+import { createStallMonitor } from './createStallMonitor';
 import { NewerFormatError } from './decodeState';
 import { STORED_SLICE_NAMES } from './format';
 
@@ -12,11 +17,14 @@ const STORED_SLICE_SELECTORS = STORED_SLICE_NAMES.map(
 
 /**
  * Connects `store` to `engine`: loads it once, and commits after every change
- * with no timer. `onFailure(operation, error)` receives storage errors.
+ * without a delay. `onFailure(operation, error)` receives storage errors.
  */
-export function createPersistence(store, engine, onFailure) {
+export function createPersistence(store, engine, appState, onFailure) {
   let persistor = null;
   let isClearing = false;
+  const monitorWrite = createStallMonitor(appState, () =>
+    store.dispatch(saveStalled()),
+  );
 
   async function writeState() {
     try {
@@ -36,8 +44,9 @@ export function createPersistence(store, engine, onFailure) {
     if (persistor === null || isClearing) {
       return false;
     }
-    const isSaved = await writeState();
-    if (store.getState().storageStatus.hasSaveFailed === isSaved) {
+    const isSaved = await monitorWrite(writeState);
+    const { hasSaveFailed, isSaveStalled } = store.getState().storageStatus;
+    if (hasSaveFailed === isSaved || isSaveStalled) {
       store.dispatch(saveFinished(isSaved));
     }
     return isSaved && !isClearing;
