@@ -18,8 +18,12 @@ import {
 const MAX_CHUNK_RECORD_COUNT = 16;
 const MAX_CHUNK_LENGTH = 32_000;
 
-const getRecordLength = ({ key, title, text, senderName }) =>
-  key.length + title.length + text.length + (senderName?.length ?? 0);
+const getRecordLength = ({ key, title, text, subText, senderName }) =>
+  key.length +
+  title.length +
+  text.length +
+  (subText?.length ?? 0) +
+  (senderName?.length ?? 0);
 
 const fitsChunk = records =>
   records.length <= MAX_CHUNK_RECORD_COUNT &&
@@ -41,6 +45,10 @@ export const rowsMarked = createAction('notifications/rowsMarked');
 export const allRowsRead = createAction('notifications/allRowsRead');
 /** An array of keys. */
 export const rowsDeleted = createAction('notifications/rowsDeleted');
+/** `{ids, isRead}` */
+export const recordsMarked = createAction('notifications/recordsMarked');
+/** An array of record ids. */
+export const recordsDeleted = createAction('notifications/recordsDeleted');
 /** An array of records. */
 export const recordsRestored = createAction('notifications/recordsRestored');
 
@@ -52,6 +60,18 @@ export default createPlainReducer(createList, {
     return mapItems(list, record =>
       keySet.has(record.key) ? setRead(record, isRead) : record,
     );
+  },
+
+  [recordsMarked.type]: (list, { ids, isRead }) => {
+    const idSet = new Set(ids);
+    return mapItems(list, record =>
+      idSet.has(record.id) ? setRead(record, isRead) : record,
+    );
+  },
+
+  [recordsDeleted.type]: (list, ids) => {
+    const idSet = new Set(ids);
+    return filterItems(list, record => !idSet.has(record.id));
   },
 
   [allRowsRead.type]: list => mapItems(list, record => setRead(record, true)),

@@ -72,3 +72,24 @@ it('keeps the row and logs no content when cancel fails', async () => {
   expect(app.getTexts()).toEqual(['Private text']);
   expect(warnings).toEqual(['cancel failed with SIMULATED_FAULT']);
 });
+
+it('reports a write that is pending for 10 s in the foreground', async () => {
+  const storage = createPausableStorage();
+  const app = await startApp({ storage });
+  const isStalled = () => app.getState().storageStatus.isSaveStalled;
+  await app.simulator.setForeground(false);
+  jest.useFakeTimers();
+  const resumeWrites = storage.pauseWrites();
+  const operations = [app.post({ text: 'Hello' })];
+  await jest.advanceTimersByTimeAsync(60_000);
+  operations.push(app.simulator.setForeground(true));
+  await jest.advanceTimersByTimeAsync(9999);
+  expect(isStalled()).toBe(false);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(isStalled()).toBe(true);
+
+  resumeWrites();
+  await Promise.all(operations);
+  expect(isStalled()).toBe(false);
+  expect(app.getActiveKeys()).toEqual([]);
+});

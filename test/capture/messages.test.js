@@ -1,38 +1,42 @@
 import { setFocusMode } from '../../src/application/focus';
-import { deleteRow } from '../../src/application/inbox';
 import { DAY_MS } from '../../src/domain/durations';
-import { allRowsRead } from '../../src/store/notificationsSlice';
-import { createMessage } from '../support/createItems';
+import { createArray, createMessage } from '../support/createItems';
 import { START_TIME, startApp } from '../support/startApp';
 
 const FIRST = createMessage('Gate changed to B4');
 const SECOND = createMessage('See you', 40_000);
 
-async function postAfter(app, delayMs, messages, title = 'Mira') {
-  await app.advanceTime(delayMs);
-  await app.post({ key: 'chat', title, messages });
-}
+const postMessages = (app, delayMs, messages, fields) =>
+  app.postAfterDelay(delayMs, {
+    key: 'chat',
+    title: 'Mira',
+    messages,
+    ...fields,
+  });
 
-it('stores each message of a conversation once, under one row', async () => {
+const createUntimed = texts =>
+  Array.from(texts, text => ({ text, sentAt: null }));
+
+it('stores each message of a conversation once', async () => {
   const app = await startApp();
-  await postAfter(app, 0, [FIRST]);
-  await postAfter(app, 40_000, [FIRST, SECOND], 'Mira (2 messages)');
-  expect(app.getRows()).toMatchObject([
-    { record: { text: 'See you' }, earlierCount: 1 },
-  ]);
+  await postMessages(app, 0, [FIRST]);
+  await postMessages(app, 40_000, [FIRST, SECOND], {
+    title: 'Mira (2 messages)',
+  });
+  expect(app.getTexts()).toEqual([FIRST.text, SECOND.text]);
   expect(app.getActions()).toEqual(['collected', 'collected']);
 });
 
 it('keeps a reposted message read, and a later identical one unread', async () => {
   const app = await startApp();
-  await postAfter(app, 0, [createMessage('ok')]);
-  await app.dispatch(allRowsRead());
-  await postAfter(app, 1_800_000, [createMessage('ok')]);
+  await postMessages(app, 0, [createMessage('ok')]);
+  await app.markRecordsRead();
+  await postMessages(app, 1_800_000, [createMessage('ok')]);
   expect(app.getRecords()).toMatchObject([{ isRead: true }]);
   expect(app.getEvents()).toHaveLength(1);
   expect(app.getActiveKeys()).toEqual([]);
 
-  await postAfter(app, 100_000, [
+  await postMessages(app, 100_000, [
     createMessage('ok'),
     createMessage('ok', 1_900_000),
   ]);
@@ -41,65 +45,135 @@ it('keeps a reposted message read, and a later identical one unread', async () =
 
 it('does not restore a deleted message that is reposted after a restart', async () => {
   const app = await startApp();
-  await postAfter(app, 0, [FIRST]);
-  await app.dispatch(deleteRow('chat'));
+  await postMessages(app, 0, [FIRST]);
+  await app.deleteRecords();
   await app.restart();
-  await postAfter(app, 40_000, [FIRST, SECOND]);
+  await postMessages(app, 40_000, [FIRST, SECOND]);
   expect(app.getTexts()).toEqual(['See you']);
 });
 
 it.each(['collect_all', 'off'])(
-  'does not store a hidden message that is reposted with focus %s',
+  'stores a hidden message that a collected post carries, after focus %s',
   async focusMode => {
     const app = await startApp({ focusMode: 'hide_all' });
-    await postAfter(app, 0, [FIRST]);
+    await postMessages(app, 0, [FIRST]);
     await app.dispatch(setFocusMode(focusMode));
-    await postAfter(app, 40_000, [FIRST, SECOND]);
+    await postMessages(app, 40_000, [FIRST, SECOND]);
     await app.dispatch(setFocusMode('collect_all'));
-    expect(app.getTexts()).toEqual(['See you']);
-    expect(app.getActions()).toEqual(['hidden', 'collected']);
+    expect(app.getTexts()).toEqual([FIRST.text, SECOND.text]);
+    expect(app.getActions()).toEqual(['collected', 'collected']);
   },
 );
 
 it('keeps two identical messages that have the same time', async () => {
   const app = await startApp();
-  await postAfter(app, 0, [createMessage('ok')]);
-  await postAfter(app, 500, [createMessage('ok'), createMessage('ok')]);
+  await postMessages(app, 0, [createMessage('ok')]);
+  await postMessages(app, 500, [createMessage('ok'), createMessage('ok')]);
   expect(app.getTexts()).toEqual(['ok', 'ok']);
 });
 
 it("omits the user's own replies", async () => {
   const app = await startApp();
-  await postAfter(app, 0, [
+  await postMessages(app, 0, [
     FIRST,
     createMessage('Thanks', 0, { isOutgoing: true }),
+    SECOND,
   ]);
-  expect(app.getTexts()).toEqual([FIRST.text]);
+  expect(app.getTexts()).toEqual([FIRST.text, SECOND.text]);
   expect(app.getActiveKeys()).toEqual([]);
 });
 
-it('leaves a conversation that has only replies', async () => {
-  const app = await startApp();
-  await postAfter(app, 0, [createMessage('Thanks', 0, { isOutgoing: true })]);
-  expect(app.getEvents()).toEqual([]);
-  expect(app.getActiveKeys()).toEqual(['chat']);
-});
+it.each(['collect_all', 'hide_all'])(
+  'leaves a conversation whose newest message is outgoing under %s',
+  async focusMode => {
+    const app = await startApp({ focusMode: 'off' });
+    const messages = [
+      createMessage('7 pm?'),
+      { text: 'Reply not sent', isOutgoing: true },
+    ];
+    await postMessages(app, 0, messages);
+    await app.dispatch(setFocusMode(focusMode));
+    await postMessages(app, 1000, messages);
+    expect(app.getEvents()).toEqual([]);
+    expect(app.getActiveKeys()).toEqual(['chat']);
+  },
+);
 
 it('dates a message with a future sentAt at its post, and stores it once', async () => {
   const app = await startApp();
-  await postAfter(app, 0, [createMessage('Early', DAY_MS)]);
-  await postAfter(app, 90_000, [createMessage('Early', DAY_MS)]);
+  await postMessages(app, 0, [createMessage('Early', DAY_MS)]);
+  await postMessages(app, 90_000, [createMessage('Early', DAY_MS)]);
   expect(app.getRecords()).toMatchObject([{ postedAt: START_TIME }]);
 });
 
-it('prefers a duplicate to a loss for messages with no sentAt', async () => {
+describe('messages with no sentAt', () => {
+  it.each([
+    [['aa', 'aa'], 1000, 'aa'],
+    [['ab', 'ab'], 2001, 'abb'],
+    [['ab', 'ab', 'ab', 'abc'], 5000, 'abbbc'],
+    [['a', 'aa', 'aaa'], 500, 'aaa'],
+    [['abc', 'bcd', 'cde'], 5000, 'abcde'],
+    [['abc', 'a', 'ad'], 5000, 'abcad'],
+    [['abc', 'acd'], 5000, 'abcacd'],
+  ])(
+    'the lists %j, %i ms apart, store %s',
+    async (lists, delayMs, expected) => {
+      const app = await startApp();
+      for (const list of lists) {
+        await postMessages(app, delayMs, createUntimed(list));
+      }
+      expect(app.getTexts().join('')).toBe(expected);
+      expect(app.getActiveKeys()).toEqual([]);
+    },
+  );
+
+  it('stores 100 once each from lists of 25, across restarts and a deletion', async () => {
+    const app = await startApp();
+    const texts = createArray(100, index => `Message ${index}`);
+    for (let count = 1; count <= texts.length; count += 1) {
+      await postMessages(
+        app,
+        5000,
+        createUntimed(texts.slice(0, count).slice(-25)),
+      );
+      if (count === 30) {
+        await app.deleteRecords();
+      }
+      if (count % 30 === 0) {
+        await app.restart();
+      }
+    }
+    expect(app.getTexts()).toEqual(texts.slice(30));
+    expect(app.getEvents()).toHaveLength(100);
+  });
+});
+
+it.each([
+  ['Gate 4🙂', 'Gate 9🙂'],
+  ['4번 출구', '9번 출구'],
+])(
+  'stores the edit of %s to %s on keys of any length',
+  async (text, editedText) => {
+    const app = await startApp();
+    const keys = createArray(40, index => 'k'.repeat(index + 1));
+    for (const key of keys) {
+      await app.post({ key, messages: [createMessage(text)] });
+      await app.post({ key, messages: [createMessage(editedText)] });
+    }
+    expect(app.getTexts()).toEqual(keys.flatMap(() => [text, editedText]));
+  },
+);
+
+it('stores the same text and time from two members of a group', async () => {
   const app = await startApp();
-  const message = { text: 'ok', sentAt: null };
-  await postAfter(app, 0, [message, message]);
-  await postAfter(app, 1000, [message, message]);
-  expect(app.getRecords()).toHaveLength(2);
-  await postAfter(app, 5000, [message, message]);
-  expect(app.getRecords()).toHaveLength(4);
+  for (const senderName of ['Ben', 'Omar', 'Omar']) {
+    const messages = [createMessage('Yes', 0, { senderName })];
+    await postMessages(app, 100, messages, { isGroupConversation: true });
+  }
+  expect(app.getRecords().map(record => record.senderName)).toEqual([
+    'Ben',
+    'Omar',
+  ]);
 });
 
 it('stores each message that has no text once', async () => {
@@ -110,12 +184,13 @@ it('stores each message that has no text once', async () => {
     text: 'Photo',
     messages: messages.slice(0, 1),
   });
-  await postAfter(app, 40_000, messages);
+  await postMessages(app, 40_000, messages);
   expect(app.getTexts()).toEqual(['Photo', 'Attachment', 'See you']);
 });
 
 it.each([
   ['is older than the oldest event', { sentAt: START_TIME - 120 * DAY_MS }, {}],
+  ['has a renamed sender', { senderName: 'Mira' }, { senderName: 'Mira Salo' }],
   [
     'has a newly saved sender',
     { senderName: '+358 40 1234567', senderUri: 'tel:+358401234567' },
@@ -125,15 +200,17 @@ it.each([
   'does not restore a deleted message that %s',
   async (_, fields, repostedFields) => {
     const app = await startApp();
-    await postAfter(app, 0, [{ ...FIRST, ...fields }]);
-    await app.dispatch(deleteRow('chat'));
-    await postAfter(app, DAY_MS, [{ ...FIRST, ...fields, ...repostedFields }]);
+    await postMessages(app, 0, [{ ...FIRST, ...fields }]);
+    await app.deleteRecords();
+    await postMessages(app, DAY_MS, [
+      { ...FIRST, ...fields, ...repostedFields },
+    ]);
     expect(app.getTexts()).toEqual([]);
   },
 );
 
 it('dates a message whose sentAt is in seconds at its post', async () => {
   const app = await startApp();
-  await postAfter(app, 0, [{ ...FIRST, sentAt: START_TIME / 1000 }]);
+  await postMessages(app, 0, [{ ...FIRST, sentAt: START_TIME / 1000 }]);
   expect(app.getEvents()).toMatchObject([{ postedAt: START_TIME }]);
 });

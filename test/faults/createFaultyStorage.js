@@ -1,10 +1,6 @@
-export const waitForever = () => new Promise(() => {});
+import { waitForMicrotasks } from '../support/waitForMicrotasks';
 
-export async function waitForMicrotasks(count) {
-  for (let index = 0; index < count; index += 1) {
-    await null;
-  }
-}
+export const waitForever = () => new Promise(() => {});
 
 /**
  * Storage that takes a few microtasks per call, so that operations overlap it.

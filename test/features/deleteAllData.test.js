@@ -1,11 +1,13 @@
 import { deleteAllData } from '../../src/application/deleteAllData';
 import { setDigestEnabled } from '../../src/application/digest';
 import { setFocusMode } from '../../src/application/focus';
-import { deleteRow } from '../../src/application/inbox';
+import { deleteRecords } from '../../src/application/inbox';
 import { undoLastAction } from '../../src/application/undoLastAction';
+import { DAY_MS } from '../../src/domain/durations';
 import { onboardingCompleted } from '../../src/store/settingsSlice';
 import { createPausableStorage } from '../support/createPausableStorage';
 import { recordWarnings } from '../support/recordWarnings';
+import { waitForMicrotasks } from '../support/waitForMicrotasks';
 import { flushPromises, startApp } from '../support/startApp';
 
 recordWarnings();
@@ -13,12 +15,11 @@ recordWarnings();
 it('leaves no key, cached icon, Undo, digest or indicator', async () => {
   const app = await startApp();
   const clearCaches = jest.spyOn(app.runtime.services.listener, 'clearCaches');
-  await app.storage.setMany({ 'quarantine:rules:1': '{' });
-  await app.dispatch(onboardingCompleted());
+  await app.storage.setMany({ 'quarantine:0': '{' });
   await app.dispatch(setDigestEnabled(true));
   await app.post({ key: 'a', text: 'One' });
   await app.post({ key: 'b', text: 'Two' });
-  await app.dispatch(deleteRow('a'));
+  await app.dispatch(deleteRecords(app.getRecords().slice(0, 1)));
 
   await app.dispatch(deleteAllData());
   await app.dispatch(undoLastAction());
@@ -51,6 +52,7 @@ it('cancels no capture that was waiting for its commit', async () => {
   expect(await app.readStorage()).toEqual({});
   expect(app.getActiveKeys()).toEqual(['in flight', 'queued', 'during']);
 
+  await app.dispatch(onboardingCompleted());
   await app.dispatch(setFocusMode('collect_all'));
   expect(app.getTexts()).toEqual(['One', 'Two', 'Three']);
 });
@@ -62,4 +64,38 @@ it('keeps the data and tells the user when storage fails', async () => {
   await app.dispatch(deleteAllData());
   expect(app.getTexts()).toEqual(['One']);
   expect(app.getState().snackbar.message).toMatch('could not be deleted');
+});
+
+it('cancels no post that arrives at any point during the deletion', async () => {
+  for (let microtaskCount = 0; microtaskCount < 40; microtaskCount += 1) {
+    const app = await startApp();
+    const deleted = app.dispatch(deleteAllData());
+    await waitForMicrotasks(microtaskCount);
+    await Promise.all([deleted, app.post({ key: 'a', text: 'One' })]);
+    expect([microtaskCount, app.getActiveKeys()]).toEqual([
+      microtaskCount,
+      ['a'],
+    ]);
+  }
+});
+
+it('stores nothing more until Onboarding is finished', async () => {
+  const app = await startApp({ focusMode: 'off' });
+  await app.post({ text: 'One' });
+  await app.post({ text: 'Two' });
+  await app.dispatch(deleteAllData());
+  await app.restart();
+  await app.postAfterDelay(2 * DAY_MS, { text: 'Three' });
+  expect(await app.readStorage()).toEqual({});
+  expect(app.getActiveKeys()).toHaveLength(3);
+});
+
+it('deletes the data when clearCaches rejects', async () => {
+  const app = await startApp();
+  await app.post({ text: 'One' });
+  jest
+    .spyOn(app.runtime.services.listener, 'clearCaches')
+    .mockRejectedValue(new Error('clearCaches failed'));
+  await app.dispatch(deleteAllData());
+  expect(await app.readStorage()).toEqual({});
 });

@@ -39,7 +39,9 @@ it('trims events after 90 days and removes the emptied keys', async () => {
       events: createArray(200, createEvent),
     },
   });
-  await app.advanceTime(89 * DAY_MS);
+  for (const dayCount of [30, 30, 29]) {
+    await app.advanceTime(dayCount * DAY_MS);
+  }
   expect(app.getEvents()).toHaveLength(200);
   await app.advanceTime(2 * DAY_MS);
   expect(
@@ -68,3 +70,29 @@ it.each([0, 91, 1.5, '7'])('rejects retentionDays %j', async retentionDays => {
     `retentionDays must be an integer from 1 to 90, received ${retentionDays}`,
   );
 });
+
+it('deletes nothing when the app is opened with the clock a year ahead', async () => {
+  const app = await startApp();
+  await app.post({ text: 'Kept' });
+  await app.advanceTime(365 * DAY_MS);
+  await app.restart();
+  await app.advanceTime(11 * HOUR_MS);
+  await app.advanceTime(-365 * DAY_MS);
+  await app.advanceTime(DAY_MS);
+  expect(app.getTexts()).toEqual(['Kept']);
+  expect(app.getEvents()).toHaveLength(1);
+});
+
+it.each([36 * DAY_MS, -HOUR_MS])(
+  'deletes a day after the clock moved by %i ms',
+  async jumpMs => {
+    const app = await startApp();
+    await app.post({ text: 'Old' });
+    await app.advanceTime(5 * DAY_MS);
+    await app.dispatch(retentionChanged(1));
+    await app.advanceTime(jumpMs);
+    expect(app.getTexts()).toEqual(['Old']);
+    await app.advanceTime(DAY_MS);
+    expect(app.getTexts()).toEqual([]);
+  },
+);

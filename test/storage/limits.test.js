@@ -1,5 +1,3 @@
-import { deleteRow } from '../../src/application/inbox';
-import { allRowsRead } from '../../src/store/notificationsSlice';
 import {
   selectIsInboxFull,
   selectUnreadCount,
@@ -20,7 +18,7 @@ it('allows posts once 100,000 records are stored, until one is deleted', async (
   expect(selectIsInboxFull(app.getState())).toBe(true);
   expect(app.getActiveKeys()).toEqual(['overflow']);
 
-  await app.dispatch(deleteRow('last'));
+  await app.deleteRecords(app.getRecords().slice(-1));
   await app.post({ text: 'Fits again' });
   expect(app.getActions()).toEqual(['collected', 'allowed', 'collected']);
 });
@@ -36,13 +34,10 @@ it('drops the oldest chunk of events above 300,000', async () => {
   expect(await app.storage.getAllKeys()).not.toContain('events:0');
 });
 
-it('keeps values under 512 KB when records grow to the longest escaped text', async () => {
+it('keeps values under 512 KB with the longest escaped text', async () => {
   const app = await startApp();
-  for (const text of ['Short', `a${'\u0001'.repeat(15_999)}`]) {
-    await Promise.all(
-      createArray(20, index => app.post({ key: `k${index}`, text })),
-    );
-  }
+  const text = `a${'\u0001'.repeat(15_999)}`;
+  await Promise.all(createArray(20, () => app.post({ text })));
   expect(app.getTexts().map(text => text.length)).toEqual(
     createArray(20, () => 16_000),
   );
@@ -75,13 +70,10 @@ it('splits a commit above 900 keys, with the tail first', async () => {
     dataset: { notifications: createArray(16_000, createRecord) },
   });
   storage.setMany.mockClear();
-  await app.dispatch(allRowsRead());
+  await app.markRecordsRead();
   const batches = getWrittenKeys(storage);
-  expect(batches.map(keys => keys.length)).toEqual([900, 102]);
-  expect(batches[0].slice(0, 2)).toEqual([
-    'isCommitPartial',
-    'notifications:999',
-  ]);
+  expect(batches.map(keys => keys.length)).toEqual([900, 100]);
+  expect(batches[0][0]).toBe('notifications:999');
 
   const getMany = jest.spyOn(storage, 'getMany');
   await app.restart();

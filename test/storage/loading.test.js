@@ -1,6 +1,5 @@
 import { writeDataset } from '../../dev/data/writeDataset';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
-import { deleteRow } from '../../src/application/inbox';
 import { DAY_MS } from '../../src/domain/durations';
 import {
   createEvent,
@@ -15,7 +14,10 @@ recordWarnings();
 
 async function startWithEntries(dataset, entries) {
   const storage = createMemoryStorage();
-  await writeDataset(storage, dataset);
+  await writeDataset(storage, {
+    settings: { hasCompletedOnboarding: true },
+    ...dataset,
+  });
   await storage.setMany(entries);
   return startApp({ storage, focusMode: null });
 }
@@ -23,7 +25,7 @@ async function startWithEntries(dataset, entries) {
 const readQuarantine = async app =>
   Object.entries(await app.readStorage())
     .filter(([key]) => key.startsWith('quarantine:'))
-    .map(([, json]) => json);
+    .map(([, json]) => JSON.parse(json)[0].json);
 
 it('keeps every count through a restart, a failed read and Retry', async () => {
   const app = await startApp({
@@ -75,7 +77,7 @@ it('retries a failed read at the next post while the app is closed', async () =>
 });
 
 it('writes nothing over a newer format version', async () => {
-  const entries = { version: '2', settings: '{"renamed":true}' };
+  const entries = { version: '3', settings: '{"renamed":true}' };
   const app = await startWithEntries({}, entries);
   const storedEntries = await app.readStorage();
   await app.post({ key: 'a', text: 'Hello' });
@@ -84,21 +86,19 @@ it('writes nothing over a newer format version', async () => {
   expect(await app.readStorage()).toEqual({ ...storedEntries, ...entries });
 });
 
-it.each([
-  ['[{"id":"id-0","text":"trunc', 24],
-  ['null', 24],
-  ['{"length":1}', 24],
-  [JSON.stringify([createRecord(0), null, { id: 'x' }]), 25],
-])('quarantines the chunk %s and loads the rest', async (json, recordCount) => {
-  const app = await startWithEntries(
-    { notifications: createArray(40, createRecord) },
-    { 'notifications:0': json },
-  );
-  await app.restart();
-  expect(app.getRecords()).toHaveLength(recordCount);
-  expect(app.getState().metadata.hasQuarantineNotice).toBe(true);
-  expect(await readQuarantine(app)).toEqual([json]);
-});
+it.each(['[{"id":"id-0","text":"trunc', 'null', '{"length":1}'])(
+  'quarantines the chunk %s and loads the rest',
+  async json => {
+    const app = await startWithEntries(
+      { notifications: createArray(40, createRecord) },
+      { 'notifications:0': json },
+    );
+    await app.restart();
+    expect(app.getRecords()).toHaveLength(24);
+    expect(app.getState().metadata.hasQuarantineNotice).toBe(true);
+    expect(await readQuarantine(app)).toEqual([json]);
+  },
+);
 
 it.each([
   'version',
@@ -145,11 +145,46 @@ it('keeps only the newer copy of a record that a crash left in two chunks', asyn
   const newerCopy = createRecord(0, { text: 'Updated' });
   const app = await startWithEntries(
     { notifications: [createRecord(0)] },
-    { isCommitPartial: 'true', 'notifications:1': JSON.stringify([newerCopy]) },
+    { 'notifications:1': JSON.stringify([newerCopy]) },
   );
   expect(app.getTexts()).toEqual(['Updated']);
-  expect(await app.readStorage()).toMatchObject({ isCommitPartial: 'false' });
-  await app.dispatch(deleteRow(newerCopy.key));
+  await app.deleteRecords();
   await app.restart();
   expect(app.getTexts()).toEqual([]);
+});
+
+it('quarantines only the invalid items of a chunk, until retention', async () => {
+  const chunk = [createRecord(0, { text: 'Neighbour' }), { text: 'Corrupt' }];
+  const app = await startWithEntries(
+    {},
+    { 'notifications:0': JSON.stringify(chunk) },
+  );
+  const readJson = async () => JSON.stringify(await app.readStorage());
+  expect(app.getTexts()).toEqual(['Neighbour']);
+  await app.deleteRecords();
+  expect(await readJson()).not.toContain('Neighbour');
+
+  await app.advanceTime(29 * DAY_MS);
+  await app.restart();
+  expect(await readJson()).toContain('Corrupt');
+  await app.advanceTime(2 * DAY_MS);
+  expect(await readJson()).not.toContain('Corrupt');
+});
+
+it('keeps the valid rules beside a corrupt one', async () => {
+  const rule = createRule(0, { mode: 'allow' });
+  const app = await startWithEntries({}, { rules: JSON.stringify([7, rule]) });
+  expect(app.getState().rules).toEqual([rule]);
+});
+
+it('restores the events of records whose commit was interrupted', async () => {
+  const app = await startWithEntries(
+    {
+      notifications: createArray(3, createRecord),
+      events: [createEvent(0), createEvent(1, { action: 'allowed' })],
+    },
+    {},
+  );
+  const storedJson = (await app.readStorage())['events:0'];
+  expect(JSON.parse(storedJson)).toEqual(createArray(3, createEvent));
 });

@@ -5,6 +5,10 @@ import { commitState } from '../../src/application/commitState';
 import { createRuntime } from '../../src/application/createRuntime';
 import { setFocusMode } from '../../src/application/focus';
 import { getItems } from '../../src/store/chunkedList';
+import {
+  recordsDeleted,
+  recordsMarked,
+} from '../../src/store/notificationsSlice';
 import { selectInboxGroups } from '../../src/store/selectors/inbox';
 
 export const START_TIME = Date.parse('2027-01-07T14:00:00+01:00');
@@ -13,9 +17,12 @@ export const START_TIME = Date.parse('2027-01-07T14:00:00+01:00');
 export const flushPromises = () =>
   new Promise(jest.requireActual('timers').setImmediate);
 
+const getIds = items => items.map(item => item.id);
+
 /**
  * Starts the runtime, with no UI, on a simulated phone whose clock moves only
  * through `advanceTime`. `wrapServices` can replace services at each start.
+ * Onboarding is finished, unless `dataset.settings` says otherwise.
  */
 export async function startApp({
   focusMode = 'collect_all',
@@ -55,6 +62,18 @@ export async function startApp({
       await flushPromises();
       return result;
     },
+
+    /** Moves the clock by `delayMs`, then posts. */
+    async postAfterDelay(delayMs, fields) {
+      await simulator.advanceTime(delayMs);
+      return simulator.postNotification(fields);
+    },
+
+    deleteRecords: (records = app.getRecords()) =>
+      app.dispatch(recordsDeleted(getIds(records))),
+
+    markRecordsRead: (records = app.getRecords()) =>
+      app.dispatch(recordsMarked({ ids: getIds(records), isRead: true })),
 
     async restart() {
       app.runtime = createRuntime(wrapServices(createServices()));

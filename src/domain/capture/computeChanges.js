@@ -10,11 +10,8 @@ function createRecords({ post, entries, now }, lookups) {
     ...(post.isFromDefaultSmsApp && { isFromDefaultSmsApp: true }),
     ...(isGroupChat(post, entries) && { isGroupConversation: true }),
   };
-  // An interrupted commit can leave a record without its event.
-  const wasStored = ({ id }) =>
-    lookups.getEvent(id)?.action === 'collected' || lookups.getRecord(id);
   return entries
-    .filter(entry => !wasStored(entry))
+    .filter(entry => lookups.getEvent(entry.id)?.action !== 'collected')
     .map(entry => ({
       id: entry.id,
       key: post.key,

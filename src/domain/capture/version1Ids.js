@@ -25,11 +25,7 @@ export function adoptVersion1Ids(post, entries, lookups) {
   for (const entry of entries) {
     const events = lookups
       .getVersion1Events(entry.sentAt ?? post.postedAt)
-      .filter(
-        ({ id, packageName }) =>
-          packageName === post.packageName &&
-          !entries.some(other => other.id === id),
-      );
+      .filter(({ id }) => !entries.some(other => other.id === id));
     if (events.length === 0 || lookups.getEvent(entry.id)) {
       continue;
     }
@@ -40,10 +36,13 @@ export function adoptVersion1Ids(post, entries, lookups) {
             (!entry.hasText || record.text === entry.text)
         : id.split('-')[1] === createVersion1Hash(post, entry);
     });
+    const appEvents = events.filter(
+      ({ packageName }) => packageName === post.packageName,
+    );
     const event =
       confirmedEvent ??
-      events.find(({ action }) => action !== 'collected') ??
-      events.find(({ id }) => !lookups.getRecord(id));
+      appEvents.find(({ action }) => action !== 'collected') ??
+      appEvents.find(({ id }) => !lookups.getRecord(id));
     entry.id = event?.id ?? entry.id;
     entry.isAmbiguous =
       !confirmedEvent &&

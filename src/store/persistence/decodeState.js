@@ -14,6 +14,7 @@ import {
   VERSION_KEY,
 } from './format';
 import { migrateVersion1 } from './migrateVersion1';
+import { repairLists } from './repairLists';
 import { switchFocusOff } from './schemas/focusSchema';
 
 export class NewerFormatError extends Error {
@@ -90,23 +91,8 @@ function getRecoveryValues(corruptKeys, state, defaults) {
   return values;
 }
 
-/**
- * An item that moved to a newer chunk is stored twice if a commit of several
- * calls was interrupted. Keeps the newer copy.
- */
-function removeStaleCopies(listName, chunks, queueRepair) {
-  const ids = new Set();
-  const isNewestCopy = ({ id }) => ids.size < ids.add(id).size;
-  for (const chunk of chunks.slice().reverse()) {
-    const items = chunk.items.filter(isNewestCopy);
-    if (items.length < chunk.items.length) {
-      chunk.items = queueRepair(formatChunkKey(listName, chunk.id), items);
-    }
-  }
-}
-
 /** Appends the `{key, json}` values that the quarantine `list` lacks. */
-function extendQuarantine(list, values, now, queueRepair) {
+function extendQuarantine(list, values, now) {
   const storedIds = getItems(list).map(item => item.id);
   const items = values
     .map(({ key, json }) => ({
@@ -116,11 +102,7 @@ function extendQuarantine(list, values, now, queueRepair) {
       quarantinedAt: now,
     }))
     .filter(item => !storedIds.includes(item.id));
-  const extendedList = appendQuarantinedItems(list, items);
-  for (const chunk of diffChunks(list, extendedList)) {
-    queueRepair(formatChunkKey('quarantine', chunk.id), chunk.items);
-  }
-  return extendedList;
+  return appendQuarantinedItems(list, items);
 }
 
 /**
@@ -171,19 +153,18 @@ export function decodeState(storedEntries, now) {
   }
 
   chunksByList.forEach((chunks, name) => {
-    chunks.sort((a, b) => a.id - b.id);
-    // Events never move between chunks.
-    if (name !== 'events') {
-      removeStaleCopies(name, chunks, queueRepair);
-    }
-    state[name] = createList(chunks);
+    state[name] = createList(chunks.sort((a, b) => a.id - b.id));
   });
-  state.quarantine = extendQuarantine(
-    state.quarantine,
-    quarantined,
-    now,
-    queueRepair,
-  );
+  const repairedLists = {
+    ...repairLists(state),
+    quarantine: extendQuarantine(state.quarantine, quarantined, now),
+  };
+  for (const [name, list] of Object.entries(repairedLists)) {
+    for (const { id, items } of diffChunks(state[name], list)) {
+      queueRepair(formatChunkKey(name, id), items);
+    }
+    state[name] = list;
+  }
   if (corruptKeys.length > 0) {
     const values = getRecoveryValues(corruptKeys, state, defaults);
     for (const [name, value] of Object.entries(values)) {

@@ -1,0 +1,5 @@
+export async function waitForMicrotasks(count) {
+  for (let index = 0; index < count; index += 1) {
+    await null;
+  }
+}
