@@ -5,6 +5,7 @@ import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Download from 'lucide-react-native/icons/download';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Hash from 'lucide-react-native/icons/hash';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -19,6 +20,7 @@ import { AFTERBELL, APPS } from '../data/apps';
 
 const TILES = [
   [AFTERBELL, BellDot, '#2563eb'],
+  [APPS.authenticator, KeyRound, '#a16207'],
   [APPS.bank, Landmark, '#4f46e5'],
   [APPS.calendar, Calendar, '#0d9488'],
   [APPS.chatter, MessageCircle, '#16a34a'],

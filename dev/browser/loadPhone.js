@@ -15,13 +15,26 @@ function chooseSeed() {
   return readSnapshot() === null ? FIRST_VISIT_SEED : null;
 }
 
+function readClockOffsetMs() {
+  const time = getParameter('time');
+  const offsetMs = Date.parse(time) - Date.now();
+  if (time !== null && Number.isNaN(offsetMs)) {
+    console.warn(`time must be an ISO 8601 date and time, received ${time}`);
+  }
+  return offsetMs || 0;
+}
+
 /** Applies the URL's parameters and returns `{ platform, snapshot }`. */
 export async function loadPhone(storage) {
   const seedName = chooseSeed();
   if (seedName !== null) {
-    writeSnapshot(await applySeed(storage, seedName, Date.now()));
+    const clockOffsetMs = readClockOffsetMs();
+    const now = Date.now() + clockOffsetMs;
+    const snapshot = await applySeed(storage, seedName, now);
+    writeSnapshot({ ...snapshot, clockOffsetMs });
   }
   removeParameter('seed');
+  removeParameter('time');
   return {
     platform: getParameter('platform') === 'ios' ? 'ios' : 'android',
     snapshot: readSnapshot(),

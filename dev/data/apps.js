@@ -18,6 +18,7 @@ export const APPS = {
   files: defineApp('Files'),
   phone: defineApp('Phone'),
   music: defineApp('Turntable'),
+  authenticator: defineApp('Authenticator'),
   test: defineApp('Test App'),
 };
 

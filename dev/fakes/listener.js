@@ -3,13 +3,13 @@ import { assertNoFault } from '../simulator/assertions';
 import { findChildren, removeNotification } from '../simulator/statusBar';
 
 export function createFakeListener(phone, getAppIcon) {
-  const { appProcess, installedPackages, statusBar } = phone;
+  const { appProcess, appLabels, statusBar } = phone;
 
-  function resolveSource(packageName, key) {
-    if (!installedPackages.has(packageName)) {
+  function resolveSource(packageName, key, postedAt) {
+    if (!appLabels.has(packageName)) {
       return 'unavailable';
     }
-    return appProcess.contentIntentKeys.has(key) ? 'thread' : 'app';
+    return appProcess.hasContentIntent({ key, postedAt }) ? 'thread' : 'app';
   }
 
   return {
@@ -43,8 +43,8 @@ export function createFakeListener(phone, getAppIcon) {
       return payloads;
     },
 
-    async openSource(packageName, key) {
-      const result = resolveSource(packageName, key);
+    async openSource(packageName, key, postedAt) {
+      const result = resolveSource(packageName, key, postedAt);
       phone.recordOutput('source', { packageName, key, result });
       return result;
     },
@@ -54,19 +54,25 @@ export function createFakeListener(phone, getAppIcon) {
     openAccessSettings: async () => phone.showSystemPage('access'),
     requestRebind: async () => {
       // As on Android, the call returns before the listener has connected.
-      phone.setFault('listenerDisconnected', false);
+      if (!phone.state.faults.rebind) {
+        phone.setFault('listenerDisconnected', false);
+      }
     },
 
     getAppIcon: async packageName =>
-      installedPackages.has(packageName) ? getAppIcon(packageName) : null,
+      appLabels.has(packageName) ? getAppIcon(packageName) : null,
 
-    clearCaches: async () => appProcess.contentIntentKeys.clear(),
+    clearCaches: async () => appProcess.clearContentIntents(),
 
     getDefaultSmsApp: async () =>
-      installedPackages.has(DEFAULT_SMS_APP.packageName)
-        ? DEFAULT_SMS_APP
-        : null,
+      appLabels.has(DEFAULT_SMS_APP.packageName) ? DEFAULT_SMS_APP : null,
 
-    getInstalledPackages: async () => [...installedPackages],
+    getInstalledPackages: async () => [...appLabels.keys()],
+
+    getInstalledApps: async () =>
+      Array.from(appLabels, ([packageName, appLabel]) => ({
+        packageName,
+        appLabel,
+      })),
   };
 }

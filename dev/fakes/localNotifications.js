@@ -7,8 +7,11 @@ const replaceById = (notifications, notification) => [
 ];
 
 /** Displays `notification`; Android drops it without the permission. */
-export function displayLocalNotification(phone, notification) {
+export function displayLocalNotification(phone, notification, isSilent) {
   if (phone.isGranted('notifications')) {
+    if (!isSilent && !notification.isOngoing) {
+      phone.alerts.push({ ...notification, alertedAt: phone.getTime() });
+    }
     const displayed = phone.state.localNotifications;
     phone.updateState({
       localNotifications: replaceById(displayed, notification),
@@ -16,7 +19,7 @@ export function displayLocalNotification(phone, notification) {
   }
 }
 
-export function dismissLocalNotification(phone, id) {
+export function removeLocalNotification(phone, id) {
   phone.updateState({
     localNotifications: omitById(phone.state.localNotifications, id),
   });
@@ -34,8 +37,8 @@ export function scheduleLocalNotification(phone, notification, firesAt) {
 export function createFakeLocalNotifications(phone) {
   const { appProcess, state } = phone;
   return {
-    displayNotification: async notification =>
-      displayLocalNotification(phone, notification),
+    displayNotification: async (notification, { isSilent = false } = {}) =>
+      displayLocalNotification(phone, notification, isSilent),
 
     displayOngoing: async (notification, { action, timeoutMs }) =>
       displayLocalNotification(phone, {
@@ -45,7 +48,10 @@ export function createFakeLocalNotifications(phone) {
         expiresAt: timeoutMs === null ? null : phone.getTime() + timeoutMs,
       }),
 
-    dismiss: async id => dismissLocalNotification(phone, id),
+    isDisplayed: async id =>
+      state.localNotifications.some(notification => notification.id === id),
+
+    dismiss: async id => removeLocalNotification(phone, id),
 
     scheduleDaily: async (notification, firesAt) =>
       scheduleLocalNotification(phone, notification, firesAt),
@@ -60,6 +66,7 @@ export function createFakeLocalNotifications(phone) {
       }),
 
     onAction: handler => appProcess.addHandler('action', handler),
+    onDismissed: handler => appProcess.addHandler('dismissed', handler),
     onOpened: handler => appProcess.addHandler('opened', handler),
     getInitialUrl: async () => appProcess.initialUrl,
   };

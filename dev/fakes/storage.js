@@ -25,6 +25,14 @@ export function createFakeStorage(phone, storage) {
     return operation(argument);
   };
 
+  const addWriteFaults = operation => {
+    const write = addFault('storageWrite', operation);
+    return argument =>
+      phone.state.faults.storageStall
+        ? phone.waitForFaultEnd('storageStall').then(() => write(argument))
+        : write(argument);
+  };
+
   async function writeEntries(entries) {
     const byteCounts = Object.entries(entries).map(measureEntry);
     await storage.setMany(entries);
@@ -38,9 +46,9 @@ export function createFakeStorage(phone, storage) {
     fakeStorage: {
       getAllKeys: addFault('storageRead', () => storage.getAllKeys()),
       getMany: addFault('storageRead', keys => storage.getMany(keys)),
-      setMany: addFault('storageWrite', writeEntries),
-      removeMany: addFault('storageWrite', keys => storage.removeMany(keys)),
-      clear: addFault('storageWrite', () => storage.clear()),
+      setMany: addWriteFaults(writeEntries),
+      removeMany: addWriteFaults(keys => storage.removeMany(keys)),
+      clear: addWriteFaults(() => storage.clear()),
     },
     getStorageStats: () => ({ ...stats }),
   };

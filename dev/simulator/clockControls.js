@@ -2,27 +2,31 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { DAY_MS } from '../../src/domain/durations';
 import {
-  dismissLocalNotification,
   displayLocalNotification,
+  removeLocalNotification,
   scheduleLocalNotification,
 } from '../fakes/localNotifications';
 import { returnToApp } from './returnToApp';
 
+const isDue = (time, now) => (time ?? Infinity) <= now;
+
+/** Returns the first alarm, trigger or timeout after `now`, or Infinity. */
+const getNextDueTime = (state, now) =>
+  Math.min(
+    ...[
+      state.alarmAt,
+      ...state.scheduledNotifications.map(({ firesAt }) => firesAt),
+      ...state.localNotifications.map(({ expiresAt }) => expiresAt),
+    ].filter(time => time > now),
+  );
+
 function fireDueTriggers(phone, now) {
   for (const trigger of phone.state.scheduledNotifications) {
     const { firesAt, ...notification } = trigger;
-    if (firesAt <= now) {
+    if (isDue(firesAt, now)) {
       const nextDate = addDays(firesAt, differenceInDays(now, firesAt) + 1);
       displayLocalNotification(phone, notification);
       scheduleLocalNotification(phone, notification, nextDate.getTime());
-    }
-  }
-}
-
-function dismissExpiredNotifications(phone, now) {
-  for (const { id, expiresAt } of phone.state.localNotifications) {
-    if ((expiresAt ?? Infinity) <= now) {
-      dismissLocalNotification(phone, id);
     }
   }
 }
@@ -31,20 +35,38 @@ function dismissExpiredNotifications(phone, now) {
 export function createClockControls(phone) {
   const { state } = phone;
 
-  async function runDueTasks() {
+  /** The timeout of an ongoing notification also sends the `alarm` event. */
+  async function fireDueAlarms() {
     const now = phone.getTime();
+    const expiredNotifications = state.localNotifications.filter(
+      ({ expiresAt }) => isDue(expiresAt, now),
+    );
+    expiredNotifications.forEach(({ id }) =>
+      removeLocalNotification(phone, id),
+    );
+    if (state.faults.alarm) {
+      return;
+    }
     fireDueTriggers(phone, now);
-    dismissExpiredNotifications(phone, now);
-    if (now - state.lastDailyJobAt >= DAY_MS) {
-      phone.updateState({ lastDailyJobAt: now });
-      await phone.appProcess.emitEvent('dailyJob');
+    const isAlarmDue = isDue(state.alarmAt, now);
+    if (isAlarmDue) {
+      phone.updateState({ alarmAt: null });
+    }
+    if (isAlarmDue || expiredNotifications.length > 0) {
+      await phone.appProcess.deliverEvent('alarm');
     }
   }
 
-  async function advanceTime(durationMs) {
-    if (!Number.isFinite(durationMs)) {
-      throw new RangeError(`durationMs must be finite, received ${durationMs}`);
+  async function runDueTasks() {
+    await fireDueAlarms();
+    const now = phone.getTime();
+    if (now - state.lastDailyJobAt >= DAY_MS) {
+      phone.updateState({ lastDailyJobAt: now });
+      await phone.appProcess.deliverEvent('dailyJob');
     }
+  }
+
+  function shiftClock(durationMs) {
     // Post times and the job's interval follow a clock that is set back.
     const backwardMs = Math.min(durationMs, 0);
     phone.updateState({
@@ -52,6 +74,31 @@ export function createClockControls(phone) {
       lastPostedAt: state.lastPostedAt + backwardMs,
       lastDailyJobAt: state.lastDailyJobAt + backwardMs,
     });
+  }
+
+  function getNextDelayMs() {
+    const now = phone.getTime();
+    return getNextDueTime(state, now) - now;
+  }
+
+  /** Stops the clock at each due time, so a handler can set the next alarm. */
+  async function advanceTime(durationMs) {
+    if (!Number.isFinite(durationMs)) {
+      throw new RangeError(`durationMs must be finite, received ${durationMs}`);
+    }
+    let remainingMs = durationMs;
+    let delayMs = getNextDelayMs();
+    while (delayMs < remainingMs) {
+      shiftClock(delayMs);
+      await fireDueAlarms();
+      remainingMs -= delayMs;
+      delayMs = getNextDelayMs();
+    }
+    shiftClock(remainingMs);
+    if (durationMs < 0 && !state.faults.alarm) {
+      // Android broadcasts a clock change, which the app handles as an alarm.
+      await phone.appProcess.deliverEvent('alarm');
+    }
     await runDueTasks();
     await returnToApp(phone);
   }

@@ -2,42 +2,50 @@ import { createEmitter } from '../../src/adapters/createEmitter';
 
 const EVENT_NAMES = [
   'action',
+  'alarm',
   'dailyJob',
+  'dismissed',
   'foreground',
   'opened',
   'posted',
   'removed',
   'statusChanged',
+  'tilePressed',
   'url',
 ];
-const MAX_CONTENT_INTENTS = 500;
+const MAX_CONTENT_INTENTS = 1000;
+
+const getVersionId = ({ key, postedAt }) => `${postedAt} ${key}`;
 
 /** Creates the state that is lost when the app's process ends. */
 export function createAppProcess() {
   const emitters = Object.fromEntries(
     EVENT_NAMES.map(eventName => [eventName, createEmitter(eventName)]),
   );
-  const contentIntentKeys = new Set();
+  const intentVersionIds = new Set();
   let pendingRemovals = Promise.resolve();
 
   const emitEvent = (eventName, payload) => emitters[eventName].emit(payload);
 
   return {
-    contentIntentKeys,
     initialUrl: null,
+    // Service calls that a fault suspends, as `{faultName, resume}`.
+    suspendedCalls: [],
     emitEvent,
     hasHandler: eventName => emitters[eventName].hasHandlers(),
     addHandler: (eventName, handler) => emitters[eventName].subscribe(handler),
 
-    storeContentIntent({ key, contentIntentAvailable }) {
-      contentIntentKeys.delete(key);
-      if (contentIntentAvailable) {
-        contentIntentKeys.add(key);
+    storeContentIntent(payload) {
+      if (payload.contentIntentAvailable) {
+        intentVersionIds.add(getVersionId(payload));
       }
-      if (contentIntentKeys.size > MAX_CONTENT_INTENTS) {
-        contentIntentKeys.delete(contentIntentKeys.values().next().value);
+      if (intentVersionIds.size > MAX_CONTENT_INTENTS) {
+        intentVersionIds.delete(intentVersionIds.values().next().value);
       }
     },
+
+    hasContentIntent: version => intentVersionIds.has(getVersionId(version)),
+    clearContentIntents: () => intentVersionIds.clear(),
 
     /** Emits `removed` asynchronously, as Android does after a cancel. */
     queueRemoval({ key, groupKey }) {
@@ -47,8 +55,9 @@ export function createAppProcess() {
       pendingRemovals = pendingRemovals.then(() => removal);
     },
 
-    /** Resolves when no `removed` handler runs; one may cause the next. */
-    async waitForRemovals() {
+    /** Emits, and also waits for the `removed` events that result. */
+    async deliverEvent(eventName, payload) {
+      await emitEvent(eventName, payload);
       let awaitedRemovals;
       while (awaitedRemovals !== pendingRemovals) {
         awaitedRemovals = pendingRemovals;

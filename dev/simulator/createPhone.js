@@ -4,7 +4,10 @@ import { createAppProcess } from './createAppProcess';
 
 const createDefaultSnapshot = realTime => ({
   activeNotifications: [],
-  installedPackages: [...APPS_BY_PACKAGE.keys()],
+  appLabels: Array.from(APPS_BY_PACKAGE.values(), app => [
+    app.packageName,
+    app.appLabel,
+  ]),
   isAccessGranted: true,
   permissions: {
     contacts: 'granted',
@@ -14,15 +17,22 @@ const createDefaultSnapshot = realTime => ({
   faults: {
     storageRead: false,
     storageWrite: false,
+    storageStall: false,
     cancel: false,
     listenerDisconnected: false,
+    rebind: false,
+    alarm: false,
     location: false,
+    slowLocation: false,
     restroomSource: false,
   },
   contacts: [],
   location: DEFAULT_LOCATION,
   clockOffsetMs: 0,
   is24Hour: true,
+  hasMapsKey: true,
+  alarmAt: null,
+  tile: { isActive: false, subtitle: null },
   lastPostedAt: 0,
   lastDailyJobAt: realTime,
   localNotifications: [],
@@ -34,20 +44,24 @@ const createDefaultSnapshot = realTime => ({
  * process. `snapshot` overrides fields with those of an earlier `getSnapshot()`.
  */
 export function createPhone({ platform, getRealTime, snapshot, onChange }) {
-  const { activeNotifications, installedPackages, ...state } = {
-    ...createDefaultSnapshot(getRealTime()),
+  const defaultSnapshot = createDefaultSnapshot(getRealTime());
+  const { activeNotifications, appLabels, ...state } = {
+    ...defaultSnapshot,
     ...snapshot,
+    faults: { ...defaultSnapshot.faults, ...snapshot.faults },
   };
 
   const phone = {
     platform,
     state,
     statusBar: new Map(activeNotifications.map(item => [item.key, item])),
-    installedPackages: new Set(installedPackages),
+    // The installed apps: labels by package name.
+    appLabels: new Map(appLabels),
     isForeground: true,
     systemPage: null,
     permissionRequests: [],
     outputs: [],
+    alerts: [],
     hapticCount: 0,
     appProcess: createAppProcess(),
     notifyChange: onChange,
@@ -76,8 +90,24 @@ export function createPhone({ platform, getRealTime, snapshot, onChange }) {
       }
     },
 
-    setFault: (name, isEnabled) =>
-      phone.updateState({ faults: { ...state.faults, [name]: isEnabled } }),
+    setFault(name, isEnabled) {
+      const faults = { ...state.faults, [name]: isEnabled };
+      const { suspendedCalls } = phone.appProcess;
+      for (const call of suspendedCalls.splice(0)) {
+        if (faults[call.faultName]) {
+          suspendedCalls.push(call);
+        } else {
+          call.resume();
+        }
+      }
+      return phone.updateState({ faults });
+    },
+
+    /** Never resolves if the app's process ends before the fault does. */
+    waitForFaultEnd: faultName =>
+      new Promise(resume => {
+        phone.appProcess.suspendedCalls.push({ faultName, resume });
+      }),
 
     showSystemPage(name) {
       phone.systemPage = name;
@@ -93,7 +123,7 @@ export function createPhone({ platform, getRealTime, snapshot, onChange }) {
     getSnapshot: () => ({
       ...state,
       activeNotifications: [...phone.statusBar.values()],
-      installedPackages: [...phone.installedPackages],
+      appLabels: [...phone.appLabels],
     }),
   };
   return phone;

@@ -7,7 +7,7 @@ import { createPhone } from './createPhone';
 import { createNotificationControls } from './notificationControls';
 import { createSettingsControls } from './settingsControls';
 
-function getOutputs({ outputs, state, hapticCount }) {
+function getOutputs({ outputs, state, alerts, hapticCount }) {
   const getValues = kind =>
     outputs.filter(output => output.kind === kind).map(output => output.value);
   return {
@@ -18,6 +18,9 @@ function getOutputs({ outputs, state, hapticCount }) {
     hapticCount,
     localNotifications: state.localNotifications,
     scheduledNotifications: state.scheduledNotifications,
+    alerts: [...alerts],
+    alarmAt: state.alarmAt,
+    tile: state.tile,
   };
 }
 

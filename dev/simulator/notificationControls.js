@@ -1,8 +1,14 @@
-import { dismissLocalNotification } from '../fakes/localNotifications';
+import { removeLocalNotification } from '../fakes/localNotifications';
 import { assertOneOf } from './assertions';
 import { createPayload } from './createPayload';
 import { returnToApp } from './returnToApp';
 import { removeNotification } from './statusBar';
+
+function findLocalNotification({ state }, id) {
+  const ids = state.localNotifications.map(notification => notification.id);
+  assertOneOf('id', id, ids);
+  return state.localNotifications[ids.indexOf(id)];
+}
 
 /** The simulator's calls that act on the status bar. */
 export const createNotificationControls = phone => ({
@@ -10,13 +16,14 @@ export const createNotificationControls = phone => ({
     const { appProcess, state, statusBar } = phone;
     state.lastPostedAt = Math.max(phone.getTime(), state.lastPostedAt + 1);
     const payload = createPayload(fields, state.lastPostedAt);
-    phone.installedPackages.add(payload.packageName);
+    if (!phone.appLabels.has(payload.packageName)) {
+      phone.appLabels.set(payload.packageName, payload.appLabel);
+    }
     statusBar.set(payload.key, payload);
     phone.notifyChange();
     if (phone.isConnected()) {
       appProcess.storeContentIntent(payload);
-      await appProcess.emitEvent('posted', payload);
-      await appProcess.waitForRemovals();
+      await appProcess.deliverEvent('posted', payload);
     }
     return payload;
   },
@@ -31,7 +38,7 @@ export const createNotificationControls = phone => ({
   },
 
   async uninstallApp(packageName) {
-    phone.installedPackages.delete(packageName);
+    phone.appLabels.delete(packageName);
     for (const notification of phone.statusBar.values()) {
       if (notification.packageName === packageName) {
         removeNotification(phone, notification);
@@ -41,12 +48,10 @@ export const createNotificationControls = phone => ({
   },
 
   async pressNotification(id) {
-    const { appProcess, state } = phone;
-    const ids = state.localNotifications.map(notification => notification.id);
-    assertOneOf('id', id, ids);
-    const { isOngoing, url } = state.localNotifications[ids.indexOf(id)];
+    const { appProcess } = phone;
+    const { isOngoing, url } = findLocalNotification(phone, id);
     if (!isOngoing) {
-      dismissLocalNotification(phone, id);
+      removeLocalNotification(phone, id);
     }
     if (!appProcess.hasHandler('opened')) {
       appProcess.initialUrl = url;
@@ -59,5 +64,13 @@ export const createNotificationControls = phone => ({
   },
 
   pressNotificationAction: actionId =>
-    phone.appProcess.emitEvent('action', actionId),
+    phone.appProcess.deliverEvent('action', actionId),
+
+  /** The user's swipe, which Android 14 also permits on an ongoing one. */
+  async dismissLocalNotification(id) {
+    removeLocalNotification(phone, findLocalNotification(phone, id).id);
+    await phone.appProcess.deliverEvent('dismissed', id);
+  },
+
+  pressTile: () => phone.appProcess.deliverEvent('tilePressed'),
 });

@@ -37,6 +37,7 @@ export function createSettingsControls(phone) {
     setPermission: addForegroundEvent(systemSettings.setPermission),
     setContacts: addForegroundEvent(contacts => updateState({ contacts })),
     set24Hour: addForegroundEvent(is24Hour => updateState({ is24Hour })),
+    setMapsKey: addForegroundEvent(hasMapsKey => updateState({ hasMapsKey })),
     setLocation: addForegroundEvent(location => updateState({ location })),
 
     setForeground: addForegroundEvent(isForeground => {

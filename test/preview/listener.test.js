@@ -84,15 +84,17 @@ test('delivers nothing while disconnected, and reports each status', async () =>
 test('a new process loses handlers and content intents', async () => {
   const handlePosted = jest.fn();
   listener.onPosted(handlePosted);
-  const { packageName, key } = await simulator.postNotification({});
-  expect(await listener.openSource(packageName, key)).toBe('thread');
+  const { packageName, key, postedAt } = await simulator.postNotification({});
+  expect(await listener.openSource(packageName, key, postedAt)).toBe('thread');
 
   ({ listener } = createServices());
   await simulator.postNotification({});
   expect(handlePosted).toHaveBeenCalledTimes(1);
-  expect(await listener.openSource(packageName, key)).toBe('app');
+  expect(await listener.openSource(packageName, key, postedAt)).toBe('app');
 
   await simulator.uninstallApp(packageName);
-  expect(await listener.openSource(packageName, key)).toBe('unavailable');
+  expect(await listener.openSource(packageName, key, postedAt)).toBe(
+    'unavailable',
+  );
   expect(simulator.getActiveNotifications()).toEqual([]);
 });

@@ -5,6 +5,9 @@ import { watchConsole } from './watchConsole';
 
 export { expect };
 
+/** The phone's local time when a test opens the app: a Thursday. */
+export const START_TIME = '2027-01-07T14:00';
+
 export const getButton = (scope, name) =>
   scope.getByRole('button', { name, exact: true });
 
@@ -23,14 +26,16 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  /** `openApp({ seed, platform })`; `seed: null` makes a first visit. */
+  /** `openApp({ seed, platform, time })`; `seed: null` makes a first visit. */
   openApp: ({ page }, provideFixture) =>
-    provideFixture(async ({ seed = 'empty', platform } = {}) => {
-      const entries = Object.entries({ seed, platform });
-      const query = new URLSearchParams(entries.filter(([, value]) => value));
-      await page.goto(`/?${query}`);
-      await waitForSimulator(page);
-    }),
+    provideFixture(
+      async ({ seed = 'empty', platform, time = START_TIME } = {}) => {
+        const entries = Object.entries({ seed, platform, time });
+        const query = new URLSearchParams(entries.filter(([, value]) => value));
+        await page.goto(`/?${query}`);
+        await waitForSimulator(page);
+      },
+    ),
 
   /** `restartApp()` starts a new app process on the same phone. */
   restartApp: ({ page }, provideFixture) =>
