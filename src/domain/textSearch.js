@@ -28,6 +28,13 @@ const TYPED_FORMS = new Map(
   }),
 );
 
+const OUTER_PUNCTUATION = /^["'(¿¡«.]+|["'),.:;!?»。、]+$/g;
+const TYPED_NUMBER = /^\+?\d[\d()-]*\d$/;
+const DIGIT_SEPARATOR = '[ ()-]{1,3}';
+const SEPARATED_NUMBER = new RegExp(`\\d+(?:${DIGIT_SEPARATOR}\\d+)+`, 'g');
+
+const getDigits = text => text.replace(/\D/g, '');
+
 // `normalize` calls into Java on Hermes, so it runs once per distinct character.
 const foldedCharacters = new Map();
 
@@ -82,22 +89,65 @@ function foldWithRanges(text) {
   return { folded, ranges };
 }
 
-/** Returns the `{start, end}` ranges of `text` that match `foldedQuery`. */
-export function findMatchRanges(text, foldedQuery) {
-  if (foldedQuery === '' || !foldText(text).includes(foldedQuery)) {
+function parseWord(token) {
+  const word = token.replace(OUTER_PUNCTUATION, '') || token;
+  return TYPED_NUMBER.test(word) ? getDigits(word) : word;
+}
+
+/**
+ * Returns the distinct folded words of `query`. The longest is first, because
+ * it usually rejects the most candidates.
+ */
+export function parseQuery(query) {
+  const words = foldText(query).split(' ').filter(Boolean).map(parseWord);
+  return Array.from(new Set(words)).sort((a, b) => b.length - a.length);
+}
+
+/**
+ * Returns the string in which to look for the words from `parseQuery`: the
+ * folded `text`, followed by the digits of each number that has separators.
+ */
+export function buildSearchableText(text) {
+  const folded = foldText(text);
+  const numbers = folded.match(SEPARATED_NUMBER);
+  return numbers ? [folded, ...numbers.map(getDigits)].join(' ') : folded;
+}
+
+const createWordPattern = word =>
+  new RegExp(
+    /^\d+$/.test(word)
+      ? Array.from(word).join(`(?:${DIGIT_SEPARATOR})?`)
+      : word.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'),
+    'g',
+  );
+
+function mergeRanges(ranges) {
+  const merged = [];
+  for (const range of ranges.sort((a, b) => a.start - b.start)) {
+    const previous = merged[merged.length - 1];
+    if (previous?.end >= range.start) {
+      previous.end = Math.max(previous.end, range.end);
+    } else {
+      merged.push(range);
+    }
+  }
+  return merged;
+}
+
+/**
+ * Returns the sorted, disjoint `{start, end}` ranges of `text` that match any
+ * of the `words` from `parseQuery`.
+ */
+export function findMatchRanges(text, words) {
+  if (words.length === 0) {
     return [];
   }
   const { folded, ranges } = foldWithRanges(text);
-  const matches = [];
-  let index = folded.indexOf(foldedQuery);
-  while (index !== -1) {
-    const lastRange = ranges[index + foldedQuery.length - 1];
-    matches.push({ start: ranges[index].start, end: lastRange.end });
-    index += foldedQuery.length;
-    while (ranges[index] === lastRange) {
-      index += 1;
-    }
-    index = folded.indexOf(foldedQuery, index);
-  }
-  return matches;
+  const matches = Array.from(words).flatMap(word =>
+    Array.from(folded.matchAll(createWordPattern(word)), match => ({
+      start: ranges[match.index].start,
+      end: ranges[match.index + match[0].length - 1].end,
+    })),
+  );
+  return mergeRanges(matches);
 }

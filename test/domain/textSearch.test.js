@@ -1,4 +1,16 @@
-import { findMatchRanges, foldQuery } from '../../src/domain/textSearch';
+import {
+  buildSearchableText,
+  findMatchRanges,
+  parseQuery,
+} from '../../src/domain/textSearch';
+
+const isMatch = (text, query) =>
+  parseQuery(query).every(word => buildSearchableText(text).includes(word));
+
+const getHighlights = (text, query) =>
+  findMatchRanges(text, parseQuery(query)).map(({ start, end }) =>
+    text.slice(start, end),
+  );
 
 it.each([
   ['Élodie and élodie', 'ELODIE', ['Élodie', 'élodie']],
@@ -8,15 +20,35 @@ it.each([
   ['İSTANBUL’da', "istanbul'da", ['İSTANBUL’da']],
   ['ΟΔΟΣ', 'οδός', ['ΟΔΟΣ']],
   ['Łódź', 'lodz', ['Łódź']],
-  ['🎉 room\u00a0 \n412', 'room 412', ['room\u00a0 \n412']],
+  ['🎉 room\u00a0 \n412', 'room 412', ['room', '412']],
   ['Done 🎉!', '🎉', ['🎉']],
   ['مَرْحَبا بك', 'مرحبا', ['مَرْحَبا']],
-  ['a+b (c)', '+b (', ['+b (']],
-  ['Anything', '  ', []],
-  ['Anything', 'else', []],
-])('in %j, the query %j highlights %j', (text, query, expected) => {
-  const ranges = findMatchRanges(text, foldQuery(query));
-  expect(ranges.map(({ start, end }) => text.slice(start, end))).toEqual(
-    expected,
-  );
+  ['明日の会議は三時です', '三時\u3000会議', ['会議', '三時']],
+  ['a+b (c)', '+b (', ['+b', '(']],
+  ['Fine :)', ':)', [':)']],
+  ['Found your gloves in my bag', ' bag\ngloves ', ['gloves', 'bag']],
+  ['Found your gloves in my bag', '“gloves”, bag?', ['gloves', 'bag']],
+  ['Bookkeeping', 'keeping bookk', ['Bookkeeping']],
+  ['Call +358 40 555 0101', '5550101', ['555 0101']],
+  ['Call +358 40 555 0101', '+358405550101', ['358 40 555 0101']],
+  ['Call (212) 555–0101', '2125550101', ['212) 555–0101']],
+  ['Call 2125550101', '(212) 555-0101', ['2125550101']],
+  ['Due 2027-01-08', '2027-01-08', ['2027-01-08']],
+])('in %j, the query %j matches and highlights %j', (text, query, expected) => {
+  expect(isMatch(text, query)).toBe(true);
+  expect(getHighlights(text, query)).toEqual(expected);
+});
+
+it.each([
+  ['Anything', 'else'],
+  ['Gate 55, seat 50', '5550'],
+  ['12:30', '1230'],
+  ['abc', 'a.c'],
+])('in %j, the query %j matches nothing', (text, query) => {
+  expect(isMatch(text, query)).toBe(false);
+  expect(getHighlights(text, query)).toEqual([]);
+});
+
+it('parses a blank query as no words', () => {
+  expect(parseQuery(' \u200b\n')).toEqual([]);
 });

@@ -1,4 +1,27 @@
-import { foldText } from '../../domain/textSearch';
+import { formatAppLabel } from '../../domain/apps';
+import { memoizeByReference } from '../../domain/memoizeByReference';
+import { buildSearchableText, foldText } from '../../domain/textSearch';
+
+const getRecordText = memoizeByReference(record => {
+  const { title, senderName, subText, text } = record;
+  const sender = senderName === title ? null : senderName;
+  return buildSearchableText(
+    [text, title, sender, subText, formatAppLabel(record)].join('\0'),
+  );
+});
+
+const isMatch = (record, words) =>
+  words.every(word => getRecordText(record).includes(word));
+
+/** Returns the `records` that contain all of the `words` from `parseQuery`. */
+export const searchRecords = (records, words) =>
+  records.filter(record => isMatch(record, words));
+
+/** Returns the `rows` in which `searchRecords` finds a record. */
+export const searchRows = (rows, words) =>
+  words.length === 0
+    ? rows
+    : rows.filter(row => row.records.some(record => isMatch(record, words)));
 
 const FIELD_SEPARATOR = '\0';
 const FIELDS_PER_RECORD = 3;
