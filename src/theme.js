@@ -2,9 +2,21 @@ const sharedColors = {
   primary: '#2563eb',
   onPrimary: '#ffffff',
   danger: '#dc2626',
+  // Each action has a colour for bars and dots, a fill with its text colour,
+  // and, for the focus card, a track for controls on that fill.
   collected: '#3b82f6',
+  collectedFill: '#1d4ed8',
+  collectedTrack: '#1e3a8a',
+  onCollected: '#ffffff',
+  onCollectedMuted: '#dbeafe',
   hidden: '#f59e0b',
+  hiddenFill: '#fbbf24',
+  hiddenTrack: '#f59e0b',
+  onHidden: '#271703',
+  onHiddenMuted: '#452a06',
   allowed: '#10b981',
+  allowedFill: '#047857',
+  onAllowed: '#ffffff',
   green: '#16a34a',
   orange: '#ea580c',
   violet: '#7c3aed',
@@ -13,13 +25,30 @@ const sharedColors = {
   scrim: 'rgba(2, 6, 23, 0.6)',
 };
 
-/** The colour names of each tone of a pill or a banner. */
+/** Backgrounds for initials. Each has a contrast of 4.5 with `onPrimary`. */
+export const AVATAR_COLORS = [
+  '#7c3aed',
+  '#0f766e',
+  '#be185d',
+  '#b45309',
+  '#0369a1',
+  '#4f46e5',
+  '#4d7c0f',
+  '#a21caf',
+];
+
+/** Pairs of colour names for pills, banners and selected segments. */
 export const TONES = {
   neutral: { foreground: 'secondary', background: 'border' },
   info: { foreground: 'link', background: 'tint' },
   success: { foreground: 'success', background: 'successTint' },
   warning: { foreground: 'warning', background: 'warningTint' },
   error: { foreground: 'error', background: 'errorTint' },
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  collected: { foreground: 'onPrimary', background: 'primary' },
+  hidden: { foreground: 'onHidden', background: 'hiddenFill' },
+  allowed: { foreground: 'onAllowed', background: 'allowedFill' },
+  default: { foreground: 'text', background: 'border' },
 };
 
 /** The timing configuration of every animation. */
@@ -76,6 +105,7 @@ export const darkTheme = {
     successTint: '#064e3b',
     warning: '#fcd34d',
     warningTint: '#452a06',
+    inactive: '#64748b',
     inverse: '#e2e8f0',
     onInverse: '#0f172a',
     inverseLink: '#1d4ed8',
@@ -101,6 +131,7 @@ export const lightTheme = {
     successTint: '#d1fae5',
     warning: '#854d0e',
     warningTint: '#fef3c7',
+    inactive: '#8493a8',
     inverse: '#1e293b',
     onInverse: '#f8fafc',
     inverseLink: '#93c5fd',

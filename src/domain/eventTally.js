@@ -1,19 +1,47 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
+import { getAppId } from './apps';
 import { DAY_MS, HOUR_MS } from './durations';
 import { memoizeByReference } from './memoizeByReference';
 
 const HOURS_PER_DAY = 24;
 
+/**
+ * @typedef {object} AppTally
+ * @property {string} packageName
+ * @property {boolean} isWorkProfile
+ * @property {number} collected
+ * @property {number} hidden
+ * @property {number} allowed
+ * @property {number} timeSensitive Messages, sign-in codes and reminders.
+ * @property {number} interruptions Allowed only because focus was off.
+ * @property {number} timeSensitiveInterruptions
+ */
+
 const createTally = () => ({
-  total: 0,
-  countsByAction: { collected: 0, hidden: 0, allowed: 0 },
   countsByHour: new Array(HOURS_PER_DAY).fill(0),
-  countsByPackage: new Map(),
+  talliesByAppId: new Map(),
 });
 
-const addCount = (counts, key, count) =>
-  counts.set(key, (counts.get(key) ?? 0) + count);
+/** Returns the `AppTally` of `app` in `tally`, adding it if it is missing. */
+function getAppTally({ talliesByAppId }, app) {
+  const appId = getAppId(app);
+  let appTally = talliesByAppId.get(appId);
+  if (appTally === undefined) {
+    appTally = {
+      packageName: app.packageName,
+      isWorkProfile: app.isWorkProfile === true,
+      collected: 0,
+      hidden: 0,
+      allowed: 0,
+      timeSensitive: 0,
+      interruptions: 0,
+      timeSensitiveInterruptions: 0,
+    };
+    talliesByAppId.set(appId, appTally);
+  }
+  return appTally;
+}
 
 /**
  * Returns `getHour(time)`. A `Date` per event is slow on Hermes, so it is used
@@ -36,26 +64,33 @@ function createHourReader() {
 const tallyEvents = memoizeByReference(events => {
   const tally = createTally();
   const getHour = createHourReader();
-  tally.total = events.length;
-  for (const { action, postedAt, packageName } of events) {
-    tally.countsByAction[action] += 1;
-    tally.countsByHour[getHour(postedAt)] += 1;
-    addCount(tally.countsByPackage, packageName, 1);
+  for (const event of events) {
+    const appTally = getAppTally(tally, event);
+    const timeSensitiveCount = event.kind === undefined ? 0 : 1;
+    tally.countsByHour[getHour(event.postedAt)] += 1;
+    appTally[event.action] += 1;
+    appTally.timeSensitive += timeSensitiveCount;
+    if (event.reason === 'focus_off') {
+      appTally.interruptions += 1;
+      appTally.timeSensitiveInterruptions += timeSensitiveCount;
+    }
   }
   return tally;
 });
 
 function addTally(sum, tally) {
-  sum.total += tally.total;
-  sum.countsByAction.collected += tally.countsByAction.collected;
-  sum.countsByAction.hidden += tally.countsByAction.hidden;
-  sum.countsByAction.allowed += tally.countsByAction.allowed;
   for (let hour = 0; hour < HOURS_PER_DAY; hour += 1) {
     sum.countsByHour[hour] += tally.countsByHour[hour];
   }
-  tally.countsByPackage.forEach((count, packageName) =>
-    addCount(sum.countsByPackage, packageName, count),
-  );
+  tally.talliesByAppId.forEach(appTally => {
+    const appSum = getAppTally(sum, appTally);
+    appSum.collected += appTally.collected;
+    appSum.hidden += appTally.hidden;
+    appSum.allowed += appTally.allowed;
+    appSum.timeSensitive += appTally.timeSensitive;
+    appSum.interruptions += appTally.interruptions;
+    appSum.timeSensitiveInterruptions += appTally.timeSensitiveInterruptions;
+  });
 }
 
 export const getTimeRange = memoizeByReference(events => {

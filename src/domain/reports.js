@@ -8,14 +8,18 @@ export const getReportRange = (dayCount, now) => ({
   end: startOfDay(addDays(now, 1)).getTime(),
 });
 
-/** Returns `[{packageName, count}]`, highest count first. */
-const rankApps = countsByPackage =>
-  Array.from(countsByPackage, ([packageName, count]) => ({
-    packageName,
-    count,
-  })).sort(
-    (a, b) => b.count - a.count || (a.packageName < b.packageName ? -1 : 1),
-  );
+export const ACTIONS = ['collected', 'hidden', 'allowed'];
+
+const sumField = (apps, field) =>
+  apps.reduce((sum, app) => sum + app[field], 0);
+
+/** Returns each `AppTally` with its `appId` and `count`, highest count first. */
+const rankApps = talliesByAppId =>
+  Array.from(talliesByAppId, ([appId, tally]) => ({
+    ...tally,
+    appId,
+    count: tally.collected + tally.hidden + tally.allowed,
+  })).sort((a, b) => b.count - a.count || (a.appId < b.appId ? -1 : 1));
 
 /**
  * Counts the span `dayCount` days earlier, up to the same time of day, so that
@@ -33,8 +37,12 @@ function countPreviousSpan(eventChunks, historyStartedAt, dayCount, now) {
 
 /** `eventChunks` is a non-empty array of immutable arrays of events. */
 export function buildReport(eventChunks, historyStartedAt, dayCount, now) {
-  const tally = tallyChunks(eventChunks, getReportRange(dayCount, now));
-  const { total, countsByAction, countsByHour } = tally;
+  const { countsByHour, talliesByAppId } = tallyChunks(
+    eventChunks,
+    getReportRange(dayCount, now),
+  );
+  const apps = rankApps(talliesByAppId);
+  const total = sumField(apps, 'count');
   return {
     total,
     previousTotal: countPreviousSpan(
@@ -43,11 +51,13 @@ export function buildReport(eventChunks, historyStartedAt, dayCount, now) {
       dayCount,
       now,
     ),
-    countsByAction,
+    countsByAction: Object.fromEntries(
+      ACTIONS.map(action => [action, sumField(apps, action)]),
+    ),
     countsByHour,
     busiestHour:
       total === 0 ? null : countsByHour.indexOf(Math.max(...countsByHour)),
-    apps: rankApps(tally.countsByPackage),
+    apps,
   };
 }
 

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { logFailure } from '../application/logFailure';
+import useOpenTab from '../hooks/useOpenTab';
 import useServices from '../hooks/useServices';
 
 const TABS_BY_URL = new Map([
@@ -13,6 +14,7 @@ const TABS_BY_URL = new Map([
  */
 export default function useDeepLinks(navigationRef, isReady) {
   const { linking, listener, localNotifications } = useServices();
+  const openTab = useOpenTab(navigationRef);
 
   useEffect(() => {
     if (!isReady || listener === null) {
@@ -21,7 +23,7 @@ export default function useDeepLinks(navigationRef, isReady) {
     const openUrl = url => {
       const screen = TABS_BY_URL.get(url);
       if (screen && navigationRef.getRootState().routeNames.includes('Tabs')) {
-        navigationRef.navigate('Tabs', { screen }, { pop: true });
+        openTab(screen);
       }
     };
     for (const source of [linking, localNotifications]) {
@@ -34,5 +36,5 @@ export default function useDeepLinks(navigationRef, isReady) {
       localNotifications.onOpened(openUrl),
     ];
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
-  }, [isReady, linking, listener, localNotifications, navigationRef]);
+  }, [isReady, linking, listener, localNotifications, navigationRef, openTab]);
 }

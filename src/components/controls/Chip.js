@@ -6,12 +6,15 @@ import Icon from '../typography/Icon';
 import Touchable from './Touchable';
 
 /**
+ * `leading` is an element before the label, and `count` is text after it.
  * With `role` "checkbox" or "radio", `isSelected` is also the checked state.
  * The touch target is taller than the outline, so wrapped chips need no row gap.
  */
 const Chip = ({
   label,
   icon,
+  leading,
+  count,
   trailingIcon,
   isSelected = false,
   isCompact = false,
@@ -32,9 +35,11 @@ const Chip = ({
         style={[
           styles.chip,
           isCompact && styles.compactChip,
+          leading && styles.chipWithLeading,
           isSelected && styles.selectedChip,
         ]}
       >
+        {leading}
         {icon && <Icon icon={icon} color={color} size={14} />}
         <AppText
           variant={isSelected ? 'captionStrong' : 'caption'}
@@ -44,6 +49,15 @@ const Chip = ({
         >
           {label}
         </AppText>
+        {count !== undefined && (
+          <AppText
+            variant="caption"
+            color={isSelected ? color : 'text'}
+            style={styles.count}
+          >
+            {count}
+          </AppText>
+        )}
         {trailingIcon && <Icon icon={trailingIcon} color={color} size={14} />}
       </View>
     </Touchable>
@@ -56,7 +70,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: 6,
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 7,
@@ -66,8 +80,10 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.card,
   },
   compactChip: { paddingHorizontal: spacing.xs },
+  chipWithLeading: { paddingStart: 7, paddingVertical: 5 },
   selectedChip: { borderColor: colors.tint, backgroundColor: colors.tint },
   label: { flexShrink: 1 },
+  count: { fontWeight: '700' },
 }));
 
 export default memo(Chip);

@@ -1,57 +1,34 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../typography/AppText';
-import Touchable from './Touchable';
+import Segment from './Segment';
 
-/** Each option is `{value, label, testID}`. `label` is the accessible name. */
-const SegmentedControl = ({ label, options, value, onChange, style }) => {
-  const styles = useStyles();
-  return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            testID={option.testID}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText
-                color={isSelected ? 'onPrimary' : 'muted'}
-                style={styles.label}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
-};
+/**
+ * Each option is `{value, label, tone, testID}`, where `tone` is the key of
+ * `TONES` that it has while selected. `label` is the accessible name.
+ */
+const SegmentedControl = ({ label, options, value, onChange, style }) => (
+  <View role="radiogroup" aria-label={label} style={[useStyles().track, style]}>
+    {options.map(option => (
+      <Segment
+        key={option.value}
+        {...option}
+        isSelected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ))}
+  </View>
+);
 
-const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radius }) => ({
   track: {
     flexDirection: 'row',
+    paddingHorizontal: 3,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.md,
     backgroundColor: colors.background,
   },
-  target: { flexGrow: 1, flexShrink: 1, padding: spacing.xs },
-  segment: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    padding: spacing.xs,
-    borderRadius: radius.sm,
-  },
-  selected: { backgroundColor: colors.primary },
-  label: { fontWeight: '500', textAlign: 'center' },
 }));
 
 export default memo(SegmentedControl);

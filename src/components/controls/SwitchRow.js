@@ -1,33 +1,16 @@
 import { memo } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import useTheme from '../../hooks/useTheme';
 import ListRow from '../layout/ListRow';
+import SwitchIndicator from './SwitchIndicator';
 
-/** The whole row is the control; the `Switch` only shows its state. */
-const SwitchRow = ({ title, subtitle, isOn, onChange, testID }) => {
-  const { colors } = useTheme();
-  return (
-    <ListRow
-      role="switch"
-      aria-checked={isOn}
-      title={title}
-      subtitle={subtitle}
-      onPress={() => onChange(!isOn)}
-      testID={testID}
-      trailing={
-        <View aria-hidden inert style={styles.indicator}>
-          <Switch
-            value={isOn}
-            trackColor={{ false: colors.muted, true: colors.primary }}
-            thumbColor={colors.onPrimary}
-            activeThumbColor={colors.onPrimary}
-          />
-        </View>
-      }
-    />
-  );
-};
-
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+/** A `ListRow` that is a switch as a whole. */
+const SwitchRow = ({ isOn, onChange, ...rowProps }) => (
+  <ListRow
+    role="switch"
+    aria-checked={isOn}
+    onPress={() => onChange(!isOn)}
+    trailing={<SwitchIndicator isOn={isOn} />}
+    {...rowProps}
+  />
+);
 
 export default memo(SwitchRow);

@@ -1,16 +1,33 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
+import useTheme from '../../hooks/useTheme';
+import { TONES } from '../../theme';
 import Button from '../controls/Button';
 import AppText from '../typography/AppText';
 import Icon from '../typography/Icon';
 
-/** Each of `actions` holds the props of a `Button`. */
-const EmptyState = ({ icon, title, message, actions = [], style, testID }) => {
+/** `tone` is a key of `TONES`. Each of `actions` holds the props of a `Button`. */
+const EmptyState = ({
+  icon,
+  tone = 'info',
+  title,
+  message,
+  actions = [],
+  style,
+  testID,
+}) => {
+  const { colors } = useTheme();
   const styles = useStyles();
+  const { foreground, background } = TONES[tone];
   return (
     <View testID={testID} style={[styles.container, style]}>
-      <Icon icon={icon} color="link" size={32} style={styles.icon} />
+      <Icon
+        icon={icon}
+        color={foreground}
+        size={32}
+        style={[styles.icon, { backgroundColor: colors[background] }]}
+      />
       <AppText
         role="heading"
         aria-level={2}
@@ -29,7 +46,7 @@ const EmptyState = ({ icon, title, message, actions = [], style, testID }) => {
   );
 };
 
-const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+const useStyles = createThemedStyles(({ radius, spacing }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -41,8 +58,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   icon: {
     marginBottom: spacing.sm,
     padding: 20,
-    borderRadius: radius.xl,
-    backgroundColor: colors.tint,
+    borderRadius: radius.pill,
   },
   text: { maxWidth: 320, textAlign: 'center' },
   message: { marginBottom: spacing.md },

@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import Touchable from '../controls/Touchable';
-import AppText from '../typography/AppText';
+import SectionTitle from '../typography/SectionTitle';
 
-/** `accessory` stands opposite `title`. With `onPress` the card is a button. */
+/** `accessory` is an element at the end of the title row. With `onPress` the card is a button. */
 const Card = ({ title, accessory, style, children, ...containerProps }) => {
   const styles = useStyles();
   const Container = containerProps.onPress ? Touchable : View;
@@ -12,14 +12,7 @@ const Card = ({ title, accessory, style, children, ...containerProps }) => {
     <Container style={[styles.card, style]} {...containerProps}>
       {title ? (
         <View style={styles.header}>
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="overline"
-            color="muted"
-          >
-            {title}
-          </AppText>
+          <SectionTitle title={title} />
           {accessory}
         </View>
       ) : null}

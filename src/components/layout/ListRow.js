@@ -9,13 +9,15 @@ import Subtitle from '../typography/Subtitle';
 
 /**
  * Starts with the lucide `icon` or the element `leading`. With `onPress` the
- * row is a button, and `trailing` defaults to a chevron.
+ * row is a button, and `trailing` defaults to a chevron. `value` is text before
+ * `trailing`.
  */
 const ListRow = ({
   icon,
   leading,
   title,
   subtitle,
+  value,
   trailing,
   color,
   style,
@@ -33,8 +35,13 @@ const ListRow = ({
         </AppText>
         <Subtitle text={subtitle} />
       </View>
+      {value ? (
+        <AppText color="muted" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
       {trailing === undefined && isButton ? (
-        <Icon icon={ChevronRight} />
+        <Icon icon={ChevronRight} size={18} style={styles.chevron} />
       ) : (
         trailing
       )}
@@ -49,7 +56,9 @@ const useStyles = createThemedStyles(({ spacing, touchTarget }) => ({
     gap: spacing.md,
     minHeight: touchTarget,
   },
-  body: { flex: 1 },
+  body: { flex: 1, paddingVertical: spacing.xs },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  chevron: { marginStart: -spacing.sm },
 }));
 
 export default memo(ListRow);

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import SnackbarAnchor from '../feedback/SnackbarAnchor';
+import StorageNotices from '../feedback/StorageNotices';
 import ScreenHeader from './ScreenHeader';
 
 // The tab bar covers the bottom inset.
@@ -39,6 +40,7 @@ const Screen = ({
         style={styles.fill}
       >
         <ScreenHeader hasBackButton={hasBackButton} {...headerProps} />
+        {isFocused && <StorageNotices />}
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}

@@ -19,7 +19,7 @@ const Overlay = ({ label, onClose, style, testID, children }) => {
   }, []);
 
   return (
-    <Portal>
+    <Portal onClose={onClose}>
       <KeyboardAvoidingView
         role="dialog"
         aria-modal

@@ -1,22 +1,19 @@
-import { memo, useContext, useId, useLayoutEffect } from 'react';
-import { PortalContext } from './PortalHost';
+import { memo, useId, useLayoutEffect } from 'react';
+import usePortals from '../../hooks/usePortals';
 
-/** Renders `children` in `PortalHost`, outside the navigation context. */
-const Portal = ({ children }) => {
-  const setElementsById = useContext(PortalContext);
+/**
+ * Renders `children` in `PortalHost`, outside the navigation context. The
+ * host's `closePortals` calls `onClose`.
+ */
+const Portal = ({ onClose, children }) => {
+  const { setPortal, removePortal } = usePortals();
   const id = useId();
 
-  useLayoutEffect(() => {
-    setElementsById(elements => new Map(elements).set(id, children));
-  }, [children, id, setElementsById]);
-
   useLayoutEffect(
-    () => () =>
-      setElementsById(
-        elements => new Map([...elements].filter(([key]) => key !== id)),
-      ),
-    [id, setElementsById],
+    () => setPortal(id, children, onClose),
+    [children, id, onClose, setPortal],
   );
+  useLayoutEffect(() => () => removePortal(id), [id, removePortal]);
 
   return null;
 };

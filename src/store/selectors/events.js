@@ -1,7 +1,7 @@
 import { memoizeByReference } from '../../domain/memoizeByReference';
 import { buildReport } from '../../domain/reports';
 import { getChunks } from '../chunkedList';
-import { selectRule } from './rules';
+import { selectAppLabel, selectRuleMode } from './rules';
 
 const getEventChunks = memoizeByReference(events =>
   getChunks(events).map(chunk => chunk.items),
@@ -19,13 +19,10 @@ export function selectReport(state, dayCount, now) {
     dayCount,
     now,
   );
-  const apps = report.apps.map(app => {
-    const rule = selectRule(state, app.packageName);
-    return {
-      ...app,
-      appLabel: rule?.appLabel ?? app.packageName,
-      mode: rule?.mode ?? 'follow',
-    };
-  });
+  const apps = report.apps.map(app => ({
+    ...app,
+    appLabel: selectAppLabel(state, app),
+    mode: selectRuleMode(state, app),
+  }));
   return { ...report, apps };
 }

@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { commitState } from '../../application/commitState';
+import useServices from '../../hooks/useServices';
+import Banner from './Banner';
+
+/** Renders a banner while the last save has failed or is stalled. */
+const SaveWarning = ({ style }) => {
+  const dispatch = useDispatch();
+  const { listener } = useServices();
+  const { hasSaveFailed, isSaveStalled } = useSelector(
+    state => state.storageStatus,
+  );
+  const message = listener
+    ? 'Your changes are not saved yet, and new notifications stay in the status bar.'
+    : 'Your changes are not saved yet.';
+  if (hasSaveFailed) {
+    return (
+      <Banner
+        testID="save-failed-banner"
+        tone="error"
+        title="Saving failed"
+        message={`${message} Check that your phone has free space.`}
+        actions={[
+          { label: 'Try again', onPress: () => dispatch(commitState()) },
+        ]}
+        style={style}
+      />
+    );
+  }
+  return (
+    isSaveStalled && (
+      <Banner
+        testID="save-stalled-banner"
+        tone="warning"
+        title="Saving is taking too long"
+        message={message}
+        style={style}
+      />
+    )
+  );
+};
+
+export default memo(SaveWarning);
