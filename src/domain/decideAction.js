@@ -1,25 +1,92 @@
-import { isAllowlisted } from './allowlist';
+import { hasListedPerson, hasListedWord } from './allowlist';
+import { isGroupChat } from './capture/classifyPost';
+import { MINUTE_MS } from './durations';
 
-const FOCUS_ACTIONS = { collect_all: 'collected', hide_all: 'hidden' };
+const RECENT_MESSAGE_WINDOW_MS = 5 * MINUTE_MS;
+const REMINDER_CATEGORIES = ['reminder', 'event'];
+
+const isReminder = post =>
+  post.isFromCalendarApp || REMINDER_CATEGORIES.includes(post.category);
+
+/** Returns the entries that can let `post` through; the others are history. */
+const filterCurrentEntries = (post, entries, isGroup) =>
+  entries.filter(
+    (entry, index) =>
+      entry.isNew ||
+      index === entries.length - 1 ||
+      (!isGroup && post.postedAt - entry.postedAt <= RECENT_MESSAGE_WINDOW_MS),
+  );
+
+const hasSignInCode = ({ post }) => post.isRedacted;
+
+/** @returns {import('./types').PostKind|undefined} */
+function getPostKind(content) {
+  if (hasSignInCode(content)) {
+    return 'code';
+  }
+  if (isReminder(content.post)) {
+    return 'reminder';
+  }
+  return content.post.isMessage ? 'message' : undefined;
+}
+
+/** Returns why `content` is allowed under any rule and focus mode, or null. */
+function findContentReason(content, kind, { people, words, allowsCodes }) {
+  if (hasListedPerson(content, people)) {
+    return 'person';
+  }
+  if (hasListedWord(content, words)) {
+    return 'word';
+  }
+  if (kind === 'code' && allowsCodes) {
+    return 'code';
+  }
+  // The redacted sender or text may be a listed one.
+  return content.post.isRedacted && people.length + words.length > 0
+    ? 'unstorable'
+    : null;
+}
+
+/** Returns why the app's rule or the focus mode allows `post`, or null. */
+function findRuleReason(post, { allowlist, ruleMode, focusMode }) {
+  if (ruleMode !== 'follow') {
+    return ruleMode === 'allow' ? 'rule' : null;
+  }
+  if (allowlist.allowsReminders && isReminder(post)) {
+    return 'reminder';
+  }
+  return focusMode === 'off' ? 'focus_off' : null;
+}
 
 /**
- * A backfill never hides.
+ * Applies the order in docs/rules.md to a post that is not exempt.
  *
  * @param {import('./types').Capture} capture
+ * @param {{allowlist: import('./allowlist').Allowlist, ruleMode: string, focusMode: string}} policy
  * @returns {import('./types').Decision}
  */
-export function decideAction(capture, { allowlist, ruleMode, focusMode }) {
-  const { post, entries, isBackfill } = capture;
-  const kind = post.isMessage ? 'message' : undefined;
-  if (isAllowlisted(post, entries, allowlist)) {
-    return { action: 'allowed', reason: 'person', kind };
+export function decideAction({ post, entries, isBackfill }, policy) {
+  const { allowlist, ruleMode, focusMode } = policy;
+  const isGroup = isGroupChat(post, entries);
+  const currentEntries = filterCurrentEntries(post, entries, isGroup);
+  const content = { post, entries: currentEntries, isGroup };
+  const kind = getPostKind(content);
+  const reason =
+    findContentReason(content, kind, allowlist) ?? findRuleReason(post, policy);
+  if (reason) {
+    return { action: 'allowed', reason, kind };
   }
-  if (ruleMode === 'allow') {
-    return { action: 'allowed', reason: 'rule', kind };
+  if (ruleMode === 'collect' || focusMode === 'collect_all' || isBackfill) {
+    return { action: 'collected', kind };
   }
-  if (ruleMode === 'follow' && focusMode === 'off') {
-    return { action: 'allowed', reason: 'focus_off', kind };
-  }
-  const isCollected = ruleMode === 'collect' || isBackfill;
-  return { action: isCollected ? 'collected' : FOCUS_ACTIONS[focusMode], kind };
+
+  // Hiding the post would also discard an older message that was let through.
+  const history = {
+    ...content,
+    entries: entries.filter(entry => !currentEntries.includes(entry)),
+  };
+  const hasAllowedHistory =
+    history.entries.length > 0 &&
+    findContentReason(history, getPostKind(history), allowlist) !== null;
+  return { action: hasAllowedHistory ? 'collected' : 'hidden', kind };
 }

@@ -1,22 +1,52 @@
-export const RULE_MODES = ['collect', 'allow', 'follow'];
+/**
+ * The rules of one package, in the personal and the work profile.
+ *
+ * @typedef {object} Rule
+ * @property {string} packageName
+ * @property {string} appLabel
+ * @property {RuleMode} mode
+ * @property {RuleMode} [workMode] The work profile follows `mode` until it is set.
+ * @property {boolean} hasWorkProfile The package has posted from a work profile.
+ * @property {number} updatedAt
+ */
 
-/** Returns the rule of the app that sent `post`: `rule` itself if unchanged. */
-export function deriveRule(rule, post, now) {
-  const { packageName, isWorkProfile } = post;
+/** @typedef {'collect'|'allow'|'follow'} RuleMode */
+
+export const RULE_MODE_LABELS = {
+  collect: 'Collect',
+  allow: 'Allow',
+  follow: 'Follow focus',
+};
+
+export const RULE_MODES = Object.keys(RULE_MODE_LABELS);
+
+/** `rule` is undefined if the package has no rule. */
+export const getRuleMode = (rule, isWorkProfile) =>
+  (isWorkProfile && rule?.workMode) || rule?.mode || 'follow';
+
+/**
+ * Creates the rule of `app`, or updates the label and profiles in `rule`.
+ * Returns `rule` itself if nothing changed.
+ */
+export function deriveRule(rule, app, now) {
+  const { packageName, appLabel = packageName, isWorkProfile = false } = app;
   if (!rule) {
     return {
       packageName,
-      appLabel: post.appLabel,
+      appLabel,
       mode: 'follow',
       updatedAt: now,
       hasWorkProfile: isWorkProfile,
     };
   }
-  // The label is the package name when Android hides the app from us.
-  const appLabel =
-    post.appLabel === packageName ? rule.appLabel : post.appLabel;
-  const hasWorkProfile = isWorkProfile || rule.hasWorkProfile;
-  return appLabel === rule.appLabel && hasWorkProfile === rule.hasWorkProfile
-    ? rule
-    : { ...rule, appLabel, hasWorkProfile };
+  // `appLabel` is the package name when Android denies the label lookup.
+  const hasNewLabel = appLabel !== packageName && appLabel !== rule.appLabel;
+  const hasNewProfile = isWorkProfile && !rule.hasWorkProfile;
+  return hasNewLabel || hasNewProfile
+    ? {
+        ...rule,
+        ...(hasNewLabel && { appLabel }),
+        ...(hasNewProfile && { hasWorkProfile: true }),
+      }
+    : rule;
 }

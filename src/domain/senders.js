@@ -1,6 +1,9 @@
+import { convertDigits, extractDigits } from './digits';
 import { memoizeByReference } from './memoizeByReference';
 
 const COMPARED_DIGIT_COUNT = 8;
+// Iceland, and local numbers in North America, have 7 digits.
+const MIN_SUFFIX_DIGIT_COUNT = 7;
 
 // The zero-width joiner and non-joiner are part of emoji and of Persian words.
 const INVISIBLE_CHARACTERS = /(?!\u200c|\u200d)\p{Cf}/gu;
@@ -8,14 +11,7 @@ const HAS_NON_ASCII = /[\u0080-\uffff]/;
 const PHONE_NUMBER = /^\(?\+?[\d\s()./\u2010-\u2015-]{3,40}$/;
 const TEL_URI = /^tel:([^;,]{1,80})/i;
 const PERCENT_ESCAPES = /%[\da-f]{2}/gi;
-
-// Arabic-Indic, Persian and full-width digits; each block starts at a multiple of 16.
-const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
-
-const convertDigits = text =>
-  text.replace(NON_ASCII_DIGITS, digit => digit.charCodeAt(0) % 16);
-
-const extractDigits = text => convertDigits(text).replace(/\D/g, '');
+const MESSAGE_COUNT_SUFFIX = / \(\d{1,3}( [^()]{1,30})?\)$/;
 
 /** Removes invisible characters and differences in spacing and composition. */
 export function normalizeName(name) {
@@ -25,14 +21,23 @@ export function normalizeName(name) {
   return visible.replace(/\s+/g, ' ').trim();
 }
 
+export const isPhoneNumber = text => PHONE_NUMBER.test(convertDigits(text));
+
+/** Removes a suffix such as " (2 messages)" from a title or a sender's name. */
+export const removeMessageCount = name =>
+  name.endsWith(')') ? name.replace(MESSAGE_COUNT_SUFFIX, '') : name;
+
+const parseTelUri = uri =>
+  uri?.match(TEL_URI)?.[1].replace(PERCENT_ESCAPES, '');
+
 /** Returns `{senderName, senderNumber}`; the number has digits only. */
 export function parseSender(name, uri, key) {
   const senderName = (name && normalizeName(name)) || null;
-  const uriNumber = uri?.match(TEL_URI)?.[1].replace(PERCENT_ESCAPES, '');
   const number =
-    uriNumber ??
-    [senderName, key].find(
-      text => text && PHONE_NUMBER.test(convertDigits(text)),
+    parseTelUri(uri) ??
+    parseTelUri(key) ??
+    [senderName && removeMessageCount(senderName), key].find(
+      text => text && isPhoneNumber(text),
     );
   return {
     senderName,
@@ -40,28 +45,57 @@ export function parseSender(name, uri, key) {
   };
 }
 
-/** Indexes `[{displayName, phoneNumbers}]` for `isSenderIndexed`. */
+/**
+ * Indexes `[{displayName, phoneNumbers}]`. `contactsByNumber` has the last 8
+ * digits of each number as keys, and `contactsBySuffix` the last 7.
+ */
 export const getContactIndex = memoizeByReference(contacts => {
   const names = new Set();
-  const numbers = new Set();
-  for (const { displayName, phoneNumbers } of contacts) {
-    names.add(normalizeName(displayName ?? ''));
-    for (const phoneNumber of phoneNumbers) {
-      numbers.add(extractDigits(phoneNumber).slice(-COMPARED_DIGIT_COUNT));
+  const contactsByNumber = new Map();
+  const contactsBySuffix = new Map();
+  const addContact = (map, key, contact) =>
+    map.get(key)?.push(contact) ?? map.set(key, [contact]);
+  for (const contact of contacts) {
+    names.add(normalizeName(contact.displayName ?? ''));
+    for (const digits of contact.phoneNumbers.map(extractDigits)) {
+      addContact(
+        contactsByNumber,
+        digits.slice(-COMPARED_DIGIT_COUNT),
+        contact,
+      );
+      addContact(
+        contactsBySuffix,
+        digits.slice(-MIN_SUFFIX_DIGIT_COUNT),
+        contact,
+      );
     }
   }
-  return { names, numbers };
+  return { names, contactsByNumber, contactsBySuffix };
 });
 
-/** Matches the last 8 digits, all of a shorter number, or the exact name. */
-export const isSenderIndexed = ({ senderName, senderNumber }, contactIndex) =>
-  contactIndex.names.has(senderName) ||
-  contactIndex.numbers.has(senderNumber?.slice(-COMPARED_DIGIT_COUNT));
+/**
+ * Returns the contacts that have the number `digits`, or undefined. Numbers
+ * match by their last 8 digits. One of 7 digits matches as a suffix of the
+ * other, and a shorter one only whole.
+ */
+export function findContactsByNumber(digits, contactIndex) {
+  const { contactsByNumber, contactsBySuffix } = contactIndex;
+  if (!digits) {
+    return undefined;
+  }
+  return digits.length === MIN_SUFFIX_DIGIT_COUNT
+    ? contactsBySuffix.get(digits)
+    : contactsByNumber.get(digits.slice(-COMPARED_DIGIT_COUNT)) ??
+        contactsByNumber.get(digits.slice(-MIN_SUFFIX_DIGIT_COUNT));
+}
 
-/** Returns `contact`, `unknown` or `none`. */
-export function classifySender(sender, contactIndex) {
-  if (sender.senderName === null && sender.senderNumber === null) {
+/** Returns `contact` for a saved number or exact name, `unknown` or `none`. */
+export function classifySender({ senderName, senderNumber }, contactIndex) {
+  if (senderName === null && senderNumber === null) {
     return 'none';
   }
-  return isSenderIndexed(sender, contactIndex) ? 'contact' : 'unknown';
+  return contactIndex.names.has(senderName) ||
+    findContactsByNumber(senderNumber, contactIndex)
+    ? 'contact'
+    : 'unknown';
 }

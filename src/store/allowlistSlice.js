@@ -1,20 +1,18 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { INITIAL_ALLOWLIST } from '../domain/allowlist';
+import { mergePerson, resolveContactNames } from '../domain/allowlistPeople';
+import { contactsLoaded } from './sharedActions';
 
 const slice = createSlice({
   name: 'allowlist',
-  // A person is `{displayName, phoneNumbers}`.
-  initialState: { people: [], words: [] },
+  initialState: INITIAL_ALLOWLIST,
   reducers: {
-    /** A person with the same name gains the new numbers. */
-    personAdded({ people }, { payload: { displayName, phoneNumbers } }) {
-      const stored = people.find(person => person.displayName === displayName);
-      if (stored) {
-        stored.phoneNumbers = Array.from(
-          new Set([...stored.phoneNumbers, ...phoneNumbers]),
-        );
-      } else {
-        people.push({ displayName, phoneNumbers });
-      }
+    /** `name` is `allowsCodes` or `allowsReminders`. */
+    allowlistSwitchChanged(allowlist, { payload: { name, isEnabled } }) {
+      allowlist[name] = isEnabled;
+    },
+    personAdded(allowlist, { payload: person }) {
+      allowlist.people = mergePerson(original(allowlist).people, person);
     },
     personRemoved(allowlist, { payload: displayName }) {
       allowlist.people = allowlist.people.filter(
@@ -28,8 +26,19 @@ const slice = createSlice({
       allowlist.words = allowlist.words.filter(word => word !== removedWord);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(contactsLoaded, (allowlist, { payload: contacts }) => {
+      original(allowlist).people.forEach((person, index) => {
+        allowlist.people[index] = resolveContactNames(person, contacts);
+      });
+    }),
 });
 
-export const { personAdded, personRemoved, wordsAdded, wordRemoved } =
-  slice.actions;
+export const {
+  allowlistSwitchChanged,
+  personAdded,
+  personRemoved,
+  wordsAdded,
+  wordRemoved,
+} = slice.actions;
 export default slice.reducer;

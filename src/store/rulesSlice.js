@@ -1,23 +1,37 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { deriveRule } from '../domain/rules';
-import { createPlainReducer } from './createPlainReducer';
 import { postCaptured } from './sharedActions';
 
-function mergeRule(rules, rule) {
-  const stored = rules.find(other => other.packageName === rule.packageName);
-  return stored
-    ? rules.map(other => (other === stored ? { ...stored, ...rule } : other))
-    : [...rules, { hasWorkProfile: false, ...rule }];
+/** Returns the index of the rule of `packageName`, or the next free index. */
+function findRuleIndex(rules, packageName) {
+  const index = rules.findIndex(rule => rule.packageName === packageName);
+  return index === -1 ? rules.length : index;
 }
 
-/** `{packageName, appLabel, mode, updatedAt}` */
-export const ruleChanged = createAction('rules/ruleChanged');
-
-export default createPlainReducer(() => [], {
-  [ruleChanged.type]: mergeRule,
-  [postCaptured.type]: (rules, { post, now }) => {
-    const stored = rules.find(rule => rule.packageName === post.packageName);
-    const rule = deriveRule(stored, post, now);
-    return rule === stored ? rules : mergeRule(rules, rule);
+const slice = createSlice({
+  name: 'rules',
+  /** @type {import('../domain/rules').Rule[]} */
+  initialState: [],
+  reducers: {
+    ruleChanged(rules, { payload: { app, mode, now } }) {
+      const index = findRuleIndex(original(rules), app.packageName);
+      rules[index] = {
+        ...(rules[index] ?? deriveRule(undefined, app, now)),
+        ...(app.isWorkProfile
+          ? { workMode: mode, hasWorkProfile: true }
+          : { mode }),
+        updatedAt: now,
+      };
+    },
   },
+  extraReducers: builder =>
+    builder.addCase(postCaptured, (draft, { payload: { post, now } }) => {
+      // Searching the draft would create a proxy per rule on every capture.
+      const rules = original(draft);
+      const index = findRuleIndex(rules, post.packageName);
+      draft[index] = deriveRule(rules[index], post, now);
+    }),
 });
+
+export const { ruleChanged } = slice.actions;
+export default slice.reducer;

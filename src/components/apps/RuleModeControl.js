@@ -1,30 +1,26 @@
 import { memo } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { setRuleMode } from '../../application/rules';
-import { RULE_MODES } from '../../domain/rules';
+import { formatAppLabel, getAppId } from '../../domain/apps';
+import { RULE_MODE_LABELS, RULE_MODES } from '../../domain/rules';
+import { selectRuleMode } from '../../store/selectors/rules';
 import SegmentedControl from '../controls/SegmentedControl';
 
-const MODE_LABELS = {
-  collect: 'Collect',
-  allow: 'Allow',
-  follow: 'Follow focus',
-};
-
-/** Shows an app's rule and saves a change at once. */
-const RuleModeControl = ({ packageName, appLabel, mode }) => {
+/** Shows the rule of `app`, `{packageName, appLabel, isWorkProfile}`, and saves a change at once. */
+const RuleModeControl = props => {
+  const { app = props } = props;
   const dispatch = useDispatch();
+  const selectedMode = useSelector(state => selectRuleMode(state, app));
   return (
     <SegmentedControl
-      label={`Rule for ${appLabel}`}
-      options={RULE_MODES.map(value => ({
-        value,
-        label: MODE_LABELS[value],
-        testID: `rule-${packageName}-${value}`,
+      label={`Rule for ${formatAppLabel(app)}`}
+      options={RULE_MODES.map(mode => ({
+        value: mode,
+        label: RULE_MODE_LABELS[mode],
+        testID: `rule-${getAppId(app)}-${mode}`,
       }))}
-      value={mode}
-      onChange={value =>
-        dispatch(setRuleMode({ packageName, appLabel }, value))
-      }
+      value={selectedMode}
+      onChange={mode => dispatch(setRuleMode(app, mode))}
     />
   );
 };

@@ -3,13 +3,13 @@ import { useSelector } from 'react-redux';
 import { foldQuery, foldText } from '../../domain/textSearch';
 import useNow from '../../hooks/useNow';
 import useReport from '../../hooks/useReport';
-import { selectInstalledRules } from '../../store/selectors/rules';
+import { selectAppsWithRules } from '../../store/selectors/rules';
 
 const WEEK_DAY_COUNT = 7;
 
 export default function useRules() {
   const [query, setQuery] = useState('');
-  const rules = useSelector(selectInstalledRules);
+  const rules = useSelector(selectAppsWithRules);
   const { apps } = useReport(WEEK_DAY_COUNT, useNow());
   const counts = useMemo(
     () => new Map(apps.map(app => [app.packageName, app.count])),

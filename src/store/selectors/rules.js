@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getRecordPerson, isPersonAllowed } from '../../domain/allowlistPeople';
 import { memoizeByReference } from '../../domain/memoizeByReference';
+import { getRuleMode } from '../../domain/rules';
 
 const getRulesByPackage = memoizeByReference(
   rules => new Map(rules.map(rule => [rule.packageName, rule])),
@@ -9,9 +11,12 @@ export const selectRule = (state, packageName) =>
   getRulesByPackage(state.rules).get(packageName);
 
 export const selectRuleMode = (state, app) =>
-  selectRule(state, app.packageName)?.mode ?? 'follow';
+  getRuleMode(selectRule(state, app.packageName), app.isWorkProfile);
 
-/** `app.appLabel` is the package name when Android hides the app from us. */
+/**
+ * Returns the label without its profile, which `formatAppLabel` adds.
+ * `appLabel` is the package name when Android denies the label lookup.
+ */
 export const selectAppLabel = (
   state,
   { packageName, appLabel = packageName },
@@ -20,16 +25,33 @@ export const selectAppLabel = (
     ? selectRule(state, packageName)?.appLabel ?? packageName
     : appLabel;
 
-/** Work-profile packages are invisible to us, so their rules stay listed. */
-export const selectInstalledRules = createSelector(
+/**
+ * Returns `{packageName, appLabel, isWorkProfile}` for each installed app that
+ * has a rule. Android does not report which work-profile apps are installed.
+ */
+export const selectAppsWithRules = createSelector(
   [state => state.rules, state => state.device.uninstalledPackages],
   (rules, uninstalledPackages) =>
-    rules.filter(
-      rule =>
-        rule.hasWorkProfile || !uninstalledPackages.includes(rule.packageName),
+    rules.flatMap(({ packageName, appLabel, hasWorkProfile }) =>
+      [false, true]
+        .filter(isWorkProfile =>
+          isWorkProfile
+            ? hasWorkProfile
+            : !uninstalledPackages.includes(packageName),
+        )
+        .map(isWorkProfile => ({ packageName, appLabel, isWorkProfile })),
     ),
 );
 
 /** Counts the installed apps that do not follow focus. */
-export const selectCustomRuleCount = state =>
-  selectInstalledRules(state).filter(rule => rule.mode !== 'follow').length;
+export const selectCustomRuleCount = createSelector(
+  [state => state.rules, selectAppsWithRules],
+  (rules, apps) =>
+    apps.filter(app => selectRuleMode({ rules }, app) !== 'follow').length,
+);
+
+/** Whether the sender of `record` matches a person in the allowlist. */
+export function selectIsSenderAllowed(state, record) {
+  const person = getRecordPerson(record);
+  return person !== null && isPersonAllowed(person, state.allowlist.people);
+}

@@ -1,0 +1,123 @@
+import { extractDigits } from './digits';
+import { memoizeByReference } from './memoizeByReference';
+import {
+  findContactsByNumber,
+  getContactIndex,
+  isPhoneNumber,
+  normalizeName,
+  removeMessageCount,
+} from './senders';
+import { foldText } from './textSearch';
+import { containsPhrase } from './wordBoundaries';
+
+/**
+ * @typedef {object} Person
+ * @property {string} displayName A name or a number; unique in the allowlist.
+ * @property {string[]} phoneNumbers
+ * @property {string[]} [contactNames] Other names that the address book has for
+ *   `phoneNumbers`. They are stored because a headless start reads no contacts.
+ */
+
+const foldName = name => foldText(name).trim();
+
+const getNames = ({ displayName, contactNames = [] }) =>
+  isPhoneNumber(displayName) ? contactNames : [displayName, ...contactNames];
+
+/** Returns the name to show for `person`, or the number if it has none. */
+export const getPersonLabel = person =>
+  getNames(person)[0] ?? person.displayName;
+
+// Company directories write "Tomas Lind" as "Lind, Tomas".
+const formatSurnameFirst = name => name.replace(/^(.+) (\S+)$/, '$2, $1');
+
+const getFoldedNames = memoizeByReference(people => {
+  const names = people.flatMap(getNames).map(foldName).filter(Boolean);
+  return Array.from(new Set([...names, ...names.map(formatSurnameFirst)]));
+});
+
+export const isNumberListed = (digits, people) =>
+  findContactsByNumber(digits, getContactIndex(people)) !== undefined;
+
+export const equalsListedName = (text, people) =>
+  getFoldedNames(people).includes(foldName(removeMessageCount(text)));
+
+export function containsListedName(text, people) {
+  const foldedText = foldText(text);
+  return getFoldedNames(people).some(
+    name => foldedText.includes(name) && containsPhrase(foldedText, name),
+  );
+}
+
+/** Whether messages from `person` match an entry of `people`. */
+export const isPersonAllowed = ({ displayName, phoneNumbers }, people) =>
+  phoneNumbers.some(number => isNumberListed(extractDigits(number), people)) ||
+  containsListedName(displayName, people);
+
+const isNumberOf = (person, other) =>
+  isPhoneNumber(person.displayName) &&
+  isNumberListed(extractDigits(person.displayName), [other]);
+
+/** Two named people who share a number, such as a landline, are different. */
+export const isSamePerson = (person, other) =>
+  foldName(getPersonLabel(person)) === foldName(getPersonLabel(other)) ||
+  isNumberOf(person, other) ||
+  isNumberOf(other, person);
+
+/** Returns `people` with `person` appended, or merged into the same person. */
+export function mergePerson(people, person) {
+  const matches = people.filter(other => isSamePerson(person, other));
+  if (matches.length === 0) {
+    return [...people, person];
+  }
+  const versions = [person, ...matches];
+  const numbersByDigits = new Map(
+    versions
+      .flatMap(version => version.phoneNumbers)
+      .map(number => [extractDigits(number), number]),
+  );
+  const merged = {
+    ...(versions.find(version => !isPhoneNumber(version.displayName)) ??
+      matches[0]),
+    phoneNumbers: Array.from(numbersByDigits.values()),
+  };
+  return people
+    .map(other => (other === matches[0] ? merged : other))
+    .filter(other => !matches.includes(other));
+}
+
+/**
+ * Returns `person` with current `contactNames`, or `person` itself if they are
+ * unchanged or no contact has its numbers, as when the permission is revoked.
+ */
+export function resolveContactNames(person, contacts) {
+  const contactIndex = getContactIndex(contacts);
+  const names = new Set(
+    person.phoneNumbers
+      .flatMap(
+        number =>
+          findContactsByNumber(extractDigits(number), contactIndex) ?? [],
+      )
+      .map(contact => normalizeName(contact.displayName ?? ''))
+      .filter(name => name !== '' && !isPhoneNumber(name)),
+  );
+  const contactNames = names.has(normalizeName(person.displayName))
+    ? []
+    : Array.from(names);
+  const isUnchanged =
+    contactNames.join() === (person.contactNames ?? []).join();
+  return names.size === 0 || isUnchanged ? person : { ...person, contactNames };
+}
+
+/**
+ * Returns the sender of a message or an email, or null if `record` has none.
+ *
+ * @param {import('./types').NotificationRecord} record
+ * @returns {?Person}
+ */
+export function getRecordPerson({ category, senderName, senderNumber, title }) {
+  const name = senderName ?? (category === 'email' ? title : senderNumber);
+  const displayName = removeMessageCount(normalizeName(name ?? ''));
+  return displayName === ''
+    ? null
+    : { displayName, phoneNumbers: senderNumber ? [senderNumber] : [] };
+}
