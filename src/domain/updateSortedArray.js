@@ -2,7 +2,7 @@
 const MAX_SPLICE_COUNT = 32;
 
 /** Returns the index after the last of `items` that sorts at or before `item`. */
-function findUpperBound(items, item, compare) {
+export function findUpperBound(items, item, compare) {
   let low = 0;
   let high = items.length;
   while (low < high) {

@@ -1,28 +1,32 @@
 /**
  * An immutable list held as `sealed` chunks plus a `tail`, so that an append
  * copies and stores one small chunk. A chunk is `{id, items}`, and ids ascend.
- * All versions of one list share the `listIdentity` object, which keys its indexes.
- * Versions whose `sealed` differ only by appended chunks share `sealedEpoch`.
+ * All versions of one list share the `listIdentity` object, which is the
+ * WeakMap key of its indexes. Only the tail can be empty.
  */
 
 import { memoizeByReference } from '../domain/memoizeByReference';
+import { findUpperBound, updateSortedArray } from '../domain/updateSortedArray';
 
 const NO_ITEMS = [];
 
-const assembleList = (listIdentity, chunks) => ({
-  listIdentity,
-  sealedEpoch: {},
-  sealed: chunks.slice(0, -1).filter(chunk => chunk.items.length > 0),
+const hasItems = chunk => chunk.items.length > 0;
+const compareIds = (a, b) => a.id - b.id;
+
+export const createList = (chunks = []) => ({
+  listIdentity: {},
+  sealed: chunks.slice(0, -1).filter(hasItems),
   tail: chunks[chunks.length - 1] ?? { id: 0, items: NO_ITEMS },
   count: chunks.reduce((count, chunk) => count + chunk.items.length, 0),
 });
 
-export const createList = (chunks = []) => assembleList({}, chunks);
+export const getChunks = list => list.sealed.concat([list.tail]);
 
-export const getChunks = (list, startIndex = 0) => [
-  ...list.sealed.slice(startIndex),
-  list.tail,
-];
+/** Returns the chunk with `id`, which must be in `list`. */
+export const getChunk = ({ sealed, tail }, id) =>
+  id === tail.id
+    ? tail
+    : sealed[findUpperBound(sealed, { id }, compareIds) - 1];
 
 export const getItems = list => getChunks(list).flatMap(chunk => chunk.items);
 
@@ -55,23 +59,45 @@ const areItemsEqual = (a, b) =>
   a === b ||
   (a.length === b.length && a.every((item, index) => item === b[index]));
 
-/** Unchanged chunks, and an unchanged list, keep their references. */
-function transformChunks(list, transformItems) {
-  const chunks = getChunks(list);
-  const transformed = chunks.map(chunk => {
+/**
+ * Applies `transformItems(items)` to `chunks`, which must be in `list`.
+ * Unchanged chunks, and an unchanged list, keep their references.
+ */
+function transformChunks(list, chunks, transformItems) {
+  const removedChunks = [];
+  const addedChunks = [];
+  let { tail, count } = list;
+  for (const chunk of chunks) {
     const items = transformItems(chunk.items);
-    return areItemsEqual(items, chunk.items) ? chunk : { id: chunk.id, items };
-  });
-  return areItemsEqual(chunks, transformed)
+    if (areItemsEqual(items, chunk.items)) {
+      continue;
+    }
+    count += items.length - chunk.items.length;
+    if (chunk === list.tail) {
+      tail = { id: chunk.id, items };
+    } else {
+      removedChunks.push(chunk);
+      addedChunks.push({ id: chunk.id, items });
+    }
+  }
+  const sealed = updateSortedArray(
+    list.sealed,
+    removedChunks,
+    addedChunks.filter(hasItems),
+    compareIds,
+  );
+  return sealed === list.sealed && tail === list.tail
     ? list
-    : assembleList(list.listIdentity, transformed);
+    : { ...list, sealed, tail, count };
 }
 
-export const mapItems = (list, mapItem) =>
-  transformChunks(list, items => items.map(mapItem));
+/** `chunks` limits the work to the chunks that can change. */
+export const mapItems = (list, mapItem, chunks = getChunks(list)) =>
+  transformChunks(list, chunks, items => items.map(mapItem));
 
-export const filterItems = (list, isKept) =>
-  transformChunks(list, items => items.filter(isKept));
+/** `chunks` limits the work to the chunks that can change. */
+export const filterItems = (list, isKept, chunks = getChunks(list)) =>
+  transformChunks(list, chunks, items => items.filter(isKept));
 
 /**
  * Returns `dropExpired(list, cutoff)`, which removes the items whose
@@ -82,7 +108,7 @@ export function createExpiryFilter(getTime) {
     Math.min(...items.map(getTime)),
   );
   return (list, cutoff) =>
-    transformChunks(list, items =>
+    transformChunks(list, getChunks(list), items =>
       getMinTime(items) >= cutoff
         ? items
         : items.filter(item => getTime(item) >= cutoff),
@@ -90,26 +116,17 @@ export function createExpiryFilter(getTime) {
 }
 
 export const dropOldestChunk = list =>
-  assembleList(list.listIdentity, getChunks(list).slice(1));
+  transformChunks(list, [list.sealed[0] ?? list.tail], () => NO_ITEMS);
 
 /**
  * Replaces `item`, which must be in `list`, with zero or one `replacements`.
  * It searches from the newest chunk, so a recent item needs no full scan.
  */
 export function replaceItem(list, item, replacements) {
-  const replaceInChunk = ({ id, items }) => ({
-    id,
-    items: items.flatMap(other => (other === item ? replacements : other)),
-  });
-  const count = list.count - 1 + replacements.length;
-  if (list.tail.items.includes(item)) {
-    return { ...list, tail: replaceInChunk(list.tail), count };
-  }
-  const sealed = list.sealed.slice();
-  const index = sealed.findLastIndex(({ items }) => items.includes(item));
-  const chunk = replaceInChunk(sealed[index]);
-  sealed.splice(index, 1, ...(chunk.items.length > 0 ? [chunk] : []));
-  return { ...list, sealedEpoch: {}, sealed, count };
+  const chunk = getChunks(list).findLast(({ items }) => items.includes(item));
+  return transformChunks(list, [chunk], items =>
+    items.flatMap(other => (other === item ? replacements : other)),
+  );
 }
 
 /** Returns `[{id, previousItems, items}]` for chunks that differ by reference. */
@@ -117,12 +134,9 @@ export function diffChunks(previousList, list) {
   if (previousList === list) {
     return [];
   }
-  const sharedCount =
-    previousList.sealedEpoch === list.sealedEpoch
-      ? Math.min(previousList.sealed.length, list.sealed.length)
-      : 0;
-  const previous = getChunks(previousList, sharedCount);
-  const current = getChunks(list, sharedCount);
+  const isTailChange = previousList.sealed === list.sealed;
+  const previous = isTailChange ? [previousList.tail] : getChunks(previousList);
+  const current = isTailChange ? [list.tail] : getChunks(list);
   const changes = [];
   let previousIndex = 0;
   let index = 0;

@@ -5,10 +5,10 @@ import {
   createExpiryFilter,
   createList,
   filterItems,
-  getItems,
   mapItems,
 } from './chunkedList';
 import { createPlainReducer } from './createPlainReducer';
+import { findChunks, findItem } from './selectors/itemLookup';
 import {
   contactsLoaded,
   postCaptured,
@@ -64,14 +64,20 @@ export default createPlainReducer(createList, {
 
   [recordsMarked.type]: (list, { ids, isRead }) => {
     const idSet = new Set(ids);
-    return mapItems(list, record =>
-      idSet.has(record.id) ? setRead(record, isRead) : record,
+    return mapItems(
+      list,
+      record => (idSet.has(record.id) ? setRead(record, isRead) : record),
+      findChunks(list, ids),
     );
   },
 
   [recordsDeleted.type]: (list, ids) => {
     const idSet = new Set(ids);
-    return filterItems(list, record => !idSet.has(record.id));
+    return filterItems(
+      list,
+      record => !idSet.has(record.id),
+      findChunks(list, ids),
+    );
   },
 
   [allRowsRead.type]: list => mapItems(list, record => setRead(record, true)),
@@ -81,13 +87,11 @@ export default createPlainReducer(createList, {
     return filterItems(list, record => !keySet.has(record.key));
   },
 
-  [recordsRestored.type]: (list, records) => {
-    const ids = new Set(getItems(list).map(record => record.id));
-    return appendRecords(
+  [recordsRestored.type]: (list, records) =>
+    appendRecords(
       list,
-      records.filter(record => !ids.has(record.id)),
-    );
-  },
+      records.filter(record => !findItem(list, record.id)),
+    ),
 
   [retentionApplied.type]: (list, { recordCutoff }) =>
     dropExpiredRecords(list, recordCutoff),

@@ -7,8 +7,8 @@ const subtractItems = (items, excluded) =>
 
 /**
  * Returns `getIndex(list)`, which keeps one mutable index per chunked list and
- * calls `updateIndex(index, removedItems, addedItems)` with only the changes
- * since its previous call.
+ * calls `updateIndex(index, removedItems, addedItems, chunkChanges)` with only
+ * the changes since its previous call. A changed item is removed and added.
  */
 export function createListIndex(createIndex, updateIndex) {
   const entriesByListIdentity = new WeakMap();
@@ -21,11 +21,12 @@ export function createListIndex(createIndex, updateIndex) {
     if (entry.list !== list) {
       const removedItems = [];
       const addedItems = [];
-      for (const { previousItems, items } of diffChunks(entry.list, list)) {
+      const chunkChanges = diffChunks(entry.list, list);
+      for (const { previousItems, items } of chunkChanges) {
         removedItems.push(...subtractItems(previousItems, items));
         addedItems.push(...subtractItems(items, previousItems));
       }
-      updateIndex(entry.index, removedItems, addedItems);
+      updateIndex(entry.index, removedItems, addedItems, chunkChanges);
       entry.list = list;
     }
     return entry.index;
