@@ -1,13 +1,13 @@
-import { getEffectiveFocus } from '../domain/focus';
+import { getEffectiveFocus, getEndAfter } from '../domain/focus';
 import {
   buildIndicator,
   INDICATOR_ID,
   STOP_FOCUS_ACTION,
 } from '../domain/ownNotifications';
 import {
-  focusDurationChanged,
+  focusChecked,
+  focusEndChanged,
   focusModeChanged,
-  focusSummaryDismissed,
 } from '../store/focusSlice';
 import { focusFirstUsed } from '../store/settingsSlice';
 import { backfillNotifications } from './capture/backfillNotifications';
@@ -34,15 +34,24 @@ export const setFocusMode =
     await dispatch(commitState());
   };
 
+/** A null `durationMinutes` removes the end. */
 export const setFocusDuration =
   durationMinutes =>
-  (dispatch, getState, { clock }) =>
-    dispatch(focusDurationChanged({ durationMinutes, now: clock.getTime() }));
+  (dispatch, getState, { clock }) => {
+    const now = clock.getTime();
+    dispatch(focusEndChanged({ end: getEndAfter(durationMinutes, now), now }));
+  };
 
-export const dismissFocusSummary =
+/** Stores the start or end of a timer or schedule, which `startEffects` observes. */
+export const checkFocus =
   () =>
-  (dispatch, getState, { clock }) =>
-    dispatch(focusSummaryDismissed({ now: clock.getTime() }));
+  (dispatch, getState, { clock }) => {
+    const now = clock.getTime();
+    const { focus } = getState();
+    if (getEffectiveFocus(focus, now) !== focus) {
+      dispatch(focusChecked({ now }));
+    }
+  };
 
 export const handleNotificationAction = actionId => async dispatch => {
   if (actionId === STOP_FOCUS_ACTION.id) {

@@ -1,10 +1,13 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { HOUR_MS, MINUTE_MS } from './durations';
+import {
+  DAYS_PER_WEEK,
+  HOUR_MS,
+  MINUTE_MS,
+  MINUTES_PER_HOUR,
+} from './durations';
 
-const MINUTES_PER_HOUR = 60;
-const DAYS_PER_WEEK = 7;
-// Shortly after midnight, "3 h" says more than "Yesterday".
+// Below this age, a time on the previous date is formatted in hours.
 const RECENT_HOUR_COUNT = 6;
 
 /** `formatTimeOfDay(21, 5, is24Hour)` is "21:05" or "9:05 PM". */
@@ -25,6 +28,21 @@ export const formatPastTime = (time, now, is24Hour) =>
   differenceInCalendarDays(now, time) === 0
     ? formatClockTime(time, is24Hour)
     : `${format(time, 'd MMM')}, ${formatClockTime(time, is24Hour)}`;
+
+/** Returns "" on the date of `now`, then "tomorrow", "Monday" or "next Monday". */
+export function formatUpcomingDay(time, now) {
+  const dayCount = differenceInCalendarDays(time, now);
+  if (dayCount <= 1) {
+    return dayCount === 1 ? 'tomorrow' : '';
+  }
+  return format(time, dayCount < DAYS_PER_WEEK ? 'EEEE' : "'next' EEEE");
+}
+
+/** Returns "at 09:00", "tomorrow at 09:00" or "Monday at 09:00". */
+export const formatUpcomingTime = (time, now, is24Hour) =>
+  [formatUpcomingDay(time, now), 'at', formatClockTime(time, is24Hour)]
+    .join(' ')
+    .trim();
 
 export const formatLongDate = time => format(time, 'EEEE d MMMM');
 

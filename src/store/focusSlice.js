@@ -1,45 +1,74 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import {
-  changeFocusDuration,
+  changeFocusEnd,
   changeFocusMode,
-  countFocusEvents,
+  changeSchedules,
   getEffectiveFocus,
   INITIAL_FOCUS,
 } from '../domain/focus';
-import { createPlainReducer } from './createPlainReducer';
+import { countCapture } from '../domain/focusCounts';
+import { MAX_SCHEDULE_COUNT, updateSchedule } from '../domain/schedules';
 import { postCaptured } from './sharedActions';
 
-/** `{mode, now}` */
-export const focusModeChanged = createAction('focus/modeChanged');
-/** `{durationMinutes, now}` */
-export const focusDurationChanged = createAction('focus/durationChanged');
-/** `{now}` */
-export const focusSummaryDismissed = createAction('focus/summaryDismissed');
-/** `{now}`. Stores an ended timer, so that a clock set back cannot resume it. */
-export const focusChecked = createAction('focus/checked');
+// The domain caches by reference, so it must not receive an Immer draft.
+const createCaseReducer =
+  reduce =>
+  (draft, { payload }) =>
+    reduce(original(draft), payload);
 
-export default createPlainReducer(() => INITIAL_FOCUS, {
-  [focusModeChanged.type]: (focus, { mode, now }) =>
-    changeFocusMode(focus, mode, now),
+const createScheduleReducer = reduce =>
+  createCaseReducer((focus, payload) =>
+    changeSchedules(focus, reduce(focus.schedules, payload), payload.now),
+  );
 
-  [focusDurationChanged.type]: (focus, { durationMinutes, now }) =>
-    changeFocusDuration(focus, durationMinutes, now),
-
-  [focusSummaryDismissed.type]: (focus, { now }) => ({
-    ...getEffectiveFocus(focus, now),
-    summary: null,
-  }),
-
-  [focusChecked.type]: (focus, { now }) => getEffectiveFocus(focus, now),
-
-  [postCaptured.type]: (focus, { action, newEvents, eventChanges, now }) =>
-    countFocusEvents(
-      focus,
-      action,
-      newEvents.length +
-        eventChanges.filter(
-          ({ previous, event }) => previous.action !== event.action,
-        ).length,
-      now,
+const slice = createSlice({
+  name: 'focus',
+  initialState: INITIAL_FOCUS,
+  reducers: {
+    focusChecked: createCaseReducer((focus, { now }) =>
+      getEffectiveFocus(focus, now),
+    ),
+    focusModeChanged: createCaseReducer((focus, { mode, now }) =>
+      changeFocusMode(focus, mode, now),
+    ),
+    focusEndChanged: createCaseReducer((focus, { end, now }) =>
+      changeFocusEnd(focus, end, now),
+    ),
+    scheduleInserted: createScheduleReducer((schedules, { schedule, index }) =>
+      schedules.length < MAX_SCHEDULE_COUNT
+        ? [...schedules.slice(0, index), schedule, ...schedules.slice(index)]
+        : schedules,
+    ),
+    scheduleUpdated: createScheduleReducer((schedules, { id, changes, now }) =>
+      schedules.map(schedule =>
+        schedule.id === id ? updateSchedule(schedule, changes, now) : schedule,
+      ),
+    ),
+    scheduleDeleted: createScheduleReducer((schedules, { id }) =>
+      schedules.filter(schedule => schedule.id !== id),
+    ),
+    endNotificationChanged({ summary }, { payload: { endedAt, status } }) {
+      if (summary?.endedAt === endedAt) {
+        summary.notificationStatus = status;
+      }
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(
+      postCaptured,
+      createCaseReducer((focus, changes) =>
+        countCapture(getEffectiveFocus(focus, changes.now), changes),
+      ),
     ),
 });
+
+export const {
+  endNotificationChanged,
+  focusChecked,
+  focusEndChanged,
+  focusModeChanged,
+  scheduleDeleted,
+  scheduleInserted,
+  scheduleUpdated,
+} = slice.actions;
+export default slice.reducer;

@@ -7,7 +7,6 @@ import { formatMinutes, formatPastTime } from '../../domain/formatTime';
 import useTheme from '../../hooks/useTheme';
 import DurationChips from './DurationChips';
 import { FOCUS_MODE_DETAILS } from './focusModes';
-import FocusSummaryCard from './FocusSummaryCard';
 import FocusToggle from './FocusToggle';
 import useFocus from './useFocus';
 
@@ -29,15 +28,8 @@ function describeFocus({ mode, since }, now, minutesLeft, hasAccess) {
 
 const FocusCard = ({ onOpenInbox }) => {
   const { colors } = useTheme();
-  const {
-    focus,
-    now,
-    minutesLeft,
-    hasAccess,
-    selectMode,
-    selectDuration,
-    dismissSummary,
-  } = useFocus();
+  const { focus, now, minutesLeft, hasAccess, selectMode, selectDuration } =
+    useFocus();
   const { description, outline } = FOCUS_MODE_DETAILS[focus.mode];
   const { tone, status, headline } = describeFocus(
     focus,
@@ -68,14 +60,6 @@ const FocusCard = ({ onOpenInbox }) => {
           onChange={selectDuration}
         />
       </Card>
-      {focus.summary && (
-        <FocusSummaryCard
-          {...focus.summary}
-          endTime={formatPastTime(focus.summary.endedAt, now)}
-          onOpenInbox={onOpenInbox}
-          onDismiss={dismissSummary}
-        />
-      )}
     </>
   );
 };

@@ -1,10 +1,6 @@
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  dismissFocusSummary,
-  setFocusDuration,
-  setFocusMode,
-} from '../../application/focus';
+import { setFocusDuration, setFocusMode } from '../../application/focus';
 import { dispatchAndLogFailure } from '../../application/logFailure';
 import { MINUTE_MS, SECOND_MS } from '../../domain/durations';
 import { getEffectiveFocus } from '../../domain/focus';
@@ -44,6 +40,5 @@ export default function useFocus() {
     hasAccess: accessStatus === null || accessStatus === 'connected',
     selectMode,
     selectDuration,
-    dismissSummary: () => dispatch(dismissFocusSummary()),
   };
 }
