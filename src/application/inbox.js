@@ -1,40 +1,59 @@
+import { formatRecordCount, getRecordNoun } from '../domain/inbox/recordCounts';
 import {
+  recordsDeleted,
+  recordsMarked,
   recordsRestored,
-  rowsDeleted,
-  rowsMarked,
 } from '../store/notificationsSlice';
-import { selectInboxGroups, selectRow } from '../store/selectors/inbox';
-import { snackbarShown } from '../store/snackbarSlice';
+import { selectInboxGroups } from '../store/selectors/inbox';
+import { getInboxIndex } from '../store/selectors/inboxIndex';
+import { deletionAnnounced, snackbarShown } from '../store/snackbarSlice';
 import { openRecordSource } from './capture/openRecordSource';
 
+const getIds = records => records.map(record => record.id);
+
+export const markRecords = (records, isRead) =>
+  recordsMarked({ ids: getIds(records), isRead });
+
 /** Marks the row read and resolves to `thread`, `app` or `unavailable`. */
-export const openRow =
-  ({ key, record }) =>
-  dispatch => {
-    dispatch(rowsMarked({ keys: [key], isRead: true }));
-    return dispatch(openRecordSource(record));
-  };
-
-const deleteRows = (rows, message) => dispatch => {
-  const undoAction = recordsRestored(rows.flatMap(row => row.records));
-  dispatch(rowsDeleted(rows.map(row => row.key)));
-  dispatch(snackbarShown({ message, undoAction }));
+export const openRow = row => dispatch => {
+  dispatch(markRecords(row.unreadRecords, true));
+  return dispatch(openRecordSource(row.record));
 };
 
-export const deleteRow = key => (dispatch, getState) => {
-  const row = selectRow(getState(), key);
-  if (row) {
-    const noun = row.record.isMessage ? 'Message' : 'Notification';
-    const suffix = row.earlierCount > 0 ? 's' : '';
-    dispatch(deleteRows([row], `${noun}${suffix} deleted`));
+/** Marks `unreadRecords` read, and offers Undo. */
+export const markAllRead = unreadRecords => dispatch => {
+  if (unreadRecords.length === 0) {
+    return;
   }
-};
-
-export const clearApp = packageName => (dispatch, getState) => {
-  const group = selectInboxGroups(getState()).find(
-    other => other.packageName === packageName,
+  dispatch(markRecords(unreadRecords, true));
+  dispatch(
+    snackbarShown({
+      message: `${formatRecordCount(unreadRecords)} marked read`,
+      undoAction: markRecords(unreadRecords, false),
+    }),
   );
-  if (group) {
-    dispatch(deleteRows(group.rows, `${group.appLabel} cleared`));
-  }
+};
+
+/** Deletes `records`, and offers Undo. */
+export const deleteRecords = records => dispatch => {
+  dispatch(recordsDeleted(getIds(records)));
+  dispatch(
+    deletionAnnounced({
+      noun: getRecordNoun(records),
+      count: records.length,
+      undoAction: recordsRestored(records),
+    }),
+  );
+};
+
+export const deleteRow = id => (dispatch, getState) => {
+  const row = getInboxIndex(getState().notifications).rowsById.get(id);
+  return row && dispatch(deleteRecords(row.records));
+};
+
+export const clearApp = appId => (dispatch, getState) => {
+  const group = selectInboxGroups(getState()).find(({ id }) => id === appId);
+  return (
+    group && dispatch(deleteRecords(group.rows.flatMap(row => row.records)))
+  );
 };

@@ -1,9 +1,4 @@
-import { snackbarDismissed } from '../store/snackbarSlice';
+import { undoDeletions, undoNotice } from './undo';
 
-export const undoLastAction = () => (dispatch, getState) => {
-  const undoAction = getState().snackbar?.undoAction;
-  dispatch(snackbarDismissed());
-  if (undoAction) {
-    dispatch(undoAction);
-  }
-};
+export const undoLastAction = () => (dispatch, getState) =>
+  dispatch(getState().snackbar.notice ? undoNotice() : undoDeletions());

@@ -1,41 +1,55 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { undoDeletions, undoNotice } from '../../application/undo';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import Button from '../controls/Button';
-import AppText from '../typography/AppText';
+import {
+  deletionsDismissed,
+  formatDeletions,
+  noticeDismissed,
+} from '../../store/snackbarSlice';
+import FadeInView from '../layout/FadeInView';
+import SnackbarLine from './SnackbarLine';
 
-const Snackbar = ({ message, onUndo }) => {
+/** Shows the notice above the pending deletions, whose Undo never moves. */
+const Snackbar = ({ bottomOffset }) => {
+  const { notice, deletions } = useSelector(state => state.snackbar);
   const styles = useStyles();
+  if (notice === null && deletions.length === 0) {
+    return null;
+  }
   return (
-    <View testID="snackbar" style={styles.snackbar}>
-      <AppText color="onInverse" style={styles.message}>
-        {message}
-      </AppText>
-      {onUndo && (
-        <Button
-          variant="link"
-          color="inverseLink"
-          label="Undo"
-          onPress={onUndo}
+    <FadeInView
+      testID="snackbar"
+      distance={12}
+      style={[styles.snackbar, { marginBottom: bottomOffset }]}
+    >
+      {notice && (
+        <SnackbarLine
+          message={notice.message}
+          timeoutKey={notice}
+          dismiss={noticeDismissed}
+          undo={notice.undoAction && undoNotice}
         />
       )}
-    </View>
+      {deletions.length > 0 && (
+        <SnackbarLine
+          message={formatDeletions(deletions)}
+          timeoutKey={deletions}
+          dismiss={deletionsDismissed}
+          undo={undoDeletions}
+        />
+      )}
+    </FadeInView>
   );
 };
 
-const useStyles = createThemedStyles(
-  ({ colors, radius, shadow, spacing, touchTarget }) => ({
-    snackbar: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      minHeight: touchTarget,
-      paddingHorizontal: spacing.xs,
-      borderRadius: radius.md,
-      backgroundColor: colors.inverse,
-      boxShadow: shadow,
-    },
-    message: { flex: 1, padding: spacing.md },
-  }),
-);
+const useStyles = createThemedStyles(({ colors, radius, shadow, spacing }) => ({
+  snackbar: {
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.inverse,
+    boxShadow: shadow,
+  },
+}));
 
 export default memo(Snackbar);

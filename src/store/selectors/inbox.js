@@ -1,36 +1,63 @@
+import {
+  getAppGroupId,
+  getGroupApp,
+  getTextGroupId,
+} from '../../domain/inbox/rowGroups';
+import { compareRows } from '../../domain/inbox/rows';
 import { MAX_RECORD_COUNT } from '../../domain/limits';
+import { memoizeByReference } from '../../domain/memoizeByReference';
 import { getRetentionCutoff } from '../../domain/retention';
 import { dropExpiredRecords } from '../notificationsSlice';
-import { getInboxIndex } from './inboxIndex';
+import { getInboxIndex, selectRowGroups } from './inboxIndex';
 
-export const compareRows = (a, b) => b.record.postedAt - a.record.postedAt;
+const getUnreadRows = memoizeByReference(groups =>
+  [].concat(...groups.map(group => group.unreadRows)),
+);
 
-function createGroup(rowSet) {
-  const rows = Array.from(rowSet).reverse().sort(compareRows);
-  const { packageName, appLabel } = rows[0].record;
-  const unreadCount = rows.filter(row => row.isUnread).length;
-  return { packageName, appLabel, rows, unreadCount };
-}
+const getUnreadApp = memoizeByReference(group => ({
+  appId: group.id,
+  ...getGroupApp(group),
+  unreadCount: group.unreadRows.length,
+}));
 
-/**
- * Returns `[{packageName, appLabel, rows, unreadCount}]`, with groups and rows
- * newest first. Unchanged groups and rows keep their references.
- */
-export function selectInboxGroups(state) {
-  const index = getInboxIndex(state.notifications);
-  index.groups ??= Array.from(
-    index.appsByPackage.values(),
-    app => (app.group ??= createGroup(app.rows)),
-  ).sort((a, b) => compareRows(a.rows[0], b.rows[0]));
-  return index.groups;
-}
+const getUnreadApps = memoizeByReference(groups =>
+  groups
+    .filter(group => group.unreadRows.length > 0)
+    .map(getUnreadApp)
+    .sort((a, b) => b.unreadCount - a.unreadCount),
+);
 
-export const selectRow = (state, key) =>
-  getInboxIndex(state.notifications).rowsByKey.get(key);
+const getUnreadContactNames = memoizeByReference(groups => {
+  const names = getUnreadRows(groups.filter(({ rows }) => rows[0].hasContact))
+    .sort(compareRows)
+    .flatMap(row => row.unreadContactNames);
+  return Array.from(new Set(names));
+});
+
+/** Returns one `RowGroup` per app, newest first. Its `id` is the app id. */
+export const selectInboxGroups = state => selectRowGroups(state, getAppGroupId);
+
+/** Returns one `RowGroup` per section of Texts that has rows. */
+export const selectTextGroups = state => selectRowGroups(state, getTextGroupId);
 
 /** Counts rows, not records. */
 export const selectUnreadCount = state =>
   getInboxIndex(state.notifications).unreadCount;
+
+/** Returns the unread rows, app by app. */
+export const selectUnreadRows = state =>
+  getUnreadRows(selectInboxGroups(state));
+
+/**
+ * Returns `[{appId, packageName, isWorkProfile, appLabel, unreadCount}]`, with
+ * the most unread rows first.
+ */
+export const selectUnreadApps = state =>
+  getUnreadApps(selectInboxGroups(state));
+
+/** Returns the saved contacts who have an unread message, newest first. */
+export const selectUnreadContactNames = state =>
+  getUnreadContactNames(selectTextGroups(state));
 
 export const selectIsInboxFull = state =>
   state.notifications.count >= MAX_RECORD_COUNT;

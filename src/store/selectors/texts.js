@@ -1,5 +1,6 @@
 import { memoizeByReference } from '../../domain/memoizeByReference';
-import { compareRows, selectInboxGroups } from './inbox';
+import { compareRows } from '../../domain/inbox/rows';
+import { selectInboxGroups } from './inbox';
 
 const getMessageRows = memoizeByReference(group =>
   group.rows.filter(row => row.record.isMessage),
