@@ -6,10 +6,17 @@ const replaceById = (notifications, notification) => [
   notification,
 ];
 
-/** Displays `notification`; Android drops it without the permission. */
+const isDisplayed = ({ state }, id) =>
+  state.localNotifications.some(notification => notification.id === id);
+
+/**
+ * Android drops `notification` without the permission. `isSilent` applies only
+ * to an update of a displayed notification.
+ */
 export function displayLocalNotification(phone, notification, isSilent) {
   if (phone.isGranted('notifications')) {
-    if (!isSilent && !notification.isOngoing) {
+    const isSilentUpdate = isSilent && isDisplayed(phone, notification.id);
+    if (!isSilentUpdate && !notification.isOngoing) {
       phone.alerts.push({ ...notification, alertedAt: phone.getTime() });
     }
     const displayed = phone.state.localNotifications;
@@ -48,8 +55,7 @@ export function createFakeLocalNotifications(phone) {
         expiresAt: timeoutMs === null ? null : phone.getTime() + timeoutMs,
       }),
 
-    isDisplayed: async id =>
-      state.localNotifications.some(notification => notification.id === id),
+    isDisplayed: async id => isDisplayed(phone, id),
 
     dismiss: async id => removeLocalNotification(phone, id),
 
@@ -68,6 +74,11 @@ export function createFakeLocalNotifications(phone) {
     onAction: handler => appProcess.addHandler('action', handler),
     onDismissed: handler => appProcess.addHandler('dismissed', handler),
     onOpened: handler => appProcess.addHandler('opened', handler),
-    getInitialUrl: async () => appProcess.initialUrl,
+
+    async getInitialUrl() {
+      const { initialUrl } = appProcess;
+      appProcess.initialUrl = null;
+      return initialUrl;
+    },
   };
 }

@@ -1,7 +1,8 @@
-import { NativeModules, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { appInfo } from './appInfo';
 import { appState } from './appState';
 import { clipboard } from './clipboard';
+import { clock } from './clock';
 import { haptics } from './haptics';
 import { linking } from './linking';
 import { location } from './location';
@@ -19,6 +20,8 @@ const createPlatformServices = () =>
         listener: null,
         contacts: null,
         backgroundJob: null,
+        alarm: null,
+        tile: null,
         localNotifications: null,
       };
 
@@ -32,18 +35,13 @@ function deferComponent(loadComponent) {
 }
 
 const loadMapView = () =>
-  require('./MapView').createMapView({
-    // Apple Maps needs no key.
-    hasMapsKey:
-      Platform.OS === 'ios' ||
-      NativeModules.AfterbellBuildConfig.getConstants().hasMapsKey,
-  });
+  require('./MapView').createMapView({ hasMapsKey: appInfo.hasMaps });
 
 /** Builds the `services` object of docs/services.md for a device. */
 export const createServices = () => ({
   ...createPlatformServices(),
   storage,
-  clock: { getTime: () => Date.now() },
+  clock,
   appState,
   permissions,
   location,

@@ -9,8 +9,8 @@ export const listener = {
   onStatusChanged: headlessEvents.statusChanged.subscribe,
   cancel: (key, postedAt) => AfterbellListener.cancel(key, postedAt),
   getActiveNotifications: () => AfterbellListener.getActiveNotifications(),
-  openSource: (packageName, key) =>
-    AfterbellListener.openSource(packageName, key),
+  openSource: (packageName, key, postedAt, isWorkProfile = false) =>
+    AfterbellListener.openSource(packageName, key, postedAt, isWorkProfile),
   getAccessStatus: () => AfterbellListener.getAccessStatus(),
   isAccessGranted: async () =>
     (await AfterbellListener.getAccessStatus()) === 'connected',
@@ -19,5 +19,5 @@ export const listener = {
   getAppIcon: packageName => AfterbellListener.getAppIcon(packageName),
   clearCaches: () => AfterbellListener.clearCaches(),
   getDefaultSmsApp: () => AfterbellListener.getDefaultSmsApp(),
-  getInstalledPackages: () => AfterbellListener.getInstalledPackages(),
+  getInstalledApps: () => AfterbellListener.getInstalledApps(),
 };

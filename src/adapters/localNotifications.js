@@ -2,6 +2,7 @@ import notifee, {
   AlarmType,
   AndroidDefaults,
   AndroidImportance,
+  AndroidStyle,
   EventType,
   RepeatFrequency,
   TriggerType,
@@ -25,33 +26,46 @@ const CHANNELS = {
     lights: false,
     vibration: false,
   },
+  'focus-ended': {
+    name: 'End of focus',
+    importance: AndroidImportance.DEFAULT,
+    sound: 'default',
+  },
 };
+
+// notify-kit parses texts as HTML, and they include schedule and app names.
+const escapeHtml = text =>
+  text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
 /** Creates the channel `id` if it is missing, and maps to notify-kit's shape. */
 async function prepareNotification({ id, title, body, url }, androidOptions) {
   return {
     id,
-    title,
-    body,
+    title: escapeHtml(title),
+    body: escapeHtml(body),
     data: { url },
     android: {
       channelId: await notifee.createChannel({ id, ...CHANNELS[id] }),
       smallIcon: STATUS_BAR_ICON,
       color: ACCENT_COLOR,
+      style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
       pressAction: { id: OPEN_ACTION_ID },
       ...androidOptions,
     },
   };
 }
 
-async function displayNotification(notification, androidOptions) {
+async function displayWithOptions(notification, androidOptions) {
   await notifee.displayNotification(
     await prepareNotification(notification, androidOptions),
   );
 }
 
+const displayNotification = (notification, { isSilent = false } = {}) =>
+  displayWithOptions(notification, { onlyAlertOnce: isSilent });
+
 const displayOngoing = (notification, { action, timeoutMs }) =>
-  displayNotification(notification, {
+  displayWithOptions(notification, {
     ongoing: true,
     autoCancel: false,
     onlyAlertOnce: true,
@@ -61,6 +75,11 @@ const displayOngoing = (notification, { action, timeoutMs }) =>
     actions: [{ title: action.label, pressAction: { id: action.id } }],
     timeoutAfter: timeoutMs ?? undefined,
   });
+
+async function isDisplayed(id) {
+  const entries = await notifee.getDisplayedNotifications();
+  return entries.some(({ notification }) => notification.id === id);
+}
 
 async function scheduleDaily(notification, firesAt) {
   await notifee.createTriggerNotification(
@@ -83,20 +102,24 @@ async function getScheduledTime(id) {
 
 async function getInitialUrl() {
   const initial = await notifee.getInitialNotification();
-  // notify-kit also reports a button press, which did not launch the app.
-  const actionId = initial?.pressAction?.id ?? OPEN_ACTION_ID;
-  const url = initial?.notification?.data?.url ?? null;
-  return actionId === OPEN_ACTION_ID ? url : null;
+  // notify-kit reports a tap once with its `pressAction`, and then without it
+  // for as long as the launched activity exists. It also reports button presses.
+  return initial?.pressAction?.id === OPEN_ACTION_ID
+    ? initial.notification.data.url
+    : null;
 }
 
 /** Registers notify-kit's single background handler, so call it once. */
 export function createLocalNotifications() {
   const actionEmitter = createEmitter('notificationAction');
+  const dismissedEmitter = createEmitter('notificationDismissed');
   const openedEmitter = createEmitter('notificationOpened');
 
   async function handleEvent({ type, detail }) {
     if (type === EventType.ACTION_PRESS) {
       await actionEmitter.emit(detail.pressAction.id);
+    } else if (type === EventType.DISMISSED) {
+      await dismissedEmitter.emit(detail.notification.id);
     } else if (type === EventType.PRESS && openedEmitter.hasHandlers()) {
       await openedEmitter.emit(detail.notification.data.url);
       // Consumes the press, which notify-kit would report to the next mount.
@@ -110,11 +133,13 @@ export function createLocalNotifications() {
   return {
     displayNotification,
     displayOngoing,
+    isDisplayed,
     dismiss: id => notifee.cancelDisplayedNotification(id),
     scheduleDaily,
     getScheduledTime,
     cancelScheduled: id => notifee.cancelTriggerNotification(id),
     onAction: actionEmitter.subscribe,
+    onDismissed: dismissedEmitter.subscribe,
     onOpened: openedEmitter.subscribe,
     getInitialUrl,
   };

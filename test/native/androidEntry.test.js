@@ -1,23 +1,21 @@
 import { createPayload } from '../../dev/simulator/createPayload';
 import { DAY_MS } from '../../src/domain/durations';
 import {
+  createStoredValues,
+  loadEntry,
+  sendEvent,
+  suspendTimers,
+} from './support/deviceEntry';
+import {
   installNativeModules,
   sendNotificationEvent,
-  startHeadlessTask,
 } from './support/nativeModules';
-import { readKotlinConstant } from './support/nativeSources';
 
-const TASK_NAME = readKotlinConstant(
-  'background/HeadlessTaskDispatcher',
-  'TASK_NAME',
-);
+const NOW = Date.parse('2027-01-07T14:00:00+01:00');
 
 let storedValues;
 let nativeModules;
 let cancellations;
-
-const sendEvent = (type, payload = null) =>
-  startHeadlessTask(TASK_NAME, { type, payload });
 
 const createPost = text =>
   createPayload({ key: `key-${text.length}`, text }, Date.now());
@@ -27,22 +25,15 @@ const readStoredText = () => [...storedValues.values()].join();
 /** Stores Collect All from an earlier process, as the UI would have. */
 async function storeCollectAll() {
   installNativeModules('android', storedValues);
-  const { createServices } = require('../../src/adapters/createServices');
-  const { createRuntime } = require('../../src/application/createRuntime');
   const { setFocusMode } = require('../../src/application/focus');
-  const { ready, store } = createRuntime(createServices());
+  const { ready, store } = loadEntry();
   await ready;
   await store.dispatch(setFocusMode('collect_all'));
 }
 
-const loadEntry = () => require('../../index');
-
 beforeEach(async () => {
-  // Android suspends timers in the background, so none fires in these tests.
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-  storedValues = new Map();
+  suspendTimers(NOW);
+  storedValues = await createStoredValues();
   cancellations = [];
   await storeCollectAll();
   nativeModules = installNativeModules('android', storedValues);
@@ -95,6 +86,27 @@ it('collects the active notifications when the listener connects', async () => {
   getActiveNotifications.mockResolvedValue([post]);
   await sendEvent('statusChanged', 'connected');
   expect(cancellations).toEqual([describeCancellation(post)]);
+});
+
+it('opens a row with the version and profile of its own post', async () => {
+  const {
+    openRecordSource,
+  } = require('../../src/application/capture/openRecordSource');
+  const { getItems } = require('../../src/store/chunkedList');
+  const fields = { key: 'mail-1', category: 'email', isWorkProfile: true };
+  const { store } = loadEntry();
+  await sendEvent('posted', createPayload({ ...fields, title: 'Dana' }, NOW));
+  await sendEvent(
+    'posted',
+    createPayload({ ...fields, title: 'Ben' }, NOW + 1),
+  );
+
+  const [record] = getItems(store.getState().notifications);
+  await store.dispatch(openRecordSource(record));
+
+  expect(nativeModules.AfterbellListener.openSource.mock.calls).toEqual([
+    [record.packageName, 'mail-1', NOW, true],
+  ]);
 });
 
 it('applies retention in the daily job, with no foreground service', async () => {

@@ -3,20 +3,18 @@ import { createSimulator } from '../../dev/simulator/createSimulator';
 import { installNativeModules } from './support/nativeModules';
 import {
   findMatches,
+  MODULE_FILES,
+  readKotlinConstant,
   readKotlinFile,
-  readListenerMethods,
+  readModuleMethods,
   readProjectFile,
 } from './support/nativeSources';
 
-const ADAPTER_ONLY_METHODS = [
-  'isAccessGranted',
-  'onPosted',
-  'onRemoved',
-  'onStatusChanged',
-];
+const ADAPTER_ONLY_METHOD = /^(on[A-Z]|isAccessGranted$)/;
 
 const sortNames = names => [...new Set(names)].sort();
 const getMemberNames = value => value && sortNames(Object.keys(value));
+const readMapKeys = source => sortNames(findMatches(source, /"(\w+)" to /g));
 
 function loadDeviceServices(platform = 'android') {
   const nativeModules = installNativeModules(platform);
@@ -40,45 +38,70 @@ it.each(['android', 'ios'])(
   },
 );
 
-it('gives the listener adapter the methods of the Kotlin module', () => {
-  const kotlinNames = readListenerMethods().map(method => method.name);
-  expect(getMemberNames(loadDeviceServices().services.listener)).toEqual(
-    sortNames([...kotlinNames, ...ADAPTER_ONLY_METHODS]),
-  );
+describe.each(Object.entries(MODULE_FILES))(
+  'the %s adapter',
+  (serviceName, fileName) => {
+    const methods = readModuleMethods(fileName);
+    let adapter;
+    let nativeModule;
+
+    beforeAll(() => {
+      const { nativeModules, services } = loadDeviceServices();
+      adapter = services[serviceName];
+      nativeModule = nativeModules[readKotlinConstant(fileName, 'NAME')];
+    });
+
+    it('has a Kotlin module that the package creates and describes', () => {
+      const [, className] = fileName.split('/');
+      const source = readKotlinFile('AfterbellPackage');
+      expect(source).toContain(
+        `${className}.NAME -> ${className}(reactContext)`,
+      );
+      expect(source).toContain(`(${className}.NAME, ${className}::class.java)`);
+    });
+
+    it('has the methods of the Kotlin module', () => {
+      expect(
+        getMemberNames(adapter).filter(name => !ADAPTER_ONLY_METHOD.test(name)),
+      ).toEqual(sortNames(methods.map(method => method.name)));
+    });
+
+    // React Native throws if the argument count differs from the signature.
+    it.each(methods)(
+      'passes exactly the Kotlin parameters of $name',
+      async ({ name, parameters }) => {
+        const names = parameters.slice(0, -1).map(parameter => parameter.name);
+        const args =
+          name === 'setState'
+            ? [Object.fromEntries(names.map(key => [key, key]))]
+            : names;
+        nativeModule[name].mockResolvedValueOnce('result');
+        expect(parameters.at(-1).type).toBe('Promise');
+        expect(await adapter[name](...args, 'surplus')).toBe('result');
+        expect(nativeModule[name]).toHaveBeenLastCalledWith(...names);
+      },
+    );
+  },
+);
+
+it.each([
+  ['connected', true],
+  ['disconnected', false],
+  ['denied', false],
+  ['unsupported', false],
+])('maps status %s to isAccessGranted %s', async (status, expected) => {
+  const { nativeModules, services } = loadDeviceServices();
+  nativeModules.AfterbellListener.getAccessStatus.mockResolvedValue(status);
+  expect(readKotlinFile('listener/ListenerAccess')).toContain(`"${status}"`);
+  expect(await services.listener.isAccessGranted()).toBe(expected);
 });
 
-describe('listener calls', () => {
-  let listener;
-  let nativeListener;
-
-  beforeAll(() => {
-    const { nativeModules, services } = loadDeviceServices();
-    listener = services.listener;
-    nativeListener = nativeModules.AfterbellListener;
-  });
-
-  // React Native throws if the argument count differs from the signature.
-  it.each(readListenerMethods())(
-    'passes exactly the Kotlin parameters of $name',
-    async ({ name, parameters }) => {
-      const args = parameters.slice(0, -1).map(parameter => parameter.name);
-      nativeListener[name].mockResolvedValueOnce('result');
-      expect(parameters.at(-1).type).toBe('Promise');
-      expect(await listener[name](...args, 'surplus')).toBe('result');
-      expect(nativeListener[name]).toHaveBeenLastCalledWith(...args);
-    },
-  );
-
-  it.each([
-    ['connected', true],
-    ['disconnected', false],
-    ['denied', false],
-    ['unsupported', false],
-  ])('maps status %s to isAccessGranted %s', async (status, expected) => {
-    nativeListener.getAccessStatus.mockResolvedValueOnce(status);
-    expect(readKotlinFile('listener/ListenerAccess')).toContain(`"${status}"`);
-    expect(await listener.isAccessGranted()).toBe(expected);
-  });
+it('gives the Kotlin app and the fake app the same fields', async () => {
+  const { listener } = createSimulator().createServices();
+  const [installedApp] = await listener.getInstalledApps();
+  const fields = readMapKeys(readKotlinFile('listener/InstalledApps'));
+  expect(getMemberNames(installedApp)).toEqual(fields);
+  expect(getMemberNames(await listener.getDefaultSmsApp())).toEqual(fields);
 });
 
 it('gives the Kotlin payload and the fake payload the same fields', () => {
@@ -86,7 +109,7 @@ it('gives the Kotlin payload and the fake payload the same fields', () => {
     'listener/NotificationPayload',
   )
     .split('fun createMessagePayload')
-    .map(source => sortNames(findMatches(source, /"(\w+)" to /g)));
+    .map(readMapKeys);
   const fakePayload = createPayload({ messages: [{}] }, 1);
   expect(payloadFields).toEqual(getMemberNames(fakePayload));
   expect(messageFields).toEqual(getMemberNames(fakePayload.messages[0]));
@@ -100,9 +123,7 @@ it('gives the Kotlin removal and the fake removal the same fields', async () => 
   const { key, postedAt } = await simulator.postNotification();
   await listener.cancel(key, postedAt);
   const source = readKotlinFile('listener/CaptureService');
-  expect(sortNames(findMatches(source, /"(\w+)" to /g))).toEqual(
-    getMemberNames(await removal),
-  );
+  expect(readMapKeys(source)).toEqual(getMemberNames(await removal));
 });
 
 it('returns the same results from the Kotlin and the fake', () => {
@@ -124,4 +145,24 @@ it('handles exactly the event types that Kotlin dispatches', () => {
   expect(getMemberNames(headlessEvents)).toEqual(
     sortNames(findMatches(source, /\("(\w+)"/g)),
   );
+});
+
+it.each([
+  ['alarm/AlarmReceiver', ['ALARM']],
+  ['background/DailyJobService', ['DAILY_JOB']],
+  ['listener/CaptureService', ['ALARM', 'POSTED', 'REMOVED', 'STATUS_CHANGED']],
+  ['tile/FocusTileService', ['ALARM', 'TILE_PRESSED']],
+])('dispatches from %s the events %j', (fileName, expectedEvents) => {
+  const pattern = /dispatchEvent\(HeadlessEvent\.(\w+)/g;
+  expect(sortNames(findMatches(readKotlinFile(fileName), pattern))).toEqual(
+    expectedEvents,
+  );
+});
+
+it('drops from a full queue only the events that a backfill replaces', () => {
+  const source = readKotlinFile('background/HeadlessEvent');
+  expect(findMatches(source, /"(\w+)", isDroppable = true/g)).toEqual([
+    'posted',
+    'removed',
+  ]);
 });

@@ -18,6 +18,8 @@ it('starts with none of the Android modules linked', async () => {
     listener: null,
     contacts: null,
     backgroundJob: null,
+    alarm: null,
+    tile: null,
     localNotifications: null,
     appInfo: {
       version: '3.2.1',

@@ -13,7 +13,8 @@ const DIGEST = {
 };
 const INDICATOR = { ...DIGEST, id: 'focus', url: 'afterbell://home' };
 const STOP_ACTION = { id: 'stop', label: 'Stop' };
-const PRESSED_DIGEST = { notification: { data: { url: INBOX_URL } } };
+const LAUNCH_INTENT = { notification: { data: { url: INBOX_URL } } };
+const PRESSED_DIGEST = { ...LAUNCH_INTENT, pressAction: { id: 'default' } };
 
 let nativeModule;
 let localNotifications;
@@ -26,17 +27,52 @@ beforeEach(() => {
   localNotifications = adapter.createLocalNotifications();
 });
 
-it('displays a notification on its own channel, and a tap launches the app', async () => {
-  await localNotifications.displayNotification(DIGEST);
-  expect(nativeModule.displayNotification.mock.lastCall[0]).toMatchObject({
-    id: 'digest',
-    title: '3 unread',
-    data: { url: INBOX_URL },
-    android: {
-      channelId: 'digest',
-      pressAction: { launchActivity: 'default' },
-    },
+it.each(['digest', 'focus-ended'])(
+  'displays %s on its own channel, and a tap launches the app',
+  async id => {
+    await localNotifications.displayNotification({ ...DIGEST, id });
+    expect(nativeModule.displayNotification.mock.lastCall[0]).toMatchObject({
+      id,
+      title: '3 unread',
+      data: { url: INBOX_URL },
+      android: {
+        channelId: id,
+        onlyAlertOnce: false,
+        pressAction: { launchActivity: 'default' },
+      },
+    });
+  },
+);
+
+it('updates a displayed notification without an alert', async () => {
+  await localNotifications.displayNotification(DIGEST, { isSilent: true });
+  const [notification] = nativeModule.displayNotification.mock.lastCall;
+  nativeModule.getDisplayedNotifications.mockResolvedValue([{ notification }]);
+  expect(notification.android.onlyAlertOnce).toBe(true);
+  expect(await localNotifications.isDisplayed('digest')).toBe(true);
+  expect(await localNotifications.isDisplayed('focus')).toBe(false);
+});
+
+it('escapes the texts that notify-kit parses as HTML', async () => {
+  const text = '<Deep> work &copy';
+  const html = '&lt;Deep> work &amp;copy';
+  await localNotifications.displayNotification({
+    ...DIGEST,
+    title: text,
+    body: text,
   });
+  expect(nativeModule.displayNotification.mock.lastCall[0]).toMatchObject({
+    title: html,
+    body: html,
+    android: { style: { text: html } },
+  });
+});
+
+it('reports a dismissal while the app is closed', async () => {
+  const handleDismissed = jest.fn();
+  localNotifications.onDismissed(handleDismissed);
+  await sendNotificationEvent('DISMISSED', { notification: { id: 'focus' } });
+  expect(handleDismissed.mock.calls).toEqual([['focus']]);
 });
 
 it.each([
@@ -102,7 +138,10 @@ it('ignores the event that creating a trigger emits', async () => {
 
 describe('a tap', () => {
   beforeEach(() => {
-    nativeModule.getInitialNotification.mockResolvedValueOnce(PRESSED_DIGEST);
+    // After the first call, notify-kit reads the activity's launch intent.
+    nativeModule.getInitialNotification
+      .mockResolvedValue(LAUNCH_INTENT)
+      .mockResolvedValueOnce(PRESSED_DIGEST);
   });
 
   it('reaches a mounted UI once', async () => {
@@ -113,11 +152,12 @@ describe('a tap', () => {
     expect(await localNotifications.getInitialUrl()).toBeNull();
   });
 
-  it('becomes the initial URL after the UI has unsubscribed', async () => {
+  it('becomes the initial URL of the next mount only', async () => {
     const unsubscribe = localNotifications.onOpened(jest.fn());
     unsubscribe();
     await sendNotificationEvent('PRESS', PRESSED_DIGEST);
     expect(await localNotifications.getInitialUrl()).toBe(INBOX_URL);
+    expect(await localNotifications.getInitialUrl()).toBeNull();
   });
 });
 

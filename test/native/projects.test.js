@@ -29,12 +29,12 @@ describe('Android manifest', () => {
       'POST_NOTIFICATIONS',
       'READ_CONTACTS',
       'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       'WAKE_LOCK',
     ]);
     expect(findMatches(manifest, /\.(\w+)"\s+tools:node="remove"/g)).toEqual([
       'ACCESS_NOTIFICATION_POLICY',
-      'SCHEDULE_EXACT_ALARM',
       'BIND_GET_INSTALL_REFERRER_SERVICE',
     ]);
   });
@@ -49,15 +49,16 @@ describe('Android manifest', () => {
 
   it.each([
     // Android stores the user's grant under the listener's class name.
-    ['listener', 'CaptureService', 'BIND_NOTIFICATION_LISTENER_SERVICE'],
-    ['background', 'DailyJobService', 'BIND_JOB_SERVICE'],
+    ['listener', 'CaptureService', 'BIND_NOTIFICATION_LISTENER_SERVICE', false],
+    ['background', 'DailyJobService', 'BIND_JOB_SERVICE', false],
+    ['tile', 'FocusTileService', 'BIND_QUICK_SETTINGS_TILE', true],
   ])(
     'lets only the system bind %s.%s, in the main process',
-    (packageName, className, permission) => {
+    (packageName, className, permission, isExported) => {
       const [element] = manifest.match(
         `<service\\s+android:name=".${packageName}.${className}"[^>]+`,
       );
-      expect(element).toContain('android:exported="false"');
+      expect(element).toContain(`android:exported="${isExported}"`);
       expect(element).toContain(`"android.permission.${permission}"`);
       expect(element).not.toContain('android:process');
       expect(readKotlinFile(`${packageName}/${className}`)).toContain(
@@ -65,6 +66,33 @@ describe('Android manifest', () => {
       );
     },
   );
+
+  it('wakes the app after each broadcast that invalidates its alarm', () => {
+    const [element] = manifest.match(/<receiver.*?<\/receiver>/s);
+    expect(element).toMatch(/"\.alarm\.AlarmReceiver"\s+\S+exported="false"/);
+    expect(findMatches(element, /<action \S+\.(\w+)"/g)).toEqual([
+      'SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED',
+      'BOOT_COMPLETED',
+      'MY_PACKAGE_REPLACED',
+      'TIME_SET',
+      'TIMEZONE_CHANGED',
+    ]);
+  });
+
+  it('lets Android refresh the tile whenever it becomes visible', () => {
+    expect(manifest).toContain('android.service.quicksettings.action.QS_TILE');
+    expect(manifest).not.toContain('ACTIVE_TILE');
+  });
+
+  it('keeps the English interface left-to-right', () => {
+    expect(manifest).toContain('android:supportsRtl="false"');
+  });
+
+  it('references exactly the defined strings', () => {
+    expect(new Set(findMatches(manifest, /@string\/(\w+)/g))).toEqual(
+      new Set(findMatches(readResource('values/strings'), /name="(\w+)"/g)),
+    );
+  });
 
   it('declares the foreground service type that backgroundJob requests', () => {
     expect(manifest).toMatch(
@@ -134,7 +162,15 @@ it('sets up the location permission on iOS', () => {
   expect(readProjectFile('ios/Podfile')).toContain(
     "setup_permissions(['LocationWhenInUse'])",
   );
+});
+
+it.each([
+  'NSLocationWhenInUseUsageDescription',
+  // Linked libraries reference these two APIs, which an App Store upload detects.
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+])('has the purpose string %s on iOS', key => {
   expect(readProjectFile('ios/Afterbell/Info.plist')).toMatch(
-    /NSLocationWhenInUseUsageDescription<\/key>\s+<string>\w/,
+    new RegExp(`<key>${key}</key>\\s+<string>\\w`),
   );
 });

@@ -1,13 +1,17 @@
-import { readKotlinConstant, readListenerMethods } from './nativeSources';
+import {
+  MODULE_FILES,
+  readKotlinConstant,
+  readModuleMethods,
+} from './nativeSources';
 
 // Modules load inside the tests, which includes Babel's work on an empty cache.
 jest.setTimeout(180000);
 
-const LISTENER_RESULTS = {
+const KOTLIN_RESULTS = {
   cancel: 'cancelled',
   getAccessStatus: 'connected',
   getActiveNotifications: [],
-  getInstalledPackages: [],
+  getInstalledApps: [],
 };
 
 /** Creates a module whose methods resolve to the values of `results`. */
@@ -47,6 +51,7 @@ const createSharedModules = storedValues => ({
   },
   RNFusedLocation: createModule({ getCurrentPosition: null }),
   RNHapticFeedback: createModule({ trigger: null }),
+  RNLocalize: { uses24HourClock: jest.fn(() => true) },
   RNPermissions: createModule({
     check: 'granted',
     request: 'granted',
@@ -57,14 +62,21 @@ const createSharedModules = storedValues => ({
   RNShare: createModule({ open: { success: true } }),
 });
 
+/** Returns `[name, module]` with the methods that the Kotlin source exports. */
+function createKotlinModuleEntry(fileName) {
+  const results = readModuleMethods(fileName).map(({ name }) => [
+    name,
+    KOTLIN_RESULTS[name] ?? null,
+  ]);
+  return [
+    readKotlinConstant(fileName, 'NAME'),
+    createModule(Object.fromEntries(results)),
+  ];
+}
+
 const createAndroidModules = () => ({
-  [readKotlinConstant('listener/ListenerModule', 'NAME')]: createModule(
-    Object.fromEntries(
-      readListenerMethods().map(({ name }) => [
-        name,
-        LISTENER_RESULTS[name] ?? null,
-      ]),
-    ),
+  ...Object.fromEntries(
+    Object.values(MODULE_FILES).map(createKotlinModuleEntry),
   ),
   [readKotlinConstant('BuildConfigModule', 'NAME')]: createModule(),
   HeadlessJsTaskSupport: createModule({ notifyTaskFinished: null }),
@@ -74,6 +86,7 @@ const createAndroidModules = () => ({
       createChannel: null,
       createTriggerNotification: null,
       displayNotification: null,
+      getDisplayedNotifications: [],
       getInitialNotification: null,
       getTriggerNotifications: [],
     }),

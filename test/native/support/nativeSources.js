@@ -3,6 +3,13 @@ import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../../..');
 
+/** The Kotlin module behind each service. */
+export const MODULE_FILES = {
+  alarm: 'alarm/AlarmModule',
+  listener: 'listener/ListenerModule',
+  tile: 'tile/TileModule',
+};
+
 export const readProjectFile = relativePath =>
   readFileSync(path.join(PROJECT_ROOT, relativePath), 'utf8');
 
@@ -16,12 +23,10 @@ export const findMatches = (source, pattern) =>
 export const readKotlinConstant = (fileName, constantName) =>
   readKotlinFile(fileName).match(`const val ${constantName} = "(.+)"`)[1];
 
-/** Returns `{name, parameters}` per method that ListenerModule.kt exports. */
-export const readListenerMethods = () =>
+/** Returns `{name, parameters}` per method that a Kotlin module exports. */
+export const readModuleMethods = fileName =>
   Array.from(
-    readKotlinFile('listener/ListenerModule').matchAll(
-      /@ReactMethod\s+fun (\w+)\(([^)]*)\)/g,
-    ),
+    readKotlinFile(fileName).matchAll(/@ReactMethod\s+fun (\w+)\(([^)]*)\)/g),
     ([, name, signature]) => ({
       name,
       parameters: Array.from(signature.matchAll(/(\w+): (\w+)/g), match => ({
