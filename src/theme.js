@@ -69,6 +69,7 @@ const scales = {
       letterSpacing: -0.4,
     },
     heading: { fontSize: 21, lineHeight: 27, fontWeight: '700' },
+    subheading: { fontSize: 17, lineHeight: 23, fontWeight: '700' },
     strong: { fontSize: 15, lineHeight: 21, fontWeight: '700' },
     label: { fontSize: 15, lineHeight: 21, fontWeight: '500' },
     body: { fontSize: 14, lineHeight: 20 },

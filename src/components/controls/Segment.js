@@ -6,6 +6,8 @@ import { TONES } from '../../theme';
 import AppText from '../typography/AppText';
 import Touchable from './Touchable';
 
+const MAX_SHORT_LABEL_LENGTH = 10;
+
 /** One option of a `SegmentedControl`. */
 const Segment = ({ label, tone = 'primary', isSelected, onPress, testID }) => {
   const { colors } = useTheme();
@@ -17,7 +19,10 @@ const Segment = ({ label, tone = 'primary', isSelected, onPress, testID }) => {
       aria-checked={isSelected}
       testID={testID}
       onPress={onPress}
-      style={styles.target}
+      style={[
+        styles.target,
+        label.length > MAX_SHORT_LABEL_LENGTH && styles.wideTarget,
+      ]}
     >
       <View
         style={[
@@ -40,6 +45,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     paddingHorizontal: 1,
     paddingVertical: spacing.xs,
   },
+  wideTarget: { flex: 1.2 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -3,28 +3,30 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { formatClockTime } from '../../domain/formatTime';
 import createThemedStyles from '../../hooks/createThemedStyles';
+import useIs24Hour from '../../hooks/useIs24Hour';
 import Touchable from '../controls/Touchable';
 import AppText from '../typography/AppText';
 import Icon from '../typography/Icon';
 
-const MODES = {
-  date: { icon: Calendar, pattern: 'EEE d MMM yyyy' },
-  time: { icon: Clock, pattern: 'HH:mm' },
-};
+const ICONS = { date: Calendar, time: Clock };
 
 /** The outline of a `DateTimeField`. `children` replace the formatted value. */
 const DateTimeBox = ({ mode, value, label, onPress, style, children }) => {
   const styles = useStyles();
-  const { icon, pattern } = MODES[mode];
-  const text = format(value, pattern);
+  const is24Hour = useIs24Hour();
+  const text =
+    mode === 'date'
+      ? format(value, 'EEE d MMM yyyy')
+      : formatClockTime(value, is24Hour);
   const Container = onPress ? Touchable : View;
   return (
     <Container
       {...(onPress && { onPress, 'aria-label': `${label}, ${text}` })}
       style={[styles.box, style]}
     >
-      <Icon icon={icon} size={18} />
+      <Icon icon={ICONS[mode]} size={18} />
       {children ?? <AppText style={styles.text}>{text}</AppText>}
     </Container>
   );

@@ -1,60 +1,29 @@
 import { memo, useEffect } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
-import createThemedStyles from '../../hooks/createThemedStyles';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import useBackButton from '../../hooks/useBackButton';
-import FadeInView from '../layout/FadeInView';
 import Portal from './Portal';
 
-/** A modal panel over the whole app. Back and the scrim call `onClose`. */
-const Overlay = ({ label, onClose, style, testID, children }) => {
-  const styles = useStyles();
-  useBackButton(onClose);
+/** The modal layer of a sheet or a dialog. Android's Back calls `onBack`. */
+const Overlay = ({ label, onClose, onBack = onClose, ...viewProps }) => {
+  useBackButton(onBack);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
 
   return (
     <Portal onClose={onClose}>
-      <KeyboardAvoidingView
+      <View
         role="dialog"
         aria-modal
         aria-label={label}
-        onAccessibilityEscape={onClose}
-        behavior="padding"
-        testID={testID}
+        onAccessibilityEscape={onBack}
         style={[StyleSheet.absoluteFill, styles.overlay]}
-      >
-        <FadeInView style={StyleSheet.absoluteFill}>
-          <Pressable
-            role="button"
-            aria-label="Close"
-            onPress={onClose}
-            style={styles.scrim}
-          />
-        </FadeInView>
-        <FadeInView distance={24} style={[styles.panel, style]}>
-          {children}
-        </FadeInView>
-      </KeyboardAvoidingView>
+        {...viewProps}
+      />
     </Portal>
   );
 };
 
-const useStyles = createThemedStyles(({ colors, radius, shadow }) => ({
-  overlay: { overflow: 'hidden' },
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  panel: {
-    maxHeight: '85%',
-    marginTop: 'auto',
-    borderRadius: radius.xl,
-    backgroundColor: colors.card,
-    boxShadow: shadow,
-  },
-}));
+const styles = StyleSheet.create({ overlay: { overflow: 'hidden' } });
 
 export default memo(Overlay);

@@ -1,64 +1,61 @@
-import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { memo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../typography/AppText';
-import Subtitle from '../typography/Subtitle';
 import Overlay from './Overlay';
+import SheetPanel from './SheetPanel';
+import SheetScrollView from './SheetScrollView';
+import SheetTitle from './SheetTitle';
+
+const MAX_HEIGHT_RATIO = 0.85;
 
 /**
- * A bottom sheet, open for as long as it is mounted. `leading` is an element
- * before the title.
+ * A bottom sheet, open for as long as it is mounted. `children` scroll between
+ * the elements `header` and `footer`. With `isFullHeight` the height does not
+ * depend on the content. Other props go to `SheetTitle`.
  */
-const Sheet = ({ title, subtitle, leading, onClose, testID, children }) => {
+const Sheet = ({
+  header,
+  footer,
+  isFullHeight = false,
+  onClose,
+  testID,
+  children,
+  ...titleProps
+}) => {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const panelRef = useRef(null);
+  const [maxHeight, setMaxHeight] = useState();
   return (
     <Overlay
-      label={title}
+      label={titleProps.title}
       onClose={onClose}
+      onBack={() => panelRef.current.hide()}
+      onLayout={event =>
+        setMaxHeight(event.nativeEvent.layout.height * MAX_HEIGHT_RATIO)
+      }
       testID={testID}
-      style={[styles.panel, { paddingBottom: insets.bottom }]}
     >
-      <View style={styles.header}>
-        {leading}
-        <View style={styles.titles}>
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            numberOfLines={2}
-          >
-            {title}
-          </AppText>
-          <Subtitle text={subtitle} />
+      <SheetPanel panelRef={panelRef} onClose={onClose}>
+        <View
+          style={[
+            styles.body,
+            isFullHeight ? { height: maxHeight } : { maxHeight },
+          ]}
+        >
+          <SheetTitle {...titleProps} />
+          {header && <View style={styles.header}>{header}</View>}
+          <SheetScrollView>{children}</SheetScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      </SheetPanel>
     </Overlay>
   );
 };
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  panel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.xl,
-    paddingBottom: spacing.md,
-  },
-  titles: { flexShrink: 1 },
-  content: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.lg,
-  },
+  body: { flexShrink: 1 },
+  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  footer: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 }));
 
 export default memo(Sheet);
