@@ -8,6 +8,7 @@ import createThemedStyles from './hooks/createThemedStyles';
 import { ServicesContext } from './hooks/useServices';
 import useTheme from './hooks/useTheme';
 import RootNavigator from './navigation/RootNavigator';
+import RenderErrorBoundary from './screens/startup/RenderErrorBoundary';
 import StartupGate from './screens/startup/StartupGate';
 
 /** `runtime` is the result of `createRuntime`. */
@@ -17,17 +18,19 @@ export default function App({ runtime }) {
     <GestureHandlerRootView style={useStyles().root}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
-        <ServicesContext value={runtime.services}>
-          <Provider store={runtime.store}>
-            <StartupGate onRetry={runtime.retryLoad}>
-              <PortalHost>
-                <SnackbarHost>
-                  <RootNavigator />
-                </SnackbarHost>
-              </PortalHost>
-            </StartupGate>
-          </Provider>
-        </ServicesContext>
+        <RenderErrorBoundary>
+          <ServicesContext value={runtime.services}>
+            <Provider store={runtime.store}>
+              <StartupGate onRetry={runtime.retryLoad}>
+                <PortalHost>
+                  <SnackbarHost>
+                    <RootNavigator />
+                  </SnackbarHost>
+                </PortalHost>
+              </StartupGate>
+            </Provider>
+          </ServicesContext>
+        </RenderErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

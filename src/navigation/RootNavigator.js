@@ -13,6 +13,7 @@ import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import ReportsScreen from '../screens/reports/ReportsScreen';
 import RulesScreen from '../screens/rules/RulesScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import TabNavigator from './TabNavigator';
 import useDeepLinks from './useDeepLinks';
 import useNavigationTheme from './useNavigationTheme';
@@ -35,7 +36,10 @@ const RootNavigator = () => {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         {hasCompletedOnboarding || listener === null ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

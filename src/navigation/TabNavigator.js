@@ -5,82 +5,75 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Toilet from 'lucide-react-native/icons/toilet';
 import { memo } from 'react';
+import { useSelector } from 'react-redux';
 import useServices from '../hooks/useServices';
 import HomeScreen from '../screens/home/HomeScreen';
 import InboxScreen from '../screens/inbox/InboxScreen';
 import MeetUpListScreen from '../screens/meetUp/MeetUpListScreen';
 import RestroomsScreen from '../screens/restrooms/RestroomsScreen';
 import TextsScreen from '../screens/texts/TextsScreen';
-import FocusedStoreProvider from './FocusedStoreProvider';
-import TabBar from './TabBar';
+import { selectUnreadCount } from '../store/selectors/inbox';
+import { renderScreenLayout } from './renderScreenLayout';
+import TabIcon from './TabIcon';
+import useTabOptions from './useTabOptions';
 
-const NOTIFICATION_TABS = [
-  {
-    name: 'Home',
-    component: HomeScreen,
-    options: {
-      title: 'Home',
-      tabBarIcon: House,
-      tabBarButtonTestID: 'tab-home',
-    },
-  },
-  {
-    name: 'Inbox',
-    component: InboxScreen,
-    options: {
-      title: 'Inbox',
-      tabBarIcon: Inbox,
-      tabBarButtonTestID: 'tab-inbox',
-    },
-  },
-  {
-    name: 'Texts',
-    component: TextsScreen,
-    options: {
-      title: 'Texts',
-      tabBarIcon: MessageSquareText,
-      tabBarButtonTestID: 'tab-texts',
-    },
-  },
-];
+const MAX_BADGE_COUNT = 99;
 
-const PLACE_TABS = [
-  {
-    name: 'MeetUps',
-    component: MeetUpListScreen,
-    options: {
-      title: 'Meet Up',
-      tabBarIcon: CalendarHeart,
-      tabBarButtonTestID: 'tab-meet-up',
-    },
-  },
-  {
-    name: 'Restrooms',
-    component: RestroomsScreen,
-    options: {
-      title: 'Restrooms',
-      tabBarIcon: Toilet,
-      tabBarButtonTestID: 'tab-restrooms',
-    },
-  },
-];
+const createOptions = (title, icon, testID) => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarButtonTestID: testID,
+  tabBarIcon: ({ focused }) => <TabIcon icon={icon} isSelected={focused} />,
+});
+
+const createInboxOptions = unreadCount => ({
+  ...createOptions('Inbox', Inbox, 'tab-inbox'),
+  ...(unreadCount > 0 && {
+    tabBarAccessibilityLabel: `Inbox, ${unreadCount} unread`,
+    tabBarBadge:
+      unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+  }),
+});
 
 const Tab = createBottomTabNavigator();
-const renderTabBar = props => <TabBar {...props} />;
-const renderScreenLayout = props => <FocusedStoreProvider {...props} />;
 
 const TabNavigator = () => {
   const { listener } = useServices();
-  const tabs =
-    listener === null ? PLACE_TABS : [...NOTIFICATION_TABS, ...PLACE_TABS];
+  const unreadCount = useSelector(selectUnreadCount);
+  const notificationTabs = [
+    ['Home', HomeScreen, createOptions('Home', House, 'tab-home')],
+    ['Inbox', InboxScreen, createInboxOptions(unreadCount)],
+    [
+      'Texts',
+      TextsScreen,
+      createOptions('Texts', MessageSquareText, 'tab-texts'),
+    ],
+  ];
+  const tabs = [
+    ...(listener === null ? [] : notificationTabs),
+    [
+      'MeetUps',
+      MeetUpListScreen,
+      createOptions('Meet Up', CalendarHeart, 'tab-meet-up'),
+    ],
+    [
+      'Restrooms',
+      RestroomsScreen,
+      createOptions('Restrooms', Toilet, 'tab-restrooms'),
+    ],
+  ];
   return (
     <Tab.Navigator
-      tabBar={renderTabBar}
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={useTabOptions(tabs.length)}
     >
-      {tabs.map(tab => (
-        <Tab.Screen key={tab.name} {...tab} />
+      {tabs.map(([name, component, options]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={options}
+        />
       ))}
     </Tab.Navigator>
   );

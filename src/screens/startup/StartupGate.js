@@ -1,11 +1,10 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../components/feedback/EmptyState';
 import LoadingState from '../../components/feedback/LoadingState';
+import StatusScreen from './StatusScreen';
 
 const LOAD_ERRORS = {
   read_failed: {
@@ -27,26 +26,19 @@ const StartupGate = ({ onRetry, children }) => {
     return children;
   }
   return (
-    <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
-        {loadStatus === 'loading' ? (
-          <LoadingState label="Opening Afterbell" />
-        ) : (
-          <EmptyState
-            testID="load-error"
-            icon={DatabaseZap}
-            actions={[{ label: 'Retry', icon: RefreshCw, onPress: onRetry }]}
-            {...LOAD_ERRORS[loadStatus]}
-          />
-        )}
-      </ScrollView>
-    </SafeAreaView>
+    <StatusScreen>
+      {loadStatus === 'loading' ? (
+        <LoadingState label="Opening Afterbell" />
+      ) : (
+        <EmptyState
+          testID="load-error"
+          icon={DatabaseZap}
+          actions={[{ label: 'Retry', icon: RefreshCw, onPress: onRetry }]}
+          {...LOAD_ERRORS[loadStatus]}
+        />
+      )}
+    </StatusScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: { flexGrow: 1 },
-});
 
 export default memo(StartupGate);
