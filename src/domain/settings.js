@@ -7,6 +7,7 @@ export const INITIAL_SETTINGS = {
   digestTime: '18:00',
   hasCompletedOnboarding: false,
   hasUsedFocus: false,
+  hasDismissedPermissionNotice: false,
 };
 
 export const isRetentionDays = value =>

@@ -33,6 +33,9 @@ const slice = createSlice({
     onboardingCompleted(settings) {
       settings.hasCompletedOnboarding = true;
     },
+    permissionNoticeDismissed(settings) {
+      settings.hasDismissedPermissionNotice = true;
+    },
     focusFirstUsed(settings) {
       settings.hasUsedFocus = true;
     },
@@ -44,6 +47,7 @@ export const {
   digestTimeChanged,
   digestToggled,
   onboardingCompleted,
+  permissionNoticeDismissed,
   focusFirstUsed,
 } = slice.actions;
 export default slice.reducer;
