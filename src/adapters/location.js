@@ -2,8 +2,9 @@ import Geolocation from 'react-native-geolocation-service';
 
 // On Android `timeout` and `maximumAge` default to unlimited.
 const POSITION_OPTIONS = {
-  enableHighAccuracy: true,
-  timeout: 8000,
+  // iOS can take 10 s to report a fix at its best accuracy.
+  accuracy: { android: 'high', ios: 'hundredMeters' },
+  timeout: 20000,
   maximumAge: 30000,
   // Closing the Play services settings dialog is a foreground event, on which
   // Restrooms requests the position again, so a declined dialog would reopen.
