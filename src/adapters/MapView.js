@@ -17,7 +17,8 @@ function getRegion(latitude, longitude, radiusM) {
   };
 }
 
-const ProviderMapView = ({ center, radiusM, pins, onPinPress, onPress }) => {
+/** On Android, mount this only if `appInfo.hasMaps`: it crashes with no API key. */
+const MapView = ({ center, radiusM, pins, onPinPress, onPress }) => {
   const { lat, lon } = center;
   const mapRef = useRef(null);
   const fittedRadiusRef = useRef(radiusM);
@@ -71,6 +72,7 @@ const ProviderMapView = ({ center, radiusM, pins, onPinPress, onPress }) => {
   );
 };
 
-/** react-native-maps crashes on Android when it mounts without an API key. */
 export const createMapView = ({ hasMapsKey }) =>
-  hasMapsKey ? memo(ProviderMapView) : PinPlot;
+  hasMapsKey ? memo(MapView) : PinPlot;
+
+export default memo(MapView);

@@ -1,13 +1,12 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { memoizeByReference } from '../domain/memoizeByReference';
 import {
   appendItems,
   createList,
   filterItems,
   getItems,
-  replaceItem,
+  mapItems,
 } from './chunkedList';
-import { createPlainReducer } from './createPlainReducer';
 
 const MAX_CHUNK_MEET_UP_COUNT = 16;
 
@@ -23,19 +22,23 @@ export const selectMeetUps = state => getMeetUps(state.meetUps);
 export const selectMeetUp = (state, id) =>
   selectMeetUps(state).find(meetUp => meetUp.id === id);
 
-/** A whole Meet Up, which replaces the one with its `id`. */
-export const meetUpSaved = createAction('meetUps/meetUpSaved');
-/** An id. */
-export const meetUpDeleted = createAction('meetUps/meetUpDeleted');
+// The chunked list compares by reference, so the reducers pass it no Immer draft.
+const slice = createSlice({
+  name: 'meetUps',
+  initialState: createList,
+  reducers: {
+    /** Adds a Meet Up, or replaces the one that has its `id`. */
+    meetUpSaved(draft, { payload: meetUp }) {
+      const list = original(draft);
+      return getMeetUps(list).some(({ id }) => id === meetUp.id)
+        ? mapItems(list, stored => (stored.id === meetUp.id ? meetUp : stored))
+        : appendMeetUps(list, [meetUp]);
+    },
 
-export default createPlainReducer(createList, {
-  [meetUpSaved.type]: (list, meetUp) => {
-    const stored = getMeetUps(list).find(({ id }) => id === meetUp.id);
-    return stored
-      ? replaceItem(list, stored, [meetUp])
-      : appendMeetUps(list, [meetUp]);
+    meetUpDeleted: (draft, { payload: id }) =>
+      filterItems(original(draft), meetUp => meetUp.id !== id),
   },
-
-  [meetUpDeleted.type]: (list, id) =>
-    filterItems(list, meetUp => meetUp.id !== id),
 });
+
+export const { meetUpSaved, meetUpDeleted } = slice.actions;
+export default slice.reducer;

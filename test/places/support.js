@@ -1,5 +1,4 @@
 import { computeDestinationPoint } from 'geolib';
-import { createFakePushGateway } from '../fakes/pushGateway';
 import { createFakeRestroomSource } from '../fakes/restroomSource';
 import { startApp } from '../support/startApp';
 
@@ -23,7 +22,6 @@ export async function startPlacesApp(places = {}) {
     wrapServices: services => ({
       ...services,
       restroomSource: createFakeRestroomSource(places),
-      pushGateway: createFakePushGateway(),
     }),
   });
   await app.simulator.setLocation(CENTER);

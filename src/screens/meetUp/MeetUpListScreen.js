@@ -4,7 +4,6 @@ import { memo } from 'react';
 import { SectionList } from 'react-native';
 import Button from '../../components/controls/Button';
 import EmptyState from '../../components/feedback/EmptyState';
-import StorageBanners from '../../components/feedback/StorageBanners';
 import Screen from '../../components/layout/Screen';
 import AppText from '../../components/typography/AppText';
 import createThemedStyles from '../../hooks/createThemedStyles';
@@ -34,7 +33,6 @@ const MeetUpListScreen = () => {
         />
       }
     >
-      <StorageBanners />
       <SectionList
         sections={list.sections}
         stickySectionHeadersEnabled={false}
