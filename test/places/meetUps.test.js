@@ -4,7 +4,7 @@ import {
 } from '../../src/application/meetUp/changeMeetUps';
 import { sharePlan } from '../../src/application/meetUp/shareMeetUp';
 import { openInMaps } from '../../src/application/places/openMaps';
-import { undoLastAction } from '../../src/application/undoLastAction';
+import { undoDeletions } from '../../src/application/undo';
 import { HOUR_MS } from '../../src/domain/durations';
 import { selectMeetUps } from '../../src/store/meetUpsSlice';
 import { recordWarnings } from '../support/recordWarnings';
@@ -59,7 +59,7 @@ it.each([
 it('restores a deleted plan on Undo', async () => {
   await app.dispatch(deleteMeetUp(meetUp));
   expect(getMeetUps()).toEqual([]);
-  await app.dispatch(undoLastAction());
+  await app.dispatch(undoDeletions());
   expect(getMeetUps()).toEqual([meetUp]);
 });
 
@@ -85,6 +85,6 @@ it.each([
       .spyOn(app.runtime.services[service], method)
       .mockRejectedValue(new Error());
     await app.dispatch(createThunk());
-    expect(app.getState().snackbar.message).toMatch(pattern);
+    expect(app.getState().snackbar.notice.message).toMatch(pattern);
   },
 );

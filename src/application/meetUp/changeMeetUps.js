@@ -5,7 +5,7 @@ import {
   meetUpSaved,
   selectMeetUp,
 } from '../../store/meetUpsSlice';
-import { snackbarShown } from '../../store/snackbarSlice';
+import { deletionAnnounced, snackbarShown } from '../../store/snackbarSlice';
 import { commitState } from '../commitState';
 
 /**
@@ -34,7 +34,13 @@ export const deleteMeetUp = meetUp => async dispatch => {
   const undoAction = meetUpSaved(meetUp);
   dispatch(meetUpDeleted(meetUp.id));
   if (await dispatch(commitState())) {
-    dispatch(snackbarShown({ message: 'Meet Up deleted', undoAction }));
+    dispatch(
+      deletionAnnounced({
+        noun: 'Meet Up',
+        message: 'Meet Up deleted',
+        undoAction,
+      }),
+    );
   } else {
     dispatch(undoAction);
     dispatch(snackbarShown({ message: 'Couldn’t delete the Meet Up' }));
