@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import allowlist from './allowlistSlice';
+import deferredRecords from './deferredRecordsSlice';
 import device from './deviceSlice';
 import events from './eventsSlice';
 import focus from './focusSlice';
@@ -16,6 +17,7 @@ import storageStatus from './storageStatusSlice';
 
 const reduceSlices = combineReducers({
   allowlist,
+  deferredRecords,
   device,
   events,
   focus,
