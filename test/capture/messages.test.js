@@ -209,6 +209,28 @@ it.each([
   },
 );
 
+it('does not restore a deleted message that a chat lists for six months', async () => {
+  const app = await startApp();
+  await postMessages(app, 0, [FIRST]);
+  await app.deleteRecords();
+  for (let monthIndex = 0; monthIndex < 6; monthIndex += 1) {
+    await postMessages(app, 31 * DAY_MS, [FIRST]);
+    expect(app.getTexts()).toEqual([]);
+  }
+});
+
+it('does not store a message again whose record outlives its event', async () => {
+  const app = await startApp({ dataset: { settings: { retentionDays: 90 } } });
+  const message = createMessage('Gate B4', -DAY_MS / 2);
+  await postMessages(app, 0, [message]);
+  for (const dayCount of [30, 30, 29.75]) {
+    await app.advanceTime(dayCount * DAY_MS);
+  }
+  expect(app.getEvents()).toEqual([]);
+  await postMessages(app, 0, [message]);
+  expect(app.getTexts()).toEqual(['Gate B4']);
+});
+
 it('dates a message whose sentAt is in seconds at its post', async () => {
   const app = await startApp();
   await postMessages(app, 0, [{ ...FIRST, sentAt: START_TIME / 1000 }]);

@@ -1,5 +1,5 @@
 import { backfillNotifications } from '../../src/application/capture/backfillNotifications';
-import { setFocusMode } from '../../src/application/focus';
+import { setFocusDuration, setFocusMode } from '../../src/application/focus';
 import { HOUR_MS } from '../../src/domain/durations';
 import { startApp } from '../support/startApp';
 
@@ -72,6 +72,7 @@ describe('a summary that is alone', () => {
     'is stored before a later child under %s',
     async (focusMode, expectedTexts) => {
       const app = await startApp({ focusMode });
+      await app.dispatch(setFocusDuration(null));
       await app.post(SUMMARY);
       await app.postAfterDelay(3 * HOUR_MS, CHILD);
       expect(app.getTexts()).toEqual(expectedTexts);

@@ -2,7 +2,7 @@ import { deleteAllData } from '../../src/application/deleteAllData';
 import { setDigestEnabled } from '../../src/application/digest';
 import { setFocusMode } from '../../src/application/focus';
 import { deleteRecords } from '../../src/application/inbox';
-import { undoLastAction } from '../../src/application/undoLastAction';
+import { undoDeletions } from '../../src/application/undo';
 import { DAY_MS } from '../../src/domain/durations';
 import { onboardingCompleted } from '../../src/store/settingsSlice';
 import { createPausableStorage } from '../support/createPausableStorage';
@@ -22,7 +22,7 @@ it('leaves no key, cached icon, Undo, digest or indicator', async () => {
   await app.dispatch(deleteRecords(app.getRecords().slice(0, 1)));
 
   await app.dispatch(deleteAllData());
-  await app.dispatch(undoLastAction());
+  await app.dispatch(undoDeletions());
   expect(await app.readStorage()).toEqual({});
   expect(app.getRows()).toEqual([]);
   expect(app.getState().settings.hasCompletedOnboarding).toBe(false);
@@ -63,7 +63,9 @@ it('keeps the data and tells the user when storage fails', async () => {
   await app.simulator.setFault('storageWrite', true);
   await app.dispatch(deleteAllData());
   expect(app.getTexts()).toEqual(['One']);
-  expect(app.getState().snackbar.message).toMatch('could not be deleted');
+  expect(app.getState().snackbar.notice.message).toMatch(
+    'could not be deleted',
+  );
 });
 
 it('cancels no post that arrives at any point during the deletion', async () => {

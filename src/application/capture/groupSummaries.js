@@ -16,7 +16,7 @@ import { captureNotification, readEligiblePost } from './captureNotification';
  * @typedef {object} GroupState
  * @property {?object} summary The payload of a summary that is not captured.
  * @property {boolean} hasChildren Whether `summary` describes children.
- * @property {string} [loneSummaryKey] The key of a summary that was captured.
+ * @property {object} [loneSummary] The payload of a summary that was captured.
  * @property {number} [childPostedAt] When the latest child was posted.
  * @property {number} [childCancelledAt] When we last cancelled a child.
  */
@@ -59,16 +59,21 @@ const cancelSummary = summary => async (dispatch, getState, dependencies) => {
   }
 };
 
-const captureLoneSummary = summary => (dispatch, getState, dependencies) => {
+const captureOrCancelSummary =
+  summary => (dispatch, getState, dependencies) => {
+    const post = readEligiblePost(summary, getState(), dependencies);
+    const hasText =
+      post && (post.title ?? post.text ?? post.subText ?? post.messages[0]);
+    return dispatch(
+      hasText ? captureNotification(summary, true) : cancelSummary(summary),
+    );
+  };
+
+const captureLoneSummary = summary => (dispatch, getState) => {
   const group = getGroup(getState(), summary);
   group.summary = null;
-  group.loneSummaryKey = summary.key;
-  const post = readEligiblePost(summary, getState(), dependencies);
-  const hasText =
-    post && (post.title ?? post.text ?? post.subText ?? post.messages[0]);
-  return dispatch(
-    hasText ? captureNotification(summary, true) : cancelSummary(summary),
-  );
+  group.loneSummary = summary;
+  return dispatch(captureOrCancelSummary(summary));
 };
 
 /** Captures the summary of the group if it was alone until `payload` arrived. */
@@ -134,14 +139,24 @@ export const backfillSummary =
  */
 export const cancelOrphanedSummary =
   removed =>
-  async (dispatch, getState, { clock }) => {
+  async (dispatch, getState, { clock, listener }) => {
     const group = getGroup(getState(), removed);
-    if ([group.summary?.key, group.loneSummaryKey].includes(removed.key)) {
+    const { summary, loneSummary } = group;
+    if ([summary?.key, loneSummary?.key].includes(removed.key)) {
       return;
     }
     group.childCancelledAt = clock.getTime();
-    if (group.summary !== null) {
+    if (summary !== null) {
       group.hasChildren = true;
-      await dispatch(cancelSummary(group.summary));
+      await dispatch(cancelSummary(summary));
+    } else if (loneSummary) {
+      // The listener refused its first cancel if `removed` was already posted.
+      const isActive = (await listener.getActiveNotifications()).some(
+        ({ key, postedAt }) =>
+          key === loneSummary.key && postedAt === loneSummary.postedAt,
+      );
+      if (isActive) {
+        await dispatch(captureOrCancelSummary(loneSummary));
+      }
     }
   };

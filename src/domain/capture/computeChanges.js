@@ -3,6 +3,18 @@ import { MAX_ENTRY_LENGTH, MAX_RECORD_COUNT } from '../limits';
 import { classifySender } from '../senders';
 import { isGroupChat } from './classifyPost';
 
+const MESSAGE_RENEWAL_INTERVAL_MS = 30 * DAY_MS;
+
+/** Whether `entry` is stored, or was until its record was deleted. */
+function wasStored({ id, postedAt }, now, lookups) {
+  const event = lookups.getEvent(id);
+  // The event of an old entry can expire before its record.
+  return (
+    event?.action === 'collected' ||
+    (now - postedAt > DAY_MS && lookups.getRecord(id) !== undefined)
+  );
+}
+
 /** @returns {import('../types').NotificationRecord[]} */
 function createRecords({ post, entries, now }, lookups) {
   const optionalFields = {
@@ -11,7 +23,7 @@ function createRecords({ post, entries, now }, lookups) {
     ...(isGroupChat(post, entries) && { isGroupConversation: true }),
   };
   return entries
-    .filter(entry => lookups.getEvent(entry.id)?.action !== 'collected')
+    .filter(entry => !wasStored(entry, now, lookups))
     .map(entry => ({
       id: entry.id,
       key: post.key,
@@ -62,7 +74,19 @@ function createEvent(post, { id, postedAt, sentAt }, { action, reason, kind }) {
   };
 }
 
-function computeEvents({ post, entries, isBackfill }, decision, lookups) {
+/**
+ * Whether `post` advances the `seenAt` of an entry that it carries again. That
+ * extends a repost window, or keeps a message's event while its chat lists it.
+ */
+function isRenewed({ post, entries }, entry, event) {
+  const elapsedMs = post.postedAt - (event.seenAt ?? event.postedAt);
+  return entry.sentAt === null
+    ? entry === entries[entries.length - 1] && elapsedMs > 0
+    : elapsedMs > MESSAGE_RENEWAL_INTERVAL_MS;
+}
+
+function computeEvents(capture, decision, lookups) {
+  const { post, entries, isBackfill } = capture;
   const newEvents = [];
   const eventChanges = [];
   for (const entry of entries) {
@@ -79,11 +103,7 @@ function computeEvents({ post, entries, isBackfill }, decision, lookups) {
         previous,
         event: createEvent(post, entry, decision),
       });
-    } else if (
-      entry === entries[entries.length - 1] &&
-      entry.sentAt === null &&
-      post.postedAt > (previous.seenAt ?? previous.postedAt)
-    ) {
+    } else if (isRenewed(capture, entry, previous)) {
       const event = { ...previous, seenAt: post.postedAt };
       eventChanges.push({ previous, event });
     }

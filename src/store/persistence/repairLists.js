@@ -20,6 +20,7 @@ const createCollectedEvent = record => ({
   packageName: record.packageName,
   postedAt: record.postedAt,
   action: 'collected',
+  seenAt: record.capturedAt,
   ...(record.isWorkProfile && { isWorkProfile: true }),
 });
 
