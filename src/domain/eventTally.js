@@ -4,7 +4,7 @@ import { getAppId } from './apps';
 import { DAY_MS, HOUR_MS } from './durations';
 import { memoizeByReference } from './memoizeByReference';
 
-const HOURS_PER_DAY = 24;
+export const HOURS_PER_DAY = 24;
 
 /**
  * @typedef {object} AppTally
@@ -45,7 +45,7 @@ function getAppTally({ talliesByAppId }, app) {
 
 /**
  * Returns `getHour(time)`. A `Date` per event is slow on Hermes, so it is used
- * only on days when the clocks change.
+ * only on days with a daylight saving transition.
  */
 function createHourReader() {
   let dayStart = 0;

@@ -61,8 +61,14 @@ export function buildReport(eventChunks, historyStartedAt, dayCount, now) {
   };
 }
 
-/** Returns the change in whole percent, or null with nothing to compare with. */
-export const getChangePercent = ({ total, previousTotal }) =>
-  previousTotal
-    ? Math.round((100 * (total - previousTotal)) / previousTotal)
-    : null;
+/**
+ * Returns the change in whole percent, which is -100 only for a `total` of 0.
+ * Returns null if `previousTotal` is null or 0.
+ */
+export function getChangePercent({ total, previousTotal }) {
+  if (!previousTotal) {
+    return null;
+  }
+  const percent = Math.round((100 * total) / previousTotal);
+  return (total > 0 ? Math.max(percent, 1) : 0) - 100;
+}

@@ -12,7 +12,7 @@ import AppIcon from './AppIcon';
 
 const DIGIT_WIDTH = 9;
 
-/** Takes the fields of an app of a report. With `onPress` it is a button. */
+/** Takes the fields of an app of a report. With `onPress(appId)` it is a button. */
 const AppCountRow = ({ maxCount, subtitle, onPress, testID, ...app }) => {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -29,7 +29,7 @@ const AppCountRow = ({ maxCount, subtitle, onPress, testID, ...app }) => {
       accessible
       role={onPress ? 'button' : 'group'}
       aria-label={[label, counts, subtitle].filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={onPress && (() => onPress(app.appId))}
       testID={testID}
       style={styles.row}
     >

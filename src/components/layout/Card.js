@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import Touchable from '../controls/Touchable';
-import SectionTitle from '../typography/SectionTitle';
+import CardHeader from './CardHeader';
 
 /** `accessory` is an element at the end of the title row. With `onPress` the card is a button. */
 const Card = ({ title, accessory, style, children, ...containerProps }) => {
@@ -10,12 +10,7 @@ const Card = ({ title, accessory, style, children, ...containerProps }) => {
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container style={[styles.card, style]} {...containerProps}>
-      {title ? (
-        <View style={styles.header}>
-          <SectionTitle title={title} />
-          {accessory}
-        </View>
-      ) : null}
+      {title ? <CardHeader title={title}>{accessory}</CardHeader> : null}
       {children}
     </Container>
   );
@@ -29,13 +24,6 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.border,
     borderRadius: radius.lg,
     backgroundColor: colors.card,
-  },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
   },
 }));
 

@@ -8,9 +8,8 @@ import Icon from '../typography/Icon';
 import Subtitle from '../typography/Subtitle';
 
 /**
- * Starts with the lucide `icon` or the element `leading`. With `onPress` the
- * row is a button, and `trailing` defaults to a chevron. `value` is text before
- * `trailing`.
+ * Starts with the lucide `icon` or the element `leading`, and ends with the text
+ * `value` and the element `trailing`. With `onPress` the row is a button.
  */
 const ListRow = ({
   icon,
@@ -19,15 +18,20 @@ const ListRow = ({
   subtitle,
   value,
   trailing,
+  onPress,
+  hasChevron = Boolean(onPress) && trailing === undefined,
   color,
   style,
   ...containerProps
 }) => {
   const styles = useStyles();
-  const isButton = Boolean(containerProps.onPress);
-  const Container = isButton ? Touchable : View;
+  const Container = onPress ? Touchable : View;
   return (
-    <Container style={[styles.row, style]} {...containerProps}>
+    <Container
+      onPress={onPress}
+      style={[styles.row, style]}
+      {...containerProps}
+    >
       {icon ? <Icon icon={icon} color={color ?? 'link'} size={22} /> : leading}
       <View style={styles.body}>
         <AppText variant="strong" color={color}>
@@ -40,10 +44,9 @@ const ListRow = ({
           {value}
         </AppText>
       ) : null}
-      {trailing === undefined && isButton ? (
+      {trailing}
+      {hasChevron && (
         <Icon icon={ChevronRight} size={18} style={styles.chevron} />
-      ) : (
-        trailing
       )}
     </Container>
   );

@@ -2,13 +2,16 @@ import { memo } from 'react';
 import ListRow from '../layout/ListRow';
 import Sheet from './Sheet';
 
-/** A sheet that closes on a choice. Each item holds the props of a `ListRow`. */
-const Menu = ({ items, onClose, ...sheetProps }) => (
+/**
+ * A sheet that closes when one of `items` is pressed. Each item holds the props
+ * of a `ListRow`, and `children` follow the items.
+ */
+const Menu = ({ items, onClose, children, ...sheetProps }) => (
   <Sheet onClose={onClose} {...sheetProps}>
     {items.map(({ onPress, ...rowProps }) => (
       <ListRow
         key={rowProps.title}
-        trailing={null}
+        hasChevron={false}
         onPress={() => {
           onClose();
           onPress();
@@ -16,6 +19,7 @@ const Menu = ({ items, onClose, ...sheetProps }) => (
         {...rowProps}
       />
     ))}
+    {children}
   </Sheet>
 );
 

@@ -1,6 +1,7 @@
 import { memo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
+import SaveWarning from '../feedback/SaveWarning';
 import Overlay from './Overlay';
 import SheetPanel from './SheetPanel';
 import SheetScrollView from './SheetScrollView';
@@ -44,7 +45,10 @@ const Sheet = ({
         >
           <SheetTitle {...titleProps} />
           {header && <View style={styles.header}>{header}</View>}
-          <SheetScrollView>{children}</SheetScrollView>
+          <SheetScrollView>
+            <SaveWarning />
+            {children}
+          </SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </SheetPanel>

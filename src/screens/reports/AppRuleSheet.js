@@ -1,30 +1,48 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import AppIcon from '../../components/apps/AppIcon';
 import RuleModeControl from '../../components/apps/RuleModeControl';
 import Button from '../../components/controls/Button';
 import Sheet from '../../components/overlays/Sheet';
 import AppText from '../../components/typography/AppText';
+import { formatAppLabel } from '../../domain/apps';
 import { formatCount } from '../../domain/formatCount';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import ActionLegend from './ActionLegend';
 
+// Each fits one line at 320 dp, so that a choice does not move the control.
 const MODE_DESCRIPTIONS = {
-  collect: 'Always goes to your inbox, with focus on or off.',
-  allow: 'Always stays in your status bar, with focus on or off.',
-  follow: 'Is collected or hidden only while focus is on.',
+  collect: 'Goes to your inbox, even with focus off.',
+  allow: 'Stays in your status bar, even in focus.',
+  follow: 'Collected or hidden only during focus.',
 };
 
 const AppRuleSheet = ({ app, spanText, onClose }) => (
   <Sheet
-    title={app.appLabel}
+    title={formatAppLabel(app)}
     subtitle={`${formatCount(app.count, 'notification')} ${spanText}`}
-    leading={<AppIcon {...app} size={44} />}
+    leading={
+      <AppIcon
+        packageName={app.packageName}
+        appLabel={app.appLabel}
+        size={40}
+      />
+    }
     onClose={onClose}
   >
-    <RuleModeControl {...app} />
+    <ActionLegend counts={app} testIDPrefix="report-sheet" />
+    <View style={useStyles().control}>
+      <RuleModeControl app={app} />
+    </View>
     <AppText aria-live="polite" color="secondary">
       {MODE_DESCRIPTIONS[app.mode]}
     </AppText>
     <Button variant="link" label="Done" onPress={onClose} />
   </Sheet>
 );
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  control: { marginTop: spacing.sm },
+}));
 
 export default memo(AppRuleSheet);

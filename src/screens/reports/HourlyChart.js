@@ -1,67 +1,61 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { View } from 'react-native';
+import CardHeader from '../../components/layout/CardHeader';
 import AppText from '../../components/typography/AppText';
-import useTheme from '../../hooks/useTheme';
+import { formatNumber } from '../../domain/formatCount';
+import { formatHourCounts, formatHourRange } from '../../domain/formatReport';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import useIs24Hour from '../../hooks/useIs24Hour';
+import HourAxis from './HourAxis';
+import HourlyBars, { CHART_HEIGHT } from './HourlyBars';
+import useHourSelection from './useHourSelection';
 
-const CHART_HEIGHT = 104;
-const BAR_GAP = 3;
-const DIMMED_ALPHA = '99';
-const AXIS_LABELS = ['00', '06', '12', '18'];
-
-const HourlyChart = ({ countsByHour, busiestHour, width }) => {
-  const { colors } = useTheme();
+const HourlyChart = ({ report }) => {
+  const styles = useStyles();
+  const is24Hour = useIs24Hour();
+  const { countsByHour } = report;
+  const { width, selectedHour, chartProps } = useHourSelection(report);
   return (
-    <View aria-hidden inert>
-      <BarChart
-        data={countsByHour.map((value, hour) => ({
-          value,
-          frontColor:
-            colors.collected + (hour === busiestHour ? '' : DIMMED_ALPHA),
-        }))}
-        width={width}
-        height={CHART_HEIGHT}
-        maxValue={countsByHour[busiestHour]}
-        noOfSections={1}
-        barWidth={(width + BAR_GAP) / countsByHour.length - BAR_GAP}
-        barBorderTopLeftRadius={3}
-        barBorderTopRightRadius={3}
-        spacing={BAR_GAP}
-        initialSpacing={0}
-        endSpacing={0}
-        xAxisColor={colors.border}
-        xAxisLabelsHeight={0}
-        yAxisThickness={0}
-        yAxisLabelWidth={0}
-        yAxisExtraHeight={0}
-        hideYAxisText
-        hideRules
-        disablePress
-        disableScroll
-      />
-      <View style={styles.axis}>
-        {AXIS_LABELS.map(label => (
-          <AppText
-            key={label}
-            variant="small"
-            color="muted"
-            style={styles.label}
-          >
-            {label}
+    <View style={styles.section}>
+      <CardHeader title="By hour">
+        <AppText variant="caption" color="secondary" testID="report-hour">
+          {formatHourRange(selectedHour, is24Hour)} ·{' '}
+          <AppText variant="captionStrong">
+            {formatNumber(countsByHour[selectedHour])}
           </AppText>
-        ))}
-        <AppText variant="small" color="muted" style={styles.lastLabel}>
-          23
         </AppText>
+      </CardHeader>
+      <View
+        accessible
+        role="img"
+        aria-label={`Notifications by hour: ${formatHourCounts(
+          countsByHour,
+          is24Hour,
+        )}`}
+        {...chartProps}
+      >
+        <View aria-hidden inert style={styles.chart}>
+          <View style={styles.bars}>
+            {width > 0 && (
+              <HourlyBars
+                countsByHour={countsByHour}
+                selectedHour={selectedHour}
+                width={width}
+              />
+            )}
+          </View>
+          <HourAxis is24Hour={is24Hour} />
+        </View>
       </View>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  axis: { flexDirection: 'row' },
-  label: { flex: 1 },
-  lastLabel: { position: 'absolute', end: 0 },
-});
+const useStyles = createThemedStyles(({ spacing }) => ({
+  section: { gap: spacing.md, marginTop: spacing.xs },
+  // Makes `locationX` relative to the parent, not to a bar.
+  chart: { pointerEvents: 'none' },
+  bars: { height: CHART_HEIGHT + spacing.xs },
+}));
 
 export default memo(HourlyChart);

@@ -1,49 +1,65 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { memo } from 'react';
 import SegmentedControl from '../../components/controls/SegmentedControl';
 import EmptyState from '../../components/feedback/EmptyState';
+import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
+import AccessNotice from './AccessNotice';
 import AppRuleSheet from './AppRuleSheet';
-import HourlyCard from './HourlyCard';
+import HourlyChart from './HourlyChart';
 import { PERIODS } from './periods';
+import ReportTotal from './ReportTotal';
+import SuggestionCard from './SuggestionCard';
 import TopAppsCard from './TopAppsCard';
-import TotalCard from './TotalCard';
 import useReports from './useReports';
 
-export default function ReportsScreen() {
-  const { dayCount, setDayCount, report, selectedApp, setSelectedPackage } =
+const ReportsScreen = () => {
+  const { period, report, selectedApp, suggestedApp, ...actions } =
     useReports();
-  const period = PERIODS.find(({ value }) => value === dayCount);
   return (
     <Screen hasBackButton isScrollable title="Reports">
       <SegmentedControl
         label="Period"
         options={PERIODS}
-        value={dayCount}
-        onChange={setDayCount}
+        value={period.value}
+        onChange={actions.selectPeriod}
       />
+      <AccessNotice />
       {report.total === 0 ? (
         <EmptyState
           icon={ChartColumn}
           title={`No notifications ${period.spanText}`}
-          message="When some arrive, you will see which apps send the most, and at what time."
+          message="This is where you see which apps send the most, and at what time."
         />
       ) : (
         <>
-          <TotalCard report={report} previousText={period.previousText} />
-          <TopAppsCard apps={report.apps} onSelect={setSelectedPackage} />
-          <HourlyCard
-            countsByHour={report.countsByHour}
-            busiestHour={report.busiestHour}
-          />
+          <Card>
+            <ReportTotal report={report} previousText={period.previousText} />
+            <ActionLegend
+              counts={report.countsByAction}
+              testIDPrefix="report"
+            />
+            <HourlyChart report={report} />
+          </Card>
+          {suggestedApp && (
+            <SuggestionCard
+              app={suggestedApp}
+              spanText={period.spanText}
+              onAccept={actions.collectSuggestedApp}
+            />
+          )}
+          <TopAppsCard apps={report.apps} onSelect={actions.selectApp} />
         </>
       )}
       {selectedApp && (
         <AppRuleSheet
           app={selectedApp}
           spanText={period.spanText}
-          onClose={() => setSelectedPackage(null)}
+          onClose={() => actions.selectApp(null)}
         />
       )}
     </Screen>
   );
-}
+};
+
+export default memo(ReportsScreen);

@@ -2,27 +2,21 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import AppCountRow from '../../components/apps/AppCountRow';
 import Card from '../../components/layout/Card';
-import AppText from '../../components/typography/AppText';
+import { RULE_MODE_LABELS } from '../../domain/rules';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const TOP_APP_COUNT = 10;
 
 const TopAppsCard = ({ apps, onSelect }) => (
-  <Card
-    title="Top apps"
-    accessory={
-      <AppText variant="caption" color="muted">
-        Tap to set a rule
-      </AppText>
-    }
-  >
+  <Card title="Top apps">
     <View style={useStyles().rows}>
       {apps.slice(0, TOP_APP_COUNT).map(app => (
         <AppCountRow
-          key={app.packageName}
+          key={app.appId}
           {...app}
+          subtitle={RULE_MODE_LABELS[app.mode]}
           maxCount={apps[0].count}
-          onPress={() => onSelect(app.packageName)}
+          onPress={onSelect}
           testID="report-app"
         />
       ))}
@@ -31,7 +25,7 @@ const TopAppsCard = ({ apps, onSelect }) => (
 );
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  rows: { marginVertical: -spacing.sm },
+  rows: { gap: 2, marginVertical: -spacing.xs },
 }));
 
 export default memo(TopAppsCard);

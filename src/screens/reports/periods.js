@@ -2,8 +2,8 @@ const createPeriod = dayCount => ({
   value: dayCount,
   testID: `report-period-${dayCount}`,
   label: `${dayCount} days`,
-  spanText: `in the last ${dayCount} days`,
-  previousText: `in the ${dayCount} days before`,
+  spanText: `in ${dayCount} days`,
+  previousText: `vs previous ${dayCount} days`,
 });
 
 export const PERIODS = [
@@ -11,7 +11,7 @@ export const PERIODS = [
     ...createPeriod(1),
     label: 'Today',
     spanText: 'today',
-    previousText: 'by this time yesterday',
+    previousText: 'vs this time yesterday',
   },
   createPeriod(7),
   createPeriod(30),

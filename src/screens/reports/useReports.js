@@ -1,16 +1,52 @@
 import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { acceptSuggestion } from '../../application/acceptSuggestion';
+import { findSuggestedApp, KIND_WINDOW_DAYS } from '../../domain/suggestion';
 import useNow from '../../hooks/useNow';
 import useReport from '../../hooks/useReport';
+import { PERIODS } from './periods';
 
 export default function useReports() {
+  const dispatch = useDispatch();
+  const now = useNow();
   const [dayCount, setDayCount] = useState(1);
-  const [selectedPackage, setSelectedPackage] = useState(null);
-  const report = useReport(dayCount, useNow());
+  const [selectedAppId, setSelectedAppId] = useState(null);
+  const [acceptedAppId, setAcceptedAppId] = useState(null);
+  const report = useReport(dayCount, now);
+  const recentApps = useReport(KIND_WINDOW_DAYS, now).apps;
+  const uninstalledPackages = useSelector(
+    state => state.device.uninstalledPackages,
+  );
+  const findApp = id => report.apps.find(app => app.appId === id);
+
+  // At midnight the app can leave the report, which closes its sheet for good.
+  if (selectedAppId !== null && !findApp(selectedAppId)) {
+    setSelectedAppId(null);
+  }
+
+  // The accepted app keeps the card, so a double tap cannot collect the next one.
+  const suggestedApp =
+    findApp(acceptedAppId)?.mode === 'collect'
+      ? findApp(acceptedAppId)
+      : findSuggestedApp(report.apps, {
+          dayCount,
+          recentApps,
+          uninstalledPackages,
+        });
+
   return {
-    dayCount,
-    setDayCount,
+    period: PERIODS.find(({ value }) => value === dayCount),
     report,
-    selectedApp: report.apps.find(app => app.packageName === selectedPackage),
-    setSelectedPackage,
+    selectedApp: findApp(selectedAppId),
+    suggestedApp,
+    selectApp: setSelectedAppId,
+    selectPeriod(value) {
+      setDayCount(value);
+      setAcceptedAppId(null);
+    },
+    collectSuggestedApp() {
+      setAcceptedAppId(suggestedApp.appId);
+      dispatch(acceptSuggestion(suggestedApp));
+    },
   };
 }

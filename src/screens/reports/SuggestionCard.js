@@ -1,0 +1,56 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { View } from 'react-native';
+import AppIcon from '../../components/apps/AppIcon';
+import Button from '../../components/controls/Button';
+import AppText from '../../components/typography/AppText';
+import Icon from '../../components/typography/Icon';
+import { formatAppLabel } from '../../domain/apps';
+import { formatNumber } from '../../domain/formatCount';
+import createThemedStyles from '../../hooks/createThemedStyles';
+
+/** Suggests collecting `app`, or confirms it once its rule is Collect. */
+const SuggestionCard = ({ app, spanText, onAccept }) => {
+  const styles = useStyles();
+  const isAccepted = app.mode === 'collect';
+  return (
+    <View testID="report-suggestion" style={styles.card}>
+      <AppIcon
+        packageName={app.packageName}
+        appLabel={app.appLabel}
+        size={32}
+      />
+      <AppText style={styles.text}>
+        <AppText style={styles.appLabel}>{formatAppLabel(app)}</AppText>{' '}
+        {isAccepted
+          ? 'now goes to your inbox'
+          : `interrupted you ${formatNumber(
+              app.interruptions,
+            )} times ${spanText}`}
+      </AppText>
+      {isAccepted ? (
+        <Icon icon={Check} color="link" size={24} style={styles.check} />
+      ) : (
+        <Button label="Collect" onPress={onAccept} style={styles.button} />
+      )}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingStart: spacing.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colors.tint,
+  },
+  text: { flex: 1 },
+  appLabel: { fontWeight: '700' },
+  button: { paddingHorizontal: spacing.md },
+  check: { padding: spacing.md },
+}));
+
+export default memo(SuggestionCard);
