@@ -1,3 +1,5 @@
+import { INITIAL_DIGEST_STATUS } from './digest';
+
 export const MIN_RETENTION_DAYS = 1;
 export const MAX_RETENTION_DAYS = 90;
 
@@ -5,8 +7,10 @@ export const INITIAL_SETTINGS = {
   retentionDays: 30,
   digestEnabled: false,
   digestTime: '18:00',
+  digestStatus: INITIAL_DIGEST_STATUS,
   hasCompletedOnboarding: false,
   hasUsedFocus: false,
+  hasSeenGestureHint: false,
   hasDismissedPermissionNotice: false,
 };
 

@@ -30,11 +30,17 @@ const slice = createSlice({
     digestToggled(settings, { payload: isEnabled }) {
       settings.digestEnabled = isEnabled;
     },
+    digestStatusChanged(settings, { payload: digestStatus }) {
+      settings.digestStatus = digestStatus;
+    },
     onboardingCompleted(settings) {
       settings.hasCompletedOnboarding = true;
     },
     permissionNoticeDismissed(settings) {
       settings.hasDismissedPermissionNotice = true;
+    },
+    gestureHintSeen(settings) {
+      settings.hasSeenGestureHint = true;
     },
     focusFirstUsed(settings) {
       settings.hasUsedFocus = true;
@@ -46,8 +52,10 @@ export const {
   retentionChanged,
   digestTimeChanged,
   digestToggled,
+  digestStatusChanged,
   onboardingCompleted,
   permissionNoticeDismissed,
+  gestureHintSeen,
   focusFirstUsed,
 } = slice.actions;
 export default slice.reducer;

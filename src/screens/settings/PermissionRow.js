@@ -1,34 +1,46 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BookUser from 'lucide-react-native/icons/book-user';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
-import Button from '../../components/controls/Button';
-import Pill from '../../components/feedback/Pill';
-import ListRow from '../../components/layout/ListRow';
+import { useDispatch, useSelector } from 'react-redux';
+import { requestPermissionOrOpenSettings } from '../../application/permissions';
+import StatusRow from './StatusRow';
 
-const PROBLEMS = {
-  denied: 'Not allowed',
-  blocked: 'Blocked in system settings',
-  disconnected: 'Allowed, but disconnected',
-  unsupported: 'Not available on this phone',
+const PERMISSIONS = {
+  notifications: {
+    icon: Bell,
+    title: 'Send notifications',
+    purpose: 'For the digest and focus updates',
+  },
+  contacts: {
+    icon: BookUser,
+    title: 'Contacts',
+    purpose: 'For sorting your texts',
+  },
+  location: {
+    icon: MapPin,
+    title: 'Location',
+    purpose: 'For Meet Up and Restrooms',
+  },
 };
 
-/** `status` is a permission status or the listener's access status. */
-const PermissionRow = ({ icon, title, purpose, status, onGrant, testID }) => {
-  const isGranted = status === 'granted' || status === 'connected';
-  const actionLabel = status === 'disconnected' ? 'Fix' : 'Allow';
-  const action = status !== 'unsupported' && (
-    <Button
-      variant="link"
-      label={actionLabel}
-      aria-label={`${actionLabel} ${title}`}
-      onPress={onGrant}
-    />
-  );
+/** `name` is a key of `PERMISSIONS`. */
+const PermissionRow = ({ name }) => {
+  const dispatch = useDispatch();
+  const status = useSelector(state => state.device.permissions[name]);
+  const { icon, title, purpose } = PERMISSIONS[name];
+  const subtitles = { denied: purpose, blocked: 'Blocked in system settings' };
   return (
-    <ListRow
+    <StatusRow
       icon={icon}
       title={title}
-      subtitle={PROBLEMS[status] ?? purpose}
-      trailing={isGranted ? <Pill tone="success" label="ON" /> : action}
-      testID={testID}
+      subtitle={subtitles[status]}
+      isOn={status === 'granted'}
+      action={{
+        label: 'Allow',
+        onPress: () => dispatch(requestPermissionOrOpenSettings(name)),
+      }}
+      testID={`permission-${name}`}
     />
   );
 };

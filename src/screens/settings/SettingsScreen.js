@@ -1,26 +1,42 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import RowGroup from '../../components/layout/RowGroup';
 import Screen from '../../components/layout/Screen';
 import AppText from '../../components/typography/AppText';
 import useServices from '../../hooks/useServices';
-import DataCard from './DataCard';
-import DigestCard from './DigestCard';
-import PermissionsCard from './PermissionsCard';
-import RetentionCard from './RetentionCard';
+import AccessRow from './AccessRow';
+import DeleteDataRow from './DeleteDataRow';
+import DigestRow from './DigestRow';
+import DigestTimeRow from './DigestTimeRow';
+import PermissionRow from './PermissionRow';
+import RetentionRow from './RetentionRow';
 
-export default function SettingsScreen() {
+const SettingsScreen = () => {
   const { appInfo } = useServices();
   return (
     <Screen hasBackButton isScrollable title="Settings">
-      <RetentionCard />
-      <DigestCard />
-      <PermissionsCard />
-      <DataCard />
-      <AppText variant="caption" color="muted" style={styles.about}>
+      <RowGroup title="Inbox">
+        <RetentionRow />
+        <DigestRow />
+        <DigestTimeRow />
+      </RowGroup>
+      <RowGroup title="Permissions">
+        <AccessRow />
+        <PermissionRow name="notifications" />
+        <PermissionRow name="contacts" />
+        <PermissionRow name="location" />
+      </RowGroup>
+      <RowGroup title="Your data">
+        <DeleteDataRow />
+      </RowGroup>
+      <AppText variant="caption" color="muted" style={styles.footer}>
         Afterbell {appInfo.version}
         {'\n'}Map data © OpenStreetMap contributors
       </AppText>
     </Screen>
   );
-}
+};
 
-const styles = StyleSheet.create({ about: { textAlign: 'center' } });
+const styles = StyleSheet.create({ footer: { textAlign: 'center' } });
+
+export default memo(SettingsScreen);

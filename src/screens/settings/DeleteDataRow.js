@@ -1,13 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { deleteAllData } from '../../application/deleteAllData';
-import Button from '../../components/controls/Button';
-import Card from '../../components/layout/Card';
+import ListRow from '../../components/layout/ListRow';
 import Dialog from '../../components/overlays/Dialog';
-import AppText from '../../components/typography/AppText';
 
-const DataCard = () => {
+const DeleteDataRow = () => {
   const dispatch = useDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const confirmDeletion = () => {
@@ -15,29 +12,27 @@ const DataCard = () => {
     dispatch(deleteAllData());
   };
   return (
-    <Card title="Your data">
-      <AppText color="secondary">
-        Everything stays on this phone. There is no account and no backup.
-      </AppText>
-      <Button
-        variant="secondary"
+    <>
+      <ListRow
+        aria-label="Delete all data"
         color="error"
-        icon={Trash}
-        label="Delete all data"
+        title="Delete all data"
+        subtitle="It is stored only on this phone"
+        hasChevron={false}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <Dialog
           isDestructive
           title="Delete all data?"
-          message="Your inbox, texts, reports, rules, Meet Ups and settings will be deleted. This cannot be undone."
+          message="Your inbox, texts, reports, rules, schedules, Meet Ups and settings will be deleted. There is no backup, so this cannot be undone."
           confirmLabel="Delete"
           onConfirm={confirmDeletion}
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </Card>
+    </>
   );
 };
 
-export default memo(DataCard);
+export default memo(DeleteDataRow);
