@@ -1,12 +1,16 @@
 import { hasListedPerson, hasListedWord } from './allowlist';
 import { isGroupChat } from './capture/classifyPost';
 import { MINUTE_MS } from './durations';
+import { parseSender } from './senders';
+import { isSignInText } from './signIn/isSignInText';
 
 const RECENT_MESSAGE_WINDOW_MS = 5 * MINUTE_MS;
 const REMINDER_CATEGORIES = ['reminder', 'event'];
 
-const isReminder = post =>
-  post.isFromCalendarApp || REMINDER_CATEGORIES.includes(post.category);
+// A calendar app can also be a mail or chat app.
+const isReminder = ({ category, isFromCalendarApp, isMessage }) =>
+  REMINDER_CATEGORIES.includes(category) ||
+  (isFromCalendarApp && !isMessage && category !== 'email');
 
 /** Returns the entries that can let `post` through; the others are history. */
 const filterCurrentEntries = (post, entries, isGroup) =>
@@ -17,7 +21,17 @@ const filterCurrentEntries = (post, entries, isGroup) =>
       (!isGroup && post.postedAt - entry.postedAt <= RECENT_MESSAGE_WINDOW_MS),
   );
 
-const hasSignInCode = ({ post }) => post.isRedacted;
+function hasSignInCode({ post, entries, isGroup }) {
+  // A group's name is not about its messages, and a short number is no code.
+  const isTitleContent =
+    post.title !== null &&
+    !isGroup &&
+    !(post.isMessage && parseSender(post.title).senderNumber);
+  const prefix = isTitleContent ? `${post.title}\n` : '';
+  return (
+    post.isRedacted || entries.some(entry => isSignInText(prefix + entry.text))
+  );
+}
 
 /** @returns {import('./types').PostKind|undefined} */
 function getPostKind(content) {

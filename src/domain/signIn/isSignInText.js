@@ -1,0 +1,94 @@
+import { createTermFinder } from './createTermFinder';
+import { findCodeTokens, WORD_SHAPE_SCORE } from './findCodeTokens';
+import {
+  CLAUSE_DISTANCE,
+  isDisjoint,
+  isNear,
+  PREPOSITION_DISTANCE,
+} from './ranges';
+import { scoreToken } from './scoreToken';
+
+// A mail states its code early, and its footer has unrelated terms and numbers.
+const MAX_TEXT_LENGTH = 1000;
+const MIN_CODE_SCORE = 4;
+
+// The last line of the WebOTP format.
+const ORIGIN_BOUND_CODE = /^@[\w.-]+ #\w*\d\w{3,}/m;
+const PERCENTAGE = /\d ?%|%\d/;
+
+const isPromotion = (text, findTerms) =>
+  PERCENTAGE.test(text) || findTerms('promotion').length > 0;
+
+function hasCode(text, tokens, findTerms) {
+  const code = findTerms('code');
+  const authentication = [...findTerms('signIn'), ...findTerms('verification')];
+  const secrecy = findTerms('secrecy');
+  const enter = findTerms('enter');
+  if (
+    code.length + authentication.length + secrecy.length + enter.length ===
+    0
+  ) {
+    return false;
+  }
+  const terms = {
+    code,
+    authentication,
+    secrecy,
+    enter,
+    copula: findTerms('copula'),
+    label: findTerms('label'),
+    purpose: [...findTerms('purpose'), ...findTerms('payment')],
+  };
+  const codeTokens = tokens.filter(
+    token => scoreToken(text, token, terms) >= MIN_CODE_SCORE,
+  );
+  if (codeTokens.length === 0) {
+    return false;
+  }
+  // "Verification code 4821" outweighs a sender's name such as "Daily Deals".
+  const isExplicit =
+    codeTokens.some(token => token.shapeScore > WORD_SHAPE_SCORE) &&
+    (secrecy.length > 0 ||
+      code.some(term =>
+        isNear(text, term, authentication, PREPOSITION_DISTANCE),
+      ));
+  return (
+    isExplicit ||
+    !(isPromotion(text, findTerms) || findTerms('otherCode').length > 0)
+  );
+}
+
+function hasApprovalRequest(text, findTerms) {
+  if (findTerms('request').length > 0) {
+    return true;
+  }
+  const verbs = findTerms('approve');
+  if (verbs.length === 0) {
+    return text.includes('?') && findTerms('attempt').length > 0;
+  }
+  const objects = [...findTerms('signIn'), ...findTerms('payment')];
+  const hasObject = verb =>
+    isNear(
+      text,
+      verb,
+      objects.filter(object => isDisjoint(verb, object)),
+      CLAUSE_DISTANCE,
+    );
+  return (
+    (verbs.some(hasObject) || findTerms('attempt').length > 0) &&
+    findTerms('notRequest').length === 0
+  );
+}
+
+/** Whether `text` has a sign-in code, or asks to approve a sign-in or payment. */
+export function isSignInText(text) {
+  const excerpt = text.slice(0, MAX_TEXT_LENGTH);
+  const { foldedText, tokens } = findCodeTokens(excerpt);
+  const findTerms = createTermFinder(foldedText);
+  return (
+    (tokens.length > 0 && hasCode(foldedText, tokens, findTerms)) ||
+    (hasApprovalRequest(foldedText, findTerms) &&
+      !isPromotion(foldedText, findTerms)) ||
+    ORIGIN_BOUND_CODE.test(excerpt)
+  );
+}
