@@ -4,7 +4,7 @@ import { handleAccessChange } from './access';
 import { backfillNotifications } from './capture/backfillNotifications';
 import { cancelOrphanedSummary } from './capture/groupSummaries';
 import { handlePost } from './capture/handlePost';
-import { handleNotificationAction } from './focus';
+import { checkFocus, handleNotificationAction, toggleFocus } from './focus';
 import { dispatchAndLogFailure, logFailure } from './logFailure';
 import { refreshDevice } from './refreshDevice';
 import { applyRetention } from './retention';
@@ -18,9 +18,14 @@ import { startEffects } from './startEffects';
  * failed load; `state.storageStatus.loadStatus` has the outcome.
  */
 export function createRuntime(services) {
-  const { appState, backgroundJob, listener, localNotifications } = services;
+  const { alarm, appState, backgroundJob, listener, localNotifications, tile } =
+    services;
   const { store, persistence } = createStore(
-    { ...services, contactReads: { latestId: 0 } },
+    {
+      ...services,
+      contactReads: { latestId: 0 },
+      lastIndicator: { json: null },
+    },
     logFailure,
   );
   let loading = null;
@@ -28,11 +33,13 @@ export function createRuntime(services) {
 
   // A handler never rejects: Android would not finish its headless task.
   const createHandler = (operation, createThunk) => async argument => {
-    // With the app closed, nobody can press Retry.
+    // A failed load is retried here while no screen can offer Retry.
     if (selectHasLoadFailed(store.getState()) && !appState.isForeground()) {
       startRuntime();
     }
     if (await loading) {
+      // An alarm can be late or missing, so every event does its work.
+      store.dispatch(checkFocus());
       await dispatchAndLogFailure(
         store.dispatch,
         operation,
@@ -42,12 +49,15 @@ export function createRuntime(services) {
     }
   };
 
-  // A reboot, a force-stop or a clock change invalidates our notifications.
-  const syncAfter = createThunk => () => async dispatch => {
+  // A reboot, a force-stop, a clock change or a swipe changes the alarm and our
+  // notifications without a change to the store.
+  const syncSystemState = () => () => effects?.syncSystemState();
+  const appendSync = createThunk => () => async dispatch => {
     await dispatch(createThunk());
-    effects?.syncOwnNotifications();
+    dispatch(syncSystemState());
   };
-  const handleForeground = createHandler('refresh', syncAfter(refreshDevice));
+  const handleForeground = createHandler('refresh', appendSync(refreshDevice));
+  const handleSync = createHandler('syncSystemState', syncSystemState);
   const handleBackfill = createHandler('backfill', backfillNotifications);
 
   async function loadStore() {
@@ -62,6 +72,7 @@ export function createRuntime(services) {
     if (loading === null || selectHasLoadFailed(store.getState())) {
       loading = loadStore();
     }
+    // The backfill starts before the queued posts, which it must not collect.
     await Promise.all([listener && handleBackfill(), handleForeground()]);
   }
 
@@ -73,8 +84,11 @@ export function createRuntime(services) {
     localNotifications.onAction(
       createHandler('notificationAction', handleNotificationAction),
     );
+    localNotifications.onDismissed(handleSync);
+    alarm.onAlarm(handleSync);
+    tile.onPress(createHandler('toggleFocus', toggleFocus));
     backgroundJob.onDailyJob(
-      createHandler('applyRetention', syncAfter(applyRetention)),
+      createHandler('applyRetention', appendSync(applyRetention)),
     );
   }
   return { store, services, ready: startRuntime(), retryLoad: startRuntime };

@@ -1,25 +1,32 @@
-import { getEffectiveFocus, getEndAfter } from '../domain/focus';
-import {
-  buildIndicator,
-  INDICATOR_ID,
-  STOP_FOCUS_ACTION,
-} from '../domain/ownNotifications';
+import { getEndAfter } from '../domain/focus';
+import { STOP_FOCUS_ACTION } from '../domain/focusNotifications';
+import { getNextLocalTime } from '../domain/localTime';
 import {
   focusChecked,
   focusEndChanged,
   focusModeChanged,
 } from '../store/focusSlice';
+import { selectEffectiveFocus } from '../store/selectors/focus';
 import { focusFirstUsed } from '../store/settingsSlice';
 import { backfillNotifications } from './capture/backfillNotifications';
 import { commitState } from './commitState';
+import { dispatchAndLogFailure } from './logFailure';
 import { requestPermission } from './permissions';
 
-const requestIndicatorPermission = () => async (dispatch, getState) => {
-  if (!getState().settings.hasUsedFocus) {
-    dispatch(focusFirstUsed());
-    await dispatch(requestPermission('notifications'));
-  }
-};
+/** Prompts once for the permission that the indicator and end notification need. */
+export const requestFocusPermission =
+  () =>
+  async (dispatch, getState, { appState }) => {
+    // Android can show the prompt only above an activity.
+    if (!getState().settings.hasUsedFocus && appState.isForeground()) {
+      await dispatchAndLogFailure(
+        dispatch,
+        'requestPermission',
+        requestPermission('notifications'),
+      );
+      dispatch(focusFirstUsed());
+    }
+  };
 
 export const setFocusMode =
   mode =>
@@ -28,7 +35,7 @@ export const setFocusMode =
     if (mode !== 'off') {
       await Promise.all([
         dispatch(backfillNotifications()),
-        dispatch(requestIndicatorPermission()),
+        dispatch(requestFocusPermission()),
       ]);
     }
     await dispatch(commitState());
@@ -42,37 +49,36 @@ export const setFocusDuration =
     dispatch(focusEndChanged({ end: getEndAfter(durationMinutes, now), now }));
   };
 
+/** Ends the current mode when the local clock next reads `minuteOfDay`. */
+export const setFocusEndTime =
+  minuteOfDay =>
+  (dispatch, getState, { clock }) => {
+    const now = clock.getTime();
+    const endsAt = getNextLocalTime(minuteOfDay, now);
+    dispatch(focusEndChanged({ end: { endsAt, durationMinutes: null }, now }));
+  };
+
 /** Stores the start or end of a timer or schedule, which `startEffects` observes. */
 export const checkFocus =
   () =>
   (dispatch, getState, { clock }) => {
     const now = clock.getTime();
-    const { focus } = getState();
-    if (getEffectiveFocus(focus, now) !== focus) {
+    const state = getState();
+    if (selectEffectiveFocus(state, now) !== state.focus) {
       dispatch(focusChecked({ now }));
     }
   };
+
+/** Switches between Off and Collect All. Does nothing before Onboarding ends. */
+export const toggleFocus = () => async (dispatch, getState) => {
+  const { focus, settings } = getState();
+  if (settings.hasCompletedOnboarding) {
+    await dispatch(setFocusMode(focus.mode === 'off' ? 'collect_all' : 'off'));
+  }
+};
 
 export const handleNotificationAction = actionId => async dispatch => {
   if (actionId === STOP_FOCUS_ACTION.id) {
     await dispatch(setFocusMode('off'));
   }
 };
-
-/** The system removes the indicator when the timer ends, so no alarm is set. */
-export const syncIndicator =
-  () =>
-  (dispatch, getState, { clock, localNotifications }) => {
-    const now = clock.getTime();
-    const { focus: storedFocus, device } = getState();
-    const focus = getEffectiveFocus(storedFocus, now);
-    if (focus.mode === 'off') {
-      return localNotifications.dismiss(INDICATOR_ID);
-    }
-    if (device.permissions.notifications === 'granted') {
-      return localNotifications.displayOngoing(buildIndicator(focus), {
-        action: STOP_FOCUS_ACTION,
-        timeoutMs: focus.endsAt === null ? null : focus.endsAt - now,
-      });
-    }
-  };

@@ -1,4 +1,3 @@
-import { focusChecked } from '../store/focusSlice';
 import { refreshAccessStatus, refreshInstalledApps } from './access';
 import { commitState } from './commitState';
 import { dispatchAndLogFailure } from './logFailure';
@@ -11,9 +10,8 @@ import { applyRetentionIfDue } from './retention';
  */
 export const refreshDevice =
   () =>
-  (dispatch, getState, { appState, clock, listener }) => {
-    dispatch(focusChecked({ now: clock.getTime() }));
-    // A headless start needs only the permission that the indicator depends on.
+  (dispatch, getState, { appState, listener }) => {
+    // Only screens use the other values, so a headless start does not read them.
     const isForeground = appState.isForeground();
     const steps = {
       commit: commitState(),

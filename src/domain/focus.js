@@ -94,6 +94,12 @@ const applySchedule = (focus, { endsAt }, time) => ({
 export const findFollowingPeriod = ({ isScheduled, endsAt, schedules }) =>
   isScheduled || endsAt === null ? undefined : findPeriodAt(schedules, endsAt);
 
+/** Returns when `focus.mode` ends, or null. A schedule can extend Collect All. */
+export function getModeEndTime(focus) {
+  const period = focus.mode === 'collect_all' && findFollowingPeriod(focus);
+  return period ? period.endsAt : focus.endsAt;
+}
+
 function advanceManualFocus(focus, now) {
   const { endsAt, timerStartedAt } = focus;
   if (endsAt === null || (timerStartedAt <= now && now < endsAt)) {

@@ -4,6 +4,7 @@ import {
   DAYS_PER_WEEK,
   HOUR_MS,
   MINUTE_MS,
+  MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
 } from './durations';
 
@@ -66,11 +67,17 @@ export function formatElapsedTime(time, now) {
   return format(time, dayCount < DAYS_PER_WEEK ? 'EEE' : 'd MMM');
 }
 
-/** Formats a positive `minuteCount` as "42 min", "1 h" or "1 h 5 min". */
+/** Formats `minuteCount` as "0 min", "1 h", "1 h 5 min" or "2 d 3 h". */
 export function formatMinutes(minuteCount) {
-  const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
+  const days = Math.floor(minuteCount / MINUTES_PER_DAY);
+  const hours = Math.floor((minuteCount % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
   const minutes = minuteCount % MINUTES_PER_HOUR;
-  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`]
+  const hasMinutes = days === 0 && (minutes > 0 || hours === 0);
+  return [
+    days > 0 && `${days} d`,
+    hours > 0 && `${hours} h`,
+    hasMinutes && `${minutes} min`,
+  ]
     .filter(Boolean)
     .join(' ');
 }

@@ -1,6 +1,8 @@
-export const MAX_SCHEDULE_NAME_LENGTH = 30;
+import { MAX_SCHEDULE_COUNT } from './schedules';
 
-export const NO_DAYS_MESSAGE = 'Choose at least one day.';
+const MAX_SCHEDULE_NAME_LENGTH = 30;
+
+export const SCHEDULE_LIMIT_MESSAGE = `You can have ${MAX_SCHEDULE_COUNT} schedules. Delete one to add another.`;
 
 export const normalizeScheduleName = name => name.trim().replace(/\s+/g, ' ');
 
@@ -12,7 +14,7 @@ export function validateSchedule({ name, days, startMinute, endMinute }) {
     ...(nameLength > MAX_SCHEDULE_NAME_LENGTH && {
       name: `Use at most ${MAX_SCHEDULE_NAME_LENGTH} characters.`,
     }),
-    ...(days.length === 0 && { days: NO_DAYS_MESSAGE }),
+    ...(days.length === 0 && { days: 'Choose at least one day.' }),
     ...(startMinute === endMinute && {
       time: 'The end must be different from the start.',
     }),

@@ -9,7 +9,11 @@ export default function useNow(intervalMs = 15 * SECOND_MS) {
 
   useEffect(() => {
     const refreshTime = () => setNow(clock.getTime());
-    const intervalId = setInterval(refreshTime, intervalMs);
+    // Android also runs timers during a headless task.
+    const intervalId = setInterval(
+      () => appState.isForeground() && refreshTime(),
+      intervalMs,
+    );
     const unsubscribe = appState.onForeground(refreshTime);
     return () => {
       clearInterval(intervalId);

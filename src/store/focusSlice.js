@@ -7,7 +7,7 @@ import {
   INITIAL_FOCUS,
 } from '../domain/focus';
 import { countCapture } from '../domain/focusCounts';
-import { MAX_SCHEDULE_COUNT, updateSchedule } from '../domain/schedules';
+import { updateSchedule } from '../domain/schedules';
 import { postCaptured } from './sharedActions';
 
 // The domain caches by reference, so it must not receive an Immer draft.
@@ -34,10 +34,12 @@ const slice = createSlice({
     focusEndChanged: createCaseReducer((focus, { end, now }) =>
       changeFocusEnd(focus, end, now),
     ),
-    scheduleInserted: createScheduleReducer((schedules, { schedule, index }) =>
-      schedules.length < MAX_SCHEDULE_COUNT
-        ? [...schedules.slice(0, index), schedule, ...schedules.slice(index)]
-        : schedules,
+    scheduleInserted: createScheduleReducer(
+      (schedules, { schedule, index }) => [
+        ...schedules.slice(0, index),
+        schedule,
+        ...schedules.slice(index),
+      ],
     ),
     scheduleUpdated: createScheduleReducer((schedules, { id, changes, now }) =>
       schedules.map(schedule =>

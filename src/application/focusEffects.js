@@ -1,0 +1,142 @@
+import { DAY_MS } from '../domain/durations';
+import { getModeEndTime, getNextChangeTime } from '../domain/focus';
+import {
+  buildEndNotification,
+  buildIndicator,
+  buildTileState,
+  END_NOTIFICATION_ID,
+  INDICATOR_ID,
+  STOP_FOCUS_ACTION,
+} from '../domain/focusNotifications';
+import { getLocalTime } from '../domain/localTime';
+import { endNotificationChanged } from '../store/focusSlice';
+import { selectCaptureError } from '../store/selectors/focus';
+import { selectUnreadApps, selectUnreadCount } from '../store/selectors/inbox';
+import { commitState } from './commitState';
+import { checkFocus } from './focus';
+
+// An update without a timeout can keep the previous one, so an indicator with
+// no end gets this timeout, and the daily job renews it.
+const NO_END_TIMEOUT_MS = 7 * DAY_MS;
+
+/** `syncAlarm` runs when the result of one of these changes. */
+export const ALARM_SELECTORS = [
+  state => state.focus.mode,
+  state => state.focus.endsAt,
+  state => state.focus.schedules,
+];
+
+/** The same for `syncTile`. */
+export const TILE_SELECTORS = [
+  ...ALARM_SELECTORS,
+  state => state.device.accessStatus,
+  selectCaptureError,
+];
+
+/** The same for `syncIndicator`. Android drops it without the permission. */
+export const INDICATOR_SELECTORS = [
+  ...TILE_SELECTORS,
+  state => state.device.permissions.notifications,
+];
+
+const selectEndStatus = state =>
+  state.focus.summary?.notificationStatus ?? 'none';
+
+/** The same for `syncEndNotification`. None of them builds the inbox index. */
+export const END_NOTIFICATION_SELECTORS = [
+  state => state.focus.summary?.endedAt,
+  state => selectEndStatus(state) !== 'none' && state.notifications,
+];
+
+const readFocusStatus =
+  () =>
+  async (dispatch, getState, { clock, listener }) => {
+    const { device, focus } = getState();
+    // A headless start does not store the status, whose read can take 4 s.
+    const accessStatus =
+      device.accessStatus ??
+      (focus.mode === 'off' ? null : await listener.getAccessStatus());
+    const now = clock.getTime();
+    dispatch(checkFocus());
+    return {
+      focus: getState().focus,
+      captureError: selectCaptureError(getState(), accessStatus),
+      now,
+      is24Hour: clock.is24Hour(),
+    };
+  };
+
+/** Leaves an unchanged indicator alone: posting it again reorders the shade. */
+export const syncIndicator =
+  () =>
+  async (dispatch, getState, { lastIndicator, localNotifications }) => {
+    const isDisplayed = await localNotifications.isDisplayed(INDICATOR_ID);
+    const status = await dispatch(readFocusStatus());
+    const { focus, now } = status;
+    if (focus.mode === 'off') {
+      lastIndicator.json = null;
+      await localNotifications.dismiss(INDICATOR_ID);
+      return;
+    }
+    const indicator = buildIndicator(status);
+    const expiresAt =
+      getModeEndTime(focus) ?? getLocalTime(now, 0) + NO_END_TIMEOUT_MS;
+    const json = JSON.stringify([indicator, expiresAt]);
+    if (!isDisplayed || json !== lastIndicator.json) {
+      await localNotifications.displayOngoing(indicator, {
+        action: STOP_FOCUS_ACTION,
+        timeoutMs: expiresAt - now,
+      });
+      lastIndicator.json = json;
+    }
+  };
+
+export const syncTile =
+  () =>
+  async (dispatch, getState, { tile }) =>
+    tile.setState(buildTileState(await dispatch(readFocusStatus())));
+
+export const syncAlarm =
+  () =>
+  (dispatch, getState, { alarm, clock }) => {
+    const now = clock.getTime();
+    dispatch(checkFocus());
+    const time = getNextChangeTime(getState().focus, now);
+    return time === null ? alarm.cancelAlarm() : alarm.setAlarm(time);
+  };
+
+/**
+ * Alerts once when a timer or schedule has ended with unread rows. While it is
+ * displayed, its count is updated silently, and it is removed at 0 or when
+ * focus goes on again.
+ */
+export const syncEndNotification =
+  () =>
+  async (dispatch, getState, { localNotifications }) => {
+    const isDisplayed =
+      selectEndStatus(getState()) === 'displayed' &&
+      (await localNotifications.isDisplayed(END_NOTIFICATION_ID));
+    const state = getState();
+    const status = selectEndStatus(state);
+    if (status === 'displayed' && !isDisplayed) {
+      return;
+    }
+    const unreadCount = status === 'none' ? 0 : selectUnreadCount(state);
+    if (unreadCount === 0) {
+      await localNotifications.dismiss(END_NOTIFICATION_ID);
+    } else {
+      await localNotifications.displayNotification(
+        buildEndNotification(unreadCount, selectUnreadApps(state)),
+        { isSilent: isDisplayed },
+      );
+    }
+    if (status !== 'none') {
+      dispatch(
+        endNotificationChanged({
+          endedAt: state.focus.summary.endedAt,
+          status: unreadCount === 0 ? 'none' : 'displayed',
+        }),
+      );
+      await dispatch(commitState());
+    }
+  };
