@@ -1,69 +1,56 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Pill from '../../components/feedback/Pill';
-import Card from '../../components/layout/Card';
+import Animated from 'react-native-reanimated';
 import AppText from '../../components/typography/AppText';
-import { formatMinutes, formatPastTime } from '../../domain/formatTime';
+import { formatBackfillNotice } from '../../domain/homeText';
+import createThemedStyles from '../../hooks/createThemedStyles';
 import useTheme from '../../hooks/useTheme';
-import DurationChips from './DurationChips';
-import { FOCUS_MODE_DETAILS } from './focusModes';
+import EndTimeChips from './EndTimeChips';
+import { getFocusPalette } from './focusModes';
+import FocusStatus from './FocusStatus';
 import FocusToggle from './FocusToggle';
+import useAnimatedColors from './useAnimatedColors';
 import useFocus from './useFocus';
 
-function describeFocus({ mode, since }, now, minutesLeft, hasAccess) {
-  const { activity, tone } = FOCUS_MODE_DETAILS[mode];
-  if (mode === 'off') {
-    return { tone, status: 'Off', headline: 'Focus is off' };
-  }
-  const status =
-    minutesLeft === null ? 'On' : `On · ${formatMinutes(minutesLeft)} left`;
-  return hasAccess
-    ? {
-        tone,
-        status,
-        headline: `${activity} since ${formatPastTime(since, now)}`,
-      }
-    : { tone: 'neutral', status, headline: 'Waiting for access' };
-}
-
-const FocusCard = ({ onOpenInbox }) => {
-  const { colors } = useTheme();
-  const { focus, now, minutesLeft, hasAccess, selectMode, selectDuration } =
+const FocusCard = () => {
+  const styles = useStyles();
+  const { focus, activeMode, description, percentLeft, endText, selectMode } =
     useFocus();
-  const { description, outline } = FOCUS_MODE_DETAILS[focus.mode];
-  const { tone, status, headline } = describeFocus(
-    focus,
-    now,
-    minutesLeft,
-    hasAccess,
-  );
+  const palette = getFocusPalette(activeMode, useTheme().isDark);
+  const colorStyle = useAnimatedColors(palette.background, palette.border);
   return (
-    <>
-      <Card
-        title="Focus"
-        accessory={
-          <Pill
-            testID="focus-status"
-            tone={tone}
-            label={status.toUpperCase()}
-          />
-        }
-        style={{ borderColor: colors[outline] }}
-      >
-        <View style={styles.text}>
-          <AppText variant="heading">{headline}</AppText>
-          <AppText color="secondary">{description}</AppText>
-        </View>
-        <FocusToggle mode={focus.mode} onChange={selectMode} />
-        <DurationChips
-          durationMinutes={focus.durationMinutes}
-          onChange={selectDuration}
-        />
-      </Card>
-    </>
+    <Animated.View testID="focus-card" style={[styles.card, colorStyle]}>
+      <FocusStatus
+        {...description}
+        mode={activeMode}
+        palette={palette}
+        percentLeft={percentLeft}
+      />
+      <FocusToggle mode={focus.mode} palette={palette} onChange={selectMode} />
+      {focus.mode !== 'off' && (
+        <EndTimeChips focus={focus} endText={endText} palette={palette} />
+      )}
+      {focus.backfillCount > 0 && (
+        <AppText
+          role="status"
+          aria-live="polite"
+          testID="focus-backfill"
+          variant="caption"
+          color={palette.mutedText}
+        >
+          {formatBackfillNotice(focus.backfillCount)}
+        </AppText>
+      )}
+    </Animated.View>
   );
 };
 
-const styles = StyleSheet.create({ text: { gap: 2 } });
+const useStyles = createThemedStyles(({ radius, spacing }) => ({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radius.xl,
+  },
+}));
 
 export default memo(FocusCard);

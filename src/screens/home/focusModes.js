@@ -2,38 +2,48 @@ import Bell from 'lucide-react-native/icons/bell';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Inbox from 'lucide-react-native/icons/inbox';
 
-/** The words and colour names of each focus mode. */
-export const FOCUS_MODE_DETAILS = {
+export const FOCUS_MODE_OPTIONS = {
+  off: { icon: Bell, caption: 'As usual' },
+  collect_all: { icon: Inbox, caption: 'Saved for later' },
+  hide_all: { icon: EyeOff, caption: 'Not saved' },
+};
+
+/** The focus card's theme colour names, by mode. */
+const FOCUS_PALETTES = {
   off: {
-    label: 'Off',
-    icon: Bell,
-    background: 'border',
-    foreground: 'text',
-    outline: 'border',
-    tone: 'neutral',
-    description:
-      'Notifications arrive as usual, except from apps you set to Collect.',
+    background: 'card',
+    border: 'border',
+    track: 'background',
+    thumb: 'card',
+    thumbBorder: 'border',
+    text: 'text',
+    mutedText: 'muted',
+    thumbText: 'text',
   },
   collect_all: {
-    label: 'Collect All',
-    icon: Inbox,
-    background: 'primary',
-    foreground: 'onPrimary',
-    outline: 'collected',
-    tone: 'success',
-    activity: 'Collecting',
-    description:
-      'Notifications wait in your inbox. Calls and alarms still come through.',
+    background: 'collectedFill',
+    border: 'collectedFill',
+    track: 'collectedTrack',
+    thumb: 'onCollected',
+    thumbBorder: 'onCollected',
+    text: 'onCollected',
+    mutedText: 'onCollectedMuted',
+    thumbText: 'collectedFill',
   },
   hide_all: {
-    label: 'Hide All',
-    icon: EyeOff,
-    background: 'hidden',
-    foreground: 'onBright',
-    outline: 'hidden',
-    tone: 'warning',
-    activity: 'Hiding',
-    description:
-      'Notifications vanish and nothing is kept. Calls and alarms still ring.',
+    background: 'hiddenFill',
+    border: 'hiddenFill',
+    track: 'hiddenTrack',
+    thumb: 'onHidden',
+    thumbBorder: 'onHidden',
+    text: 'onHidden',
+    mutedText: 'onHiddenMuted',
+    thumbText: 'hiddenFill',
   },
 };
+
+/** In the dark theme, `card` is too close to `background` to mark a selection. */
+const DARK_OFF_PALETTE = { ...FOCUS_PALETTES.off, thumb: 'border' };
+
+export const getFocusPalette = (mode, isDark) =>
+  mode === 'off' && isDark ? DARK_OFF_PALETTE : FOCUS_PALETTES[mode];

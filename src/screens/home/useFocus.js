@@ -1,25 +1,28 @@
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { setFocusDuration, setFocusMode } from '../../application/focus';
+import { setFocusMode } from '../../application/focus';
 import { dispatchAndLogFailure } from '../../application/logFailure';
-import { MINUTE_MS, SECOND_MS } from '../../domain/durations';
-import { getEffectiveFocus } from '../../domain/focus';
-import useNow from '../../hooks/useNow';
+import { SECOND_MS } from '../../domain/durations';
+import { formatEndTime } from '../../domain/focusText';
+import { describeFocus } from '../../domain/homeText';
+import useEffectiveFocus from '../../hooks/useEffectiveFocus';
+import useIs24Hour from '../../hooks/useIs24Hour';
 import useServices from '../../hooks/useServices';
+import { selectCaptureError } from '../../store/selectors/focus';
 
-// `now` can precede the timer's start by one tick.
-const getMinutesLeft = ({ endsAt, durationMinutes }, now) =>
-  endsAt === null
-    ? null
-    : Math.min(durationMinutes, Math.ceil((endsAt - now) / MINUTE_MS));
+function getPercentLeft({ mode, timerStartedAt, endsAt }, now) {
+  if (endsAt === null) {
+    return mode === 'off' ? 0 : 100;
+  }
+  return Math.ceil((100 * (endsAt - now)) / (endsAt - timerStartedAt));
+}
 
 export default function useFocus() {
   const dispatch = useDispatch();
   const { haptics } = useServices();
-  const storedFocus = useSelector(state => state.focus);
-  const accessStatus = useSelector(state => state.device.accessStatus);
-  const now = useNow(storedFocus.endsAt === null ? MINUTE_MS : SECOND_MS);
-  const focus = getEffectiveFocus(storedFocus, now);
+  const { focus, now } = useEffectiveFocus(SECOND_MS);
+  const captureError = useSelector(selectCaptureError);
+  const is24Hour = useIs24Hour();
 
   const selectMode = useCallback(
     mode => {
@@ -28,17 +31,14 @@ export default function useFocus() {
     },
     [dispatch, haptics],
   );
-  const selectDuration = useCallback(
-    durationMinutes => dispatch(setFocusDuration(durationMinutes)),
-    [dispatch],
-  );
 
   return {
     focus,
-    now,
-    minutesLeft: getMinutesLeft(focus, now),
-    hasAccess: accessStatus === null || accessStatus === 'connected',
+    // With a capture error, notifications behave as if focus were off.
+    activeMode: captureError ? 'off' : focus.mode,
+    description: describeFocus({ focus, captureError, now, is24Hour }),
+    percentLeft: captureError ? 0 : getPercentLeft(focus, now),
+    endText: focus.endsAt && formatEndTime(focus.endsAt, now, is24Hour),
     selectMode,
-    selectDuration,
   };
 }
