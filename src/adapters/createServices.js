@@ -34,9 +34,6 @@ function deferComponent(loadComponent) {
   };
 }
 
-const loadMapView = () =>
-  require('./MapView').createMapView({ hasMapsKey: appInfo.hasMaps });
-
 /** Builds the `services` object of docs/services.md for a device. */
 export const createServices = () => ({
   ...createPlatformServices(),
@@ -52,6 +49,6 @@ export const createServices = () => ({
   appInfo,
   restroomSource,
   pushGateway,
-  MapView: deferComponent(loadMapView),
+  MapView: deferComponent(() => require('./MapView').default),
   DateTimeField: deferComponent(() => require('./DateTimeField').default),
 });
