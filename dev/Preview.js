@@ -10,6 +10,7 @@ import { useState, useSyncExternalStore } from 'react';
 import { useWindowDimensions } from 'react-native';
 import useTheme from '../src/hooks/useTheme';
 import { PhoneContext } from './browser/usePhone';
+import { createScriptedPosts } from './data/scriptedPosts';
 import PanelToggle from './frame/PanelToggle';
 import PhoneFrame from './frame/PhoneFrame';
 import Panel from './panel/Panel';
@@ -22,15 +23,16 @@ const createCssVariables = colors =>
   );
 
 /** The page: `children` in the phone frame, and the simulator panel. */
-export default function Preview({ simulator, phoneStore, children }) {
+export default function Preview({ simulator, phoneStore, runtime, children }) {
   const state = useSyncExternalStore(phoneStore.subscribe, phoneStore.getState);
   const { colors } = useTheme();
   const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH;
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const [scriptedPosts] = useState(() => createScriptedPosts(simulator));
   const toggle = <PanelToggle isOpen={isPanelOpen} onChange={setIsPanelOpen} />;
 
   return (
-    <PhoneContext value={{ ...state, simulator }}>
+    <PhoneContext value={{ ...state, simulator, runtime, scriptedPosts }}>
       <div
         className={isWide ? 'preview wide' : 'preview narrow'}
         style={createCssVariables(colors)}

@@ -25,7 +25,7 @@ async function startPreview() {
   });
 
   createRoot(document.getElementById('root')).render(
-    <Preview simulator={simulator} phoneStore={phoneStore}>
+    <Preview simulator={simulator} phoneStore={phoneStore} runtime={runtime}>
       <App runtime={runtime} />
     </Preview>,
   );

@@ -2,7 +2,10 @@ import { createContext, useContext } from 'react';
 
 export const PhoneContext = createContext(null);
 
-/** Returns `simulator` and the fields of `simulator.getPhoneState()`. */
+/**
+ * Returns `simulator`, `runtime`, `scriptedPosts` and the fields of
+ * `simulator.getPhoneState()`.
+ */
 export default function usePhone() {
   return useContext(PhoneContext);
 }

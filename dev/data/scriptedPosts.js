@@ -1,38 +1,63 @@
-import { FLAG_GROUP_SUMMARY, FLAG_ONGOING_EVENT } from '../simulator/statusBar';
+import { FLAG_ONGOING_EVENT } from '../simulator/statusBar';
 import { APPS } from './apps';
 import { createPhoneNumber } from './contacts';
-import { getConversationKey } from './datasetItems';
+import {
+  BURST_SIZE,
+  createBurstScript,
+  createChatScript,
+  createDownloadScript,
+  createMailGroupScript,
+  createMailScript,
+  createPostScript,
+  createRepostScript,
+} from './postScripts';
 
-const BURST_SIZE = 50;
-const DOWNLOAD_STEP_MS = 400;
+const defineChat = (title, texts) => ({
+  title,
+  messages: texts.map(text => ({ text })),
+});
 
-/** Returns a function that yields `items` in order, without end. */
-function createCycle(items) {
-  let index = 0;
-  return () => items[index++ % items.length];
-}
+const CHAT = {
+  ...defineChat('Aino Korhonen', [
+    'Are you still at the library?',
+    'I can bring coffee ☕',
+    'Oat milk, right?',
+    'I’m by the stairs on the third floor',
+  ]),
+  keepsHistory: true,
+};
 
-/** As in a real chat app, a post repeats the messages that are still shown. */
-function createConversationScript(senderName, texts) {
-  const key = getConversationKey(senderName);
-  const getNextText = createCycle(texts);
-  return (post, simulator) => {
-    const text = getNextText();
-    const active = simulator
-      .getActiveNotifications()
-      .find(payload => payload.key === key);
-    return post({
-      key,
-      title: senderName,
-      text,
-      category: 'msg',
-      template: 'android.app.Notification$MessagingStyle',
-      messages: [...(active?.messages ?? []), { text, senderName }],
-    });
-  };
-}
+const GROUP_CHAT = {
+  title: 'Quiz team',
+  conversationTitle: 'Quiz team',
+  isGroupConversation: true,
+  keepsHistory: true,
+  messages: [
+    { senderName: 'Tomas Lind', text: 'I booked a table for Tuesday' },
+    { senderName: 'Ben Okafor', text: 'Count me in' },
+    { senderName: 'Omar', text: 'Who knows anything about opera?' },
+  ],
+};
 
-const getNextEmail = createCycle([
+const CONTACT_SMS = defineChat('Tomas Lind', [
+  'Running ten minutes late, sorry!',
+  'Could you pick up some bread on the way?',
+  'Never mind, I found some.',
+]);
+
+const UNKNOWN_SMS = defineChat(createPhoneNumber(871), [
+  'Hi, is the desk lamp still for sale?',
+  'I could come by at six.',
+]);
+
+const CODE_SMS = defineChat(
+  '18200',
+  ['482913', '730156', '295048'].map(
+    code => `Your Harbour Bank sign-in code is ${code}.`,
+  ),
+);
+
+const MAILS = [
   {
     title: 'Dana Reyes',
     text: 'Notes from the seminar',
@@ -42,122 +67,86 @@ const getNextEmail = createCycle([
   { title: 'Kulma Cinema', text: 'Your tickets for Saturday, row 7' },
   { title: 'Climbing Club', text: 'Beginners’ evening has two free places' },
   { title: 'Henrik Aalto', text: 'The plumber comes between 8 and 10' },
-  { title: 'Lakeland Rail', text: 'Your seat has changed to 42A' },
-]);
-
-async function postGroup(post, simulator) {
-  const groupKey = `mail|${simulator.getTime()}`;
-  const fields = { groupKey, category: 'email' };
-  await post({ ...fields, flags: FLAG_GROUP_SUMMARY, title: '2 new emails' });
-  await post({ ...fields, ...getNextEmail() });
-  await post({ ...fields, ...getNextEmail() });
-}
-
-async function postDownload(post, simulator) {
-  const fields = { key: `download|${simulator.getTime()}`, title: 'Lease.pdf' };
-  for (let progress = 10; progress < 100; progress += 10) {
-    await post({ ...fields, text: 'Downloading', progress, progressMax: 100 });
-    await new Promise(resolve => setTimeout(resolve, DOWNLOAD_STEP_MS));
-  }
-  await post({ ...fields, text: 'Download complete' });
-}
-
-const postBurst = post =>
-  Promise.all(
-    Array.from({ length: BURST_SIZE }, (_, index) =>
-      post({
-        title: 'Survey results',
-        text: `Response ${index + 1} of ${BURST_SIZE} was imported`,
-      }),
-    ),
-  );
-
-const createFixedScript = fields => post => post(fields);
-
-/** `runScript(post, simulator)` posts with `post(fields)`, which adds `app`. */
-export const SCRIPTED_POSTS = [
-  {
-    label: 'Chat',
-    app: APPS.chatter,
-    runScript: createConversationScript('Aino Korhonen', [
-      'Are you still at the library?',
-      'I can bring coffee ☕',
-      'Oat milk, right?',
-      'I’m by the stairs on the third floor',
-    ]),
-  },
-  {
-    label: 'Email',
-    app: APPS.postbox,
-    runScript: post => post({ category: 'email', ...getNextEmail() }),
-  },
-  { label: 'Email group', app: APPS.postbox, runScript: postGroup },
-  {
-    label: 'Friend’s SMS',
-    app: APPS.messages,
-    runScript: createConversationScript('Tomas Lind', [
-      'Running ten minutes late, sorry!',
-      'Could you pick up some bread on the way?',
-      'Never mind, I found some.',
-    ]),
-  },
-  {
-    label: 'Stranger’s SMS',
-    app: APPS.messages,
-    runScript: createConversationScript(createPhoneNumber(871), [
-      'Hi, is the desk lamp still for sale?',
-      'I could come by at six.',
-    ]),
-  },
-  {
-    label: 'Sign-in code',
-    app: APPS.messages,
-    runScript: createConversationScript(
-      '18200',
-      ['482913', '730156', '295048'].map(
-        code => `Your Harbour Bank sign-in code is ${code}.`,
-      ),
-    ),
-  },
-  {
-    label: 'Delivery',
-    app: APPS.parcel,
-    runScript: createFixedScript({
-      title: 'Out for delivery',
-      text: 'Your parcel is three stops away.',
-    }),
-  },
-  {
-    label: 'News',
-    app: APPS.headlines,
-    runScript: createFixedScript({
-      title: 'Just in',
-      text: 'Night trams will run every weekend, the council decides',
-    }),
-  },
-  { label: `Burst of ${BURST_SIZE}`, app: APPS.teamroom, runScript: postBurst },
-  { label: 'Download', app: APPS.files, runScript: postDownload },
-  {
-    label: 'Phone call',
-    app: APPS.phone,
-    runScript: createFixedScript({
-      key: 'call',
-      title: 'Mum',
-      text: 'Incoming call',
-      category: 'call',
-      flags: FLAG_ONGOING_EVENT,
-      hasFullScreenIntent: true,
-    }),
-  },
-  {
-    label: 'Music player',
-    app: APPS.music,
-    runScript: createFixedScript({
-      key: 'player',
-      title: 'Harbour Lights',
-      text: 'The Night Ferries',
-      category: 'transport',
-      hasMediaSession: true,
-    }),
-  },
 ];
+
+const GROUPED_MAILS = [
+  { title: 'Lakeland Rail', text: 'Your seat has changed to 42A' },
+  { title: 'Allotment Society', text: 'Seed swap on Sunday at noon' },
+];
+
+const WORK_MAILS = [
+  { title: 'Leena Virta', text: 'Agenda for the planning meeting' },
+  { title: 'Payroll', text: 'Your timesheet is due on Friday' },
+].map(mail => ({ ...mail, category: 'email', isWorkProfile: true }));
+
+const REMINDERS = [
+  { title: 'Supervisor meeting', text: 'In 10 minutes, room 412' },
+  { title: 'Medication', text: '1 tablet with water' },
+].map(reminder => ({ ...reminder, category: 'reminder' }));
+
+const APPROVAL = {
+  title: 'Approve sign-in?',
+  text: 'Campus VPN, from a laptop near you',
+};
+const DELIVERY = {
+  title: 'Out for delivery',
+  text: 'Your parcel is three stops away.',
+};
+const NEWS = {
+  title: 'Just in',
+  text: 'Night trams will run every weekend, the council decides',
+};
+const WARNING = {
+  title: 'Icy roads',
+  text: 'Take care on foot until the evening.',
+};
+
+const CALL = {
+  key: 'call',
+  title: 'Mum',
+  text: 'Incoming call',
+  category: 'call',
+  flags: FLAG_ONGOING_EVENT,
+  hasFullScreenIntent: true,
+};
+
+const PLAYER = {
+  key: 'player',
+  title: 'Harbour Lights',
+  text: 'The Night Ferries',
+  category: 'transport',
+  hasMediaSession: true,
+};
+
+const DEFINITIONS = [
+  ['Chat', APPS.chatter, createChatScript, CHAT],
+  ['Group chat', APPS.chatter, createChatScript, GROUP_CHAT],
+  [
+    `Burst of ${BURST_SIZE}`,
+    APPS.teamroom,
+    createBurstScript,
+    'Survey results',
+  ],
+  ['Email', APPS.postbox, createMailScript, MAILS],
+  ['Email group', APPS.postbox, createMailGroupScript, GROUPED_MAILS],
+  ['Work profile', APPS.postbox, createPostScript, WORK_MAILS],
+  ['Friend’s SMS', APPS.messages, createChatScript, CONTACT_SMS],
+  ['Stranger’s SMS', APPS.messages, createChatScript, UNKNOWN_SMS],
+  ['Sign-in code', APPS.messages, createChatScript, CODE_SMS],
+  ['Approval', APPS.authenticator, createPostScript, [APPROVAL]],
+  ['Reminder', APPS.calendar, createPostScript, REMINDERS],
+  ['Delivery', APPS.parcel, createPostScript, [DELIVERY]],
+  ['News', APPS.headlines, createPostScript, [NEWS]],
+  ['Repeating alert', APPS.weather, createRepostScript, WARNING],
+  ['Download', APPS.files, createDownloadScript, 'Lease.pdf'],
+  ['Phone call', APPS.phone, createPostScript, [CALL]],
+  ['Music player', APPS.music, createPostScript, [PLAYER]],
+];
+
+/** Returns `{label, app, runScript}` for each post button of the panel. */
+export const createScriptedPosts = simulator =>
+  DEFINITIONS.map(([label, app, createScript, content]) => ({
+    label,
+    app,
+    runScript: createScript(simulator, app, content),
+  }));

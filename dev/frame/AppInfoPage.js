@@ -6,11 +6,11 @@ import usePhone from '../browser/usePhone';
 import Switch from '../components/Switch';
 import SystemPage from './SystemPage';
 
-export default function PermissionsPage() {
-  const { simulator, permissions, platform } = usePhone();
+export default function AppInfoPage() {
+  const { simulator, permissions, platform, faults } = usePhone();
   const { setPermission } = simulator.systemSettings;
   return (
-    <SystemPage title="App permissions">
+    <SystemPage title="App info">
       {getPermissionNames(platform).map(name => (
         <Switch
           key={name}
@@ -19,6 +19,13 @@ export default function PermissionsPage() {
           onChange={isOn => setPermission(name, isOn ? 'granted' : 'denied')}
         />
       ))}
+      {platform === 'android' && (
+        <Switch
+          label="Allow background battery use"
+          isOn={!faults.rebind}
+          onChange={isOn => simulator.setFault('rebind', !isOn)}
+        />
+      )}
     </SystemPage>
   );
 }

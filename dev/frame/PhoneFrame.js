@@ -1,8 +1,8 @@
 import usePhone from '../browser/usePhone';
 import AccessPage from './AccessPage';
+import AppInfoPage from './AppInfoPage';
 import Notice from './Notice';
 import PermissionPrompt from './PermissionPrompt';
-import PermissionsPage from './PermissionsPage';
 import StatusBar from './StatusBar';
 
 /** Lays `children` out in the safe area, under any system UI. */
@@ -23,7 +23,7 @@ export default function PhoneFrame({ panelToggle, children }) {
           </div>
           <div className="simulator-ui">
             {systemPage === 'access' && <AccessPage />}
-            {systemPage === 'permissions' && <PermissionsPage />}
+            {systemPage === 'permissions' && <AppInfoPage />}
             {requestedPermission !== null && (
               <PermissionPrompt name={requestedPermission} />
             )}

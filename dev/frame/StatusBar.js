@@ -7,11 +7,11 @@ import { isAirplaneMode } from '../simulator/airplaneMode';
 import StatusIcons from './StatusIcons';
 
 export default function StatusBar({ panelToggle }) {
-  const { platform, time, faults } = usePhone();
+  const { platform, time, is24Hour, faults } = usePhone();
   const NetworkIcon = isAirplaneMode(faults) ? Plane : Wifi;
   return (
     <div className="status-bar simulator-ui">
-      <time>{formatClockTime(time)}</time>
+      <time>{formatClockTime(time, is24Hour)}</time>
       {platform === 'android' && <StatusIcons />}
       <span className="status-system">
         <NetworkIcon size={15} />

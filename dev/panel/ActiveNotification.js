@@ -1,30 +1,31 @@
-import X from 'lucide-react-native/icons/x';
+import { formatAppLabel } from '../../src/domain/apps';
+import { getPostOutcome } from '../browser/getPostOutcome';
 import usePhone from '../browser/usePhone';
 import AppTile from '../components/AppTile';
-import Button from '../components/Button';
+import DismissButton from '../components/DismissButton';
 import EntryText from '../components/EntryText';
 
 // `postNotification` accepts wrongly typed fields, which React cannot render.
 const isText = value => typeof value === 'string' && value !== '';
 
 export default function ActiveNotification({ payload }) {
-  const { simulator } = usePhone();
-  const { appLabel, title, text, bigText, messages, progressMax } = payload;
+  const { simulator, runtime } = usePhone();
+  const { title, text, bigText, messages, progressMax } = payload;
   const lastMessage = Array.isArray(messages) ? messages.at(-1) : undefined;
+  const { reason } = getPostOutcome(runtime, payload);
   return (
     <div className="entry" data-testid="status-bar-row">
       <AppTile packageName={payload.packageName} />
       <EntryText
-        title={[appLabel, title].filter(isText).join(' · ')}
+        title={[formatAppLabel(payload), title].filter(isText).join(' · ')}
         text={[lastMessage?.text, text, bigText].find(isText)}
+        note={reason && `Stays because ${reason}`}
       />
       {progressMax > 0 && (
         <progress value={payload.progress} max={progressMax} />
       )}
-      <Button
-        variant="icon-only"
-        Icon={X}
-        aria-label="Swipe away"
+      <DismissButton
+        label="Swipe away"
         onClick={() => simulator.dismissNotification(payload.key)}
       />
     </div>

@@ -4,6 +4,8 @@ import { formatClockTime } from '../../src/domain/formatTime';
 import usePhone from '../browser/usePhone';
 import Button from '../components/Button';
 import Section from '../components/Section';
+import Switch from '../components/Switch';
+import JumpButton from './JumpButton';
 
 const STEP_DURATIONS_MS = {
   '+30 min': 30 * MINUTE_MS,
@@ -12,13 +14,16 @@ const STEP_DURATIONS_MS = {
 };
 
 export default function ClockSection() {
-  const { simulator, platform, time, scheduledNotifications } = usePhone();
+  const { simulator, time, is24Hour, alarmAt, scheduledNotifications } =
+    usePhone();
   const digest = scheduledNotifications.find(({ id }) => id === 'digest');
-  const advanceToDigest = () =>
-    simulator.advanceTime(digest.firesAt - simulator.getTime());
+  const date = format(time, 'EEE d MMM');
 
   return (
-    <Section title="Clock" detail={format(time, 'EEE d MMM, HH:mm')}>
+    <Section
+      title="Clock"
+      detail={`${date}, ${formatClockTime(time, is24Hour)}`}
+    >
       <div className="button-row">
         {Object.entries(STEP_DURATIONS_MS).map(([label, durationMs]) => (
           <Button key={label} onClick={() => simulator.advanceTime(durationMs)}>
@@ -26,14 +31,15 @@ export default function ClockSection() {
           </Button>
         ))}
       </div>
-      {platform === 'android' &&
-        (digest ? (
-          <Button variant="tonal" onClick={advanceToDigest}>
-            Jump to the digest at {formatClockTime(digest.firesAt)}
-          </Button>
-        ) : (
-          <p className="hint">Turn the app’s digest on to jump to its time.</p>
-        ))}
+      {alarmAt !== null && (
+        <JumpButton eventName="focus alarm" time={alarmAt} />
+      )}
+      {digest && <JumpButton eventName="digest" time={digest.firesAt} />}
+      <Switch
+        label="24-hour clock"
+        isOn={is24Hour}
+        onChange={simulator.set24Hour}
+      />
     </Section>
   );
 }

@@ -4,14 +4,18 @@ import Switch from '../components/Switch';
 
 const SHARED_FAULTS = {
   storageWrite: 'Storage writes fail',
+  storageStall: 'Storage writes stall',
   storageRead: 'Storage reads fail at restart',
   location: 'No position fix',
+  slowLocation: 'Position fix takes 6 s',
   restroomSource: 'Restroom data fails to load',
 };
 
 const FAULT_LABELS = {
   android: {
     listenerDisconnected: 'Listener disconnected',
+    rebind: 'Reconnecting is refused',
+    alarm: 'Alarms are late',
     cancel: 'Status bar removal fails',
     ...SHARED_FAULTS,
   },

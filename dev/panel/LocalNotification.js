@@ -1,10 +1,11 @@
 import usePhone from '../browser/usePhone';
 import AppTile from '../components/AppTile';
 import Button from '../components/Button';
+import DismissButton from '../components/DismissButton';
 import EntryText from '../components/EntryText';
 import { AFTERBELL } from '../data/apps';
 
-/** One of Afterbell's own notifications, with its tap and its action. */
+/** One of Afterbell's own notifications, with its press, action and dismissal. */
 export default function LocalNotification({ notification }) {
   const { simulator } = usePhone();
   const { id, title, body, action } = notification;
@@ -26,6 +27,10 @@ export default function LocalNotification({ notification }) {
           {action.label}
         </Button>
       )}
+      <DismissButton
+        label={`Swipe away: ${title}`}
+        onClick={() => simulator.dismissLocalNotification(id)}
+      />
     </div>
   );
 }

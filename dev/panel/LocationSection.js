@@ -8,7 +8,7 @@ import { isAirplaneMode, setAirplaneMode } from '../simulator/airplaneMode';
 const formatLocation = ({ lat, lon }) => `${lat}, ${lon}`;
 
 export default function LocationSection() {
-  const { simulator, location, faults } = usePhone();
+  const { simulator, platform, location, hasMapsKey, faults } = usePhone();
   const coordinates = formatLocation(location);
   const selectedName =
     Object.keys(LOCATION_PRESETS).find(
@@ -29,6 +29,13 @@ export default function LocationSection() {
         isOn={isAirplaneMode(faults)}
         onChange={isEnabled => setAirplaneMode(simulator, isEnabled)}
       />
+      {platform === 'android' && (
+        <Switch
+          label="Build has a maps key"
+          isOn={hasMapsKey}
+          onChange={simulator.setMapsKey}
+        />
+      )}
     </Section>
   );
 }

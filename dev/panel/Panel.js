@@ -8,6 +8,7 @@ import PermissionsSection from './PermissionsSection';
 import PostSection from './PostSection';
 import SeedsSection from './SeedsSection';
 import StatusBarSection from './StatusBarSection';
+import TileSection from './TileSection';
 
 export default function Panel() {
   const isAndroid = usePhone().platform === 'android';
@@ -22,6 +23,7 @@ export default function Panel() {
           <SeedsSection />
         </div>
         <div className="panel-column">
+          {isAndroid && <TileSection />}
           <ClockSection />
           <PermissionsSection />
           <LocationSection />

@@ -10,13 +10,14 @@ import { returnToApp } from './returnToApp';
 
 const isDue = (time, now) => (time ?? Infinity) <= now;
 
-/** Returns the first alarm, trigger or timeout after `now`, or Infinity. */
-const getNextDueTime = (state, now) =>
+/** Returns the first alarm, trigger, timeout or task after `now`, or Infinity. */
+const getNextDueTime = ({ state, scheduledTasks }, now) =>
   Math.min(
     ...[
       state.alarmAt,
       ...state.scheduledNotifications.map(({ firesAt }) => firesAt),
       ...state.localNotifications.map(({ expiresAt }) => expiresAt),
+      ...scheduledTasks.map(({ dueAt }) => dueAt),
     ].filter(time => time > now),
   );
 
@@ -57,8 +58,21 @@ export function createClockControls(phone) {
     }
   }
 
+  async function runScheduledTasks() {
+    const now = phone.getTime();
+    const tasks = phone.scheduledTasks;
+    phone.scheduledTasks = tasks.filter(({ dueAt }) => !isDue(dueAt, now));
+    const dueTasks = tasks.filter(({ dueAt }) => isDue(dueAt, now));
+    await Promise.all(dueTasks.map(({ runTask }) => runTask()));
+  }
+
+  function scheduleTask(delayMs, runTask) {
+    phone.scheduledTasks.push({ dueAt: phone.getTime() + delayMs, runTask });
+  }
+
   async function runDueTasks() {
     await fireDueAlarms();
+    await runScheduledTasks();
     const now = phone.getTime();
     if (now - state.lastDailyJobAt >= DAY_MS) {
       phone.updateState({ lastDailyJobAt: now });
@@ -78,7 +92,7 @@ export function createClockControls(phone) {
 
   function getNextDelayMs() {
     const now = phone.getTime();
-    return getNextDueTime(state, now) - now;
+    return getNextDueTime(phone, now) - now;
   }
 
   /** Stops the clock at each due time, so a handler can set the next alarm. */
@@ -91,6 +105,7 @@ export function createClockControls(phone) {
     while (delayMs < remainingMs) {
       shiftClock(delayMs);
       await fireDueAlarms();
+      await runScheduledTasks();
       remainingMs -= delayMs;
       delayMs = getNextDelayMs();
     }
@@ -103,5 +118,5 @@ export function createClockControls(phone) {
     await returnToApp(phone);
   }
 
-  return { getTime: phone.getTime, advanceTime, runDueTasks };
+  return { getTime: phone.getTime, advanceTime, scheduleTask, runDueTasks };
 }

@@ -1,5 +1,8 @@
 import { APPS, DEFAULT_SMS_APP, getAppLabel } from '../data/apps';
 
+// A key begins with the id of the profile's user.
+const WORK_USER_ID = 10;
+
 const createMessage = (fields, postedAt) => ({
   text: null,
   sentAt: postedAt,
@@ -17,7 +20,9 @@ const createMessage = (fields, postedAt) => ({
 export function createPayload(fields, uniqueTime) {
   const {
     packageName = APPS.test.packageName,
-    key = `0|${packageName}|${uniqueTime}`,
+    key = `${
+      fields.isWorkProfile ? WORK_USER_ID : 0
+    }|${packageName}|${uniqueTime}`,
     postedAt = uniqueTime,
     messages = [],
   } = fields;

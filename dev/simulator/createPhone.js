@@ -60,6 +60,10 @@ export function createPhone({ platform, getRealTime, snapshot, onChange }) {
     isForeground: true,
     systemPage: null,
     permissionRequests: [],
+    // `{dueAt, runTask}` for each pending `simulator.scheduleTask` call.
+    scheduledTasks: [],
+    // The last post whose handlers have finished.
+    lastPayload: null,
     outputs: [],
     alerts: [],
     hapticCount: 0,

@@ -32,6 +32,7 @@ const getPhoneState = phone => ({
   isForeground: phone.isForeground,
   systemPage: phone.systemPage,
   requestedPermission: phone.permissionRequests[0]?.name ?? null,
+  lastPayload: phone.lastPayload,
   outputs: [...phone.outputs],
 });
 

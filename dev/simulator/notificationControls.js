@@ -24,6 +24,8 @@ export const createNotificationControls = phone => ({
     if (phone.isConnected()) {
       appProcess.storeContentIntent(payload);
       await appProcess.deliverEvent('posted', payload);
+      phone.lastPayload = payload;
+      phone.notifyChange();
     }
     return payload;
   },

@@ -20,6 +20,11 @@
   contain: strict;
 }
 
+/* Unlike a phone, a browser scrolls `overflow: hidden` to a focused input. */
+.phone-app [role='dialog'] {
+  overflow: clip;
+}
+
 /* A phone's scrollbars take no space. */
 .phone * {
   scrollbar-width: none;

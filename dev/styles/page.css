@@ -83,6 +83,10 @@ body {
   -webkit-line-clamp: var(--line-count, 2);
 }
 
+.entry-text small {
+  font-size: 12px;
+}
+
 .entry-text strong {
   font-weight: 500;
 }

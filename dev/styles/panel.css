@@ -145,3 +145,25 @@
   background: var(--tint);
   color: var(--link);
 }
+
+.quick-tile {
+  min-height: 52px;
+  margin-top: 4px;
+  padding: 0 16px;
+  border: 1px solid var(--border);
+  border-radius: 26px;
+  background: var(--background);
+  transition: background 120ms, border-radius 120ms;
+}
+
+.quick-tile[aria-pressed='true'] {
+  --secondary: var(--onPrimary);
+  border-color: var(--primary);
+  border-radius: 16px;
+  background: var(--primary);
+  color: var(--onPrimary);
+}
+
+.quick-tile:active {
+  opacity: 0.6;
+}
