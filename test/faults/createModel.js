@@ -1,46 +1,59 @@
+const addAll = (set, values) => values.forEach(value => set.add(value));
+const deleteAll = (set, values) => values.forEach(value => set.delete(value));
+
 /**
- * Tracks what must be true of storage. Every posted text and Meet Up title is
- * unique, so it identifies its item.
+ * The oracle. Every generated text is unique, so it identifies its item.
+ * `readStoredTexts()` returns those in storage, once per copy.
  */
 export function createModel(readStoredTexts) {
   const required = new Set();
   const removable = new Set();
-  const discarded = new Set();
   const deleted = new Set();
   const forbidden = new Set();
+  const uncommittedUndos = new Set();
   const violations = [];
+  let isClearing = false;
+
+  // Only the user and retention add to these sets.
+  const mayBeAbsent = text =>
+    [removable, deleted, uncommittedUndos].some(set => set.has(text));
 
   return {
     violations,
 
-    /** An update, retention or a deletion may remove `texts` from storage. */
-    allowRemoval: texts => texts.forEach(text => removable.add(text)),
-    allowHiding: texts => texts.forEach(text => discarded.add(text)),
+    /** Retention, or a deletion that can fail, may remove `texts`. */
+    allowRemoval: texts => addAll(removable, texts),
 
-    recordDeletion(texts) {
-      for (const text of texts) {
-        [deleted, discarded].forEach(set => set.add(text));
-      }
+    recordDeletion: texts => addAll(isClearing ? removable : deleted, texts),
+
+    /** Delete all data can fail, and erases the events that identify reposts. */
+    recordClear(texts) {
+      isClearing = true;
+      addAll(removable, texts);
+      [deleted, forbidden].forEach(set => set.clear());
     },
 
+    /** `texts` are in the store again, and required after the next commit. */
     recordUndo(texts) {
-      for (const text of texts) {
-        [deleted, forbidden, required].forEach(set => set.delete(text));
-      }
+      [deleted, forbidden].forEach(set => deleteAll(set, texts));
+      addAll(uncommittedUndos, texts);
     },
 
-    /** A deletion that was not committed may or may not have been stored. */
+    /** A deletion or an Undo that was not committed may not have been stored. */
     recordRestart() {
-      deleted.forEach(text => removable.add(text));
-      deleted.clear();
+      [deleted, uncommittedUndos].forEach(set => {
+        addAll(removable, set);
+        set.clear();
+      });
     },
 
+    /** A post with `texts` left the status bar outside Hide All. */
     recordCancel(texts) {
       const stored = readStoredTexts();
       for (const text of texts) {
-        if (stored.has(text)) {
+        if (stored.includes(text)) {
           required.add(text);
-        } else if (!removable.has(text) && !discarded.has(text)) {
+        } else if (!mayBeAbsent(text)) {
           violations.push(`${text} was cancelled without being stored`);
         }
       }
@@ -48,21 +61,24 @@ export function createModel(readStoredTexts) {
 
     /** `stateTexts` were in the store when a commit succeeded. */
     recordCommit(stateTexts) {
-      const stored = readStoredTexts();
-      if (
-        stored.size !== stateTexts.length ||
-        !stateTexts.every(text => stored.has(text))
-      ) {
-        violations.push(`storage has ${[...stored]}, state has ${stateTexts}`);
+      const stored = readStoredTexts().sort();
+      if (stored.join() !== [...stateTexts].sort().join()) {
+        violations.push(`storage has ${stored}, state has ${stateTexts}`);
       }
-      stateTexts.forEach(text => required.add(text));
-      deleted.forEach(text => forbidden.add(text));
+      stored
+        .filter((text, index) => text === stored[index + 1])
+        .forEach(text => violations.push(`${text} is stored twice`));
+      addAll(required, stateTexts);
+      addAll(forbidden, deleted);
+      uncommittedUndos.clear();
     },
 
+    /** Call when every operation of a step has ended. */
     checkStorage() {
-      const stored = readStoredTexts();
+      isClearing = false;
+      const stored = new Set(readStoredTexts());
       for (const text of required) {
-        if (!stored.has(text) && !removable.has(text) && !deleted.has(text)) {
+        if (!stored.has(text) && !mayBeAbsent(text)) {
           violations.push(`${text} was lost`);
         }
       }

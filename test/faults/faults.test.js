@@ -19,6 +19,9 @@ const FAULTS = ['error', 'crash'].flatMap(kind =>
   [false, true].map(isApplied => ({ kind, isApplied })),
 );
 
+// Android suspends timers in the background, so none may be needed.
+jest.useFakeTimers();
+
 const warnings = recordWarnings();
 
 afterEach(() => {

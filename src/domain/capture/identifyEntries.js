@@ -7,10 +7,8 @@ const REPOST_WINDOW_MS = MINUTE_MS;
 const OCCURRENCE_WINDOW_MS = 30 * MINUTE_MS;
 const CONTENT_REASONS = ['person', 'word', 'code'];
 
-function isPostedWithin(post, event, windowMs) {
-  const lastPostedAt = event.seenAt ?? event.postedAt;
-  return Math.abs(post.postedAt - lastPostedAt) <= windowMs;
-}
+const isPostedWithin = (post, { postedAt, seenAt = postedAt }, windowMs) =>
+  post.postedAt >= postedAt - windowMs && post.postedAt <= seenAt + windowMs;
 
 /** Gives the entry of a post with no message list the id of what it repeats. */
 function adoptRepostId(post, entry, lookups) {
