@@ -12,6 +12,8 @@ import MeetUpEditorScreen from '../screens/meetUp/MeetUpEditorScreen';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import ReportsScreen from '../screens/reports/ReportsScreen';
 import RulesScreen from '../screens/rules/RulesScreen';
+import ScheduleEditorScreen from '../screens/schedules/ScheduleEditorScreen';
+import SchedulesScreen from '../screens/schedules/SchedulesScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import TabNavigator from './TabNavigator';
@@ -45,6 +47,11 @@ const RootNavigator = () => {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Rules" component={RulesScreen} />
             <Stack.Screen name="Allowlist" component={AllowlistScreen} />
+            <Stack.Screen name="Schedules" component={SchedulesScreen} />
+            <Stack.Screen
+              name="ScheduleEditor"
+              component={ScheduleEditorScreen}
+            />
             <Stack.Screen name="Reports" component={ReportsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="MeetUpEditor" component={MeetUpEditorScreen} />

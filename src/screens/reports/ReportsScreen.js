@@ -5,6 +5,7 @@ import EmptyState from '../../components/feedback/EmptyState';
 import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
 import AccessNotice from './AccessNotice';
+import ActionLegend from './ActionLegend';
 import AppRuleSheet from './AppRuleSheet';
 import HourlyChart from './HourlyChart';
 import { PERIODS } from './periods';
