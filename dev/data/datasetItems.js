@@ -7,6 +7,7 @@ import {
   getContactIndex,
   parseSender,
 } from '../../src/domain/senders';
+import { DEFAULT_SMS_APP } from './apps';
 import { DEMO_CONTACTS } from './contacts';
 
 export const getConversationKey = title => `conversation|${title}`;
@@ -32,13 +33,17 @@ export function createRecord(fields) {
     text,
     postedAt,
     capturedAt: postedAt,
-    category: isMessage ? 'msg' : null,
+    category: fields.category ?? (isMessage ? 'msg' : null),
     isRead,
     isMessage,
     ...sender,
     senderKind: classifySender(sender, getContactIndex(DEMO_CONTACTS)),
-    isWorkProfile: false,
+    isWorkProfile: fields.isWorkProfile ?? false,
     contentIntentAvailable: true,
+    ...(fields.subText && { subText: fields.subText }),
+    ...(app.packageName === DEFAULT_SMS_APP.packageName && {
+      isFromDefaultSmsApp: true,
+    }),
     ...(isGroupTitle(title, sender.senderName) && {
       isGroupConversation: true,
     }),
@@ -46,18 +51,20 @@ export function createRecord(fields) {
 }
 
 /** Creates the event of a post that has no record; `key` makes its id unique. */
-export const createEvent = ({ app, key, postedAt, action }) => ({
+export const createEvent = ({ app, key, postedAt, ...decision }) => ({
   id: createId({ key, postedAt }),
   packageName: app.packageName,
   postedAt,
-  action,
+  ...decision,
 });
 
-const createCollectedEvent = ({ id, packageName, postedAt }) => ({
-  id,
-  packageName,
-  postedAt,
+const createCollectedEvent = record => ({
+  id: record.id,
+  packageName: record.packageName,
+  postedAt: record.postedAt,
   action: 'collected',
+  ...(record.isWorkProfile && { isWorkProfile: true }),
+  ...(record.isMessage && { kind: 'message' }),
 });
 
 const sortByTime = items => [...items].sort((a, b) => a.postedAt - b.postedAt);
