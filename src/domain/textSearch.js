@@ -1,11 +1,15 @@
-// Everything but printable ASCII and NUL, which callers use as a separator.
-const SPECIAL_CHARACTERS = /[^\0 -~]+/g;
+import { convertDigits, extractDigits } from './digits';
 
-// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, variation
-// selectors and format characters. Marks that are letters in their script, as
-// in Devanagari or Thai, are kept.
-const IGNORED_CHARACTERS =
-  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|[\ufe00-\ufe0f]|\p{Cf}/gu;
+// Printable ASCII, and NUL, which callers use as a separator.
+const PLAIN_PREFIX = /^[\0 -~]*/;
+
+// Marks that are letters in their script, as in Devanagari or Thai, are kept.
+const IGNORED_RANGES = [
+  '\u0300-\u036f', // Latin, Greek and Cyrillic accents
+  '\u0591-\u05bd\u064b-\u065f', // Hebrew and Arabic vowel points
+  '\ufe00-\ufe0f', // Variation selectors
+  '\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff', // Format characters
+];
 
 // Characters with no Unicode decomposition to the form that people type.
 const TYPED_FORMS = new Map(
@@ -18,6 +22,10 @@ const TYPED_FORMS = new Map(
     ł: 'l',
     ı: 'i',
     ς: 'σ',
+    // Persian and Urdu text has either the Arabic or the Persian kaf and yeh.
+    '\u0643': '\u06a9',
+    '\u0649': '\u06cc',
+    '\u064a': '\u06cc',
     '‘': "'",
     '’': "'",
     '“': '"',
@@ -28,43 +36,56 @@ const TYPED_FORMS = new Map(
   }),
 );
 
+// NFKD converts the other kinds of whitespace to a space.
+for (const character of '\t\n\v\f\r\u1680\u2028\u2029') {
+  TYPED_FORMS.set(character, ' ');
+}
+
+const REPLACED_CHARACTERS = new RegExp(
+  `[${[...IGNORED_RANGES, ...TYPED_FORMS.keys()].join('')}]`,
+  'g',
+);
+
 const OUTER_PUNCTUATION = /^["'(¿¡«.]+|["'),.:;!?»。、]+$/g;
 const TYPED_NUMBER = /^\+?\d[\d()-]*\d$/;
 const DIGIT_SEPARATOR = '[ ()-]{1,3}';
-const SEPARATED_NUMBER = new RegExp(`\\d+(?:${DIGIT_SEPARATOR}\\d+)+`, 'g');
+// The lookbehind keeps the search linear in a long run of digits.
+const SEPARATED_NUMBER = new RegExp(
+  `\\d(?<!\\d\\d)\\d*(?:${DIGIT_SEPARATOR}\\d+)+`,
+  'g',
+);
 
-const getDigits = text => text.replace(/\D/g, '');
-
-// `normalize` calls into Java on Hermes, so it runs once per distinct character.
-const foldedCharacters = new Map();
-
-function foldCharacter(character) {
-  let folded = foldedCharacters.get(character);
-  if (folded === undefined) {
-    const base = character
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(IGNORED_CHARACTERS, '')
-      .replace(/\s/g, ' ');
-    folded = TYPED_FORMS.get(base) ?? base;
-    foldedCharacters.set(character, folded);
-  }
-  return folded;
-}
-
-const foldCharacters = text =>
-  text.length === 1
-    ? foldCharacter(text)
-    : Array.from(text, foldCharacter).join('');
+const isPlainText = text => PLAIN_PREFIX.exec(text)[0].length === text.length;
+const getTypedForm = character => TYPED_FORMS.get(character) ?? '';
 
 /** Removes case, accents and format characters, and collapses whitespace. */
 export function foldText(text) {
-  const folded = text.replace(SPECIAL_CHARACTERS, foldCharacters).toLowerCase();
+  // `normalize` calls into Java on Hermes, so plain text skips it.
+  const folded = isPlainText(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(REPLACED_CHARACTERS, getTypedForm);
   return folded.includes('  ') ? folded.replace(/ +/g, ' ') : folded;
 }
 
 /** Folds a search query for comparison with the result of `foldText`. */
 export const foldQuery = query => foldText(query).trim();
+
+function foldTextAndDigits(text) {
+  const folded = foldText(text);
+  return isPlainText(folded) ? folded : convertDigits(folded);
+}
+
+const foldedCharacters = new Map();
+
+function foldCharacter(character) {
+  if (!foldedCharacters.has(character)) {
+    foldedCharacters.set(character, foldTextAndDigits(character));
+  }
+  return foldedCharacters.get(character);
+}
 
 /** Folds `text`, and maps each folded index to its range in `text`. */
 function foldWithRanges(text) {
@@ -74,7 +95,7 @@ function foldWithRanges(text) {
   let endsWithSpace = false;
   for (const character of text) {
     const range = { start, end: start + character.length };
-    const part = foldText(character);
+    const part = foldCharacter(character);
     if (part !== '' && !(part === ' ' && endsWithSpace)) {
       folded += part;
       endsWithSpace = part === ' ';
@@ -91,7 +112,7 @@ function foldWithRanges(text) {
 
 function parseWord(token) {
   const word = token.replace(OUTER_PUNCTUATION, '') || token;
-  return TYPED_NUMBER.test(word) ? getDigits(word) : word;
+  return TYPED_NUMBER.test(word) ? extractDigits(word) : word;
 }
 
 /**
@@ -99,7 +120,10 @@ function parseWord(token) {
  * it usually rejects the most candidates.
  */
 export function parseQuery(query) {
-  const words = foldText(query).split(' ').filter(Boolean).map(parseWord);
+  const words = foldTextAndDigits(query)
+    .split(' ')
+    .filter(Boolean)
+    .map(parseWord);
   return Array.from(new Set(words)).sort((a, b) => b.length - a.length);
 }
 
@@ -108,9 +132,9 @@ export function parseQuery(query) {
  * folded `text`, followed by the digits of each number that has separators.
  */
 export function buildSearchableText(text) {
-  const folded = foldText(text);
+  const folded = foldTextAndDigits(text);
   const numbers = folded.match(SEPARATED_NUMBER);
-  return numbers ? [folded, ...numbers.map(getDigits)].join(' ') : folded;
+  return numbers ? [folded, ...numbers.map(extractDigits)].join(' ') : folded;
 }
 
 const createWordPattern = word =>
@@ -139,11 +163,15 @@ function mergeRanges(ranges) {
  * of the `words` from `parseQuery`.
  */
 export function findMatchRanges(text, words) {
-  if (words.length === 0) {
+  const searchableText = words.length > 0 ? buildSearchableText(text) : '';
+  const foundWords = Array.from(words).filter(word =>
+    searchableText.includes(word),
+  );
+  if (foundWords.length === 0) {
     return [];
   }
   const { folded, ranges } = foldWithRanges(text);
-  const matches = Array.from(words).flatMap(word =>
+  const matches = foundWords.flatMap(word =>
     Array.from(folded.matchAll(createWordPattern(word)), match => ({
       start: ranges[match.index].start,
       end: ranges[match.index + match[0].length - 1].end,
