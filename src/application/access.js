@@ -1,4 +1,4 @@
-import { accessStatusChanged, appsChecked } from '../store/deviceSlice';
+import { accessStatusChanged, installedAppsLoaded } from '../store/deviceSlice';
 import { snackbarShown } from '../store/snackbarSlice';
 import { backfillNotifications } from './capture/backfillNotifications';
 import { logFailure } from './logFailure';
@@ -25,7 +25,7 @@ export const openAccessSettings =
       dispatch(snackbarShown({ message }));
     });
 
-/** Binding takes a moment; the listener reports the new status itself. */
+/** Binding is asynchronous; `handleAccessChange` receives the new status. */
 export const reconnectListener =
   () =>
   (dispatch, getState, { listener }) =>
@@ -35,13 +35,21 @@ export const refreshInstalledApps =
   () =>
   async (dispatch, getState, { listener }) => {
     const { rules } = getState();
-    const [installedPackages, defaultSmsApp] = await Promise.all([
-      listener.getInstalledPackages(),
+    const [installedApps, defaultSmsApp] = await Promise.all([
+      listener.getInstalledApps(),
       listener.getDefaultSmsApp(),
     ]);
-    const installed = new Set(installedPackages);
+    const installedPackages = new Set(
+      installedApps.map(app => app.packageName),
+    );
     const uninstalledPackages = rules
       .map(rule => rule.packageName)
-      .filter(packageName => !installed.has(packageName));
-    dispatch(appsChecked({ defaultSmsApp, uninstalledPackages }));
+      .filter(packageName => !installedPackages.has(packageName));
+    dispatch(
+      installedAppsLoaded({
+        defaultSmsApp,
+        installedApps,
+        uninstalledPackages,
+      }),
+    );
   };

@@ -9,6 +9,7 @@ import {
 import { ruleChanged } from '../store/rulesSlice';
 import { backfillNotifications } from './capture/backfillNotifications';
 import { commitState } from './commitState';
+import { requestPermission } from './permissions';
 
 /**
  * Dispatches and stores `actions`. With `canCollectMore`, also applies them to
@@ -55,6 +56,12 @@ export const removePerson = person => (dispatch, getState) => {
     .allowlist.people.filter(listed => isSamePerson(listed, person))
     .map(listed => personRemoved(listed.displayName));
   return dispatch(applyChanges(actions, { canCollectMore: true }));
+};
+
+export const requestContactsIfDenied = () => async (dispatch, getState) => {
+  if (getState().device.permissions.contacts === 'denied') {
+    await dispatch(requestPermission('contacts'));
+  }
 };
 
 export const addWords = words =>

@@ -5,7 +5,7 @@ import {
 } from './allowlistPeople';
 import { memoizeByReference } from './memoizeByReference';
 import { parseSender } from './senders';
-import { foldText } from './textSearch';
+import { foldQuery, foldText } from './textSearch';
 import { containsPhrase } from './wordBoundaries';
 
 /**
@@ -59,7 +59,7 @@ export function hasListedPerson({ post, entries, isGroup }, people) {
 }
 
 const getFoldedWords = memoizeByReference(words =>
-  words.map(word => foldText(word).trim()).filter(Boolean),
+  words.map(foldQuery).filter(Boolean),
 );
 
 /** Whether one of `words` is in a title of `post` or the text of `entries`. */

@@ -1,64 +1,71 @@
-import { normalizeName, parseSender } from './senders';
+import { isSamePerson } from './allowlistPeople';
+import { isPhoneNumber, normalizeName } from './senders';
 import { foldQuery } from './textSearch';
 
-const MAX_ALLOWLIST_ENTRY_COUNT = 200;
-const MAX_INPUT_LENGTH = 60;
+const MAX_ITEM_COUNT = 200;
+const MAX_ITEM_LENGTH = 60;
 
-export const SIGN_IN_WORDS = [
-  'code',
-  'OTP',
-  'passcode',
-  'verification',
-  'one-time',
-];
+const PERSON_SEPARATOR = /[,;\n，、،]/;
+// A comma between digits belongs to a number, as in "1,000".
+const WORD_SEPARATOR = /(?<!\d),|,(?!\d)|[;\n，、،]/;
+const QUOTED_TEXT = /^["'“„‘«](.*)["'”“’»]$/;
 
-// A comma before a digit belongs to a number, as in "1,000".
-const WORD_SEPARATOR = /,(?!\d)|[，、]/;
-
-/** Returns the `words` that differ from `storedWords` and from each other. */
-export function filterNewWords(words, storedWords) {
-  const seen = new Set(storedWords.map(foldQuery));
-  return words.filter(word => seen.size < seen.add(foldQuery(word)).size);
-}
-
-/** Parses comma-separated words or phrases. Returns `{words}` or `{error}`. */
-export function parseWords(input, storedWords) {
-  const typedWords = input
-    .split(WORD_SEPARATOR)
-    .map(normalizeName)
+const splitInput = (input, separator) =>
+  input
+    .split(separator)
+    .map(item => normalizeName(item).replace(QUOTED_TEXT, '$1').trim())
     .filter(foldQuery);
-  const words = filterNewWords(typedWords, storedWords);
-  if (typedWords.length === 0) {
-    return { error: 'Type a word first' };
+
+/** Returns the `items` that equal no stored item and no earlier item. */
+const filterNewItems = (items, storedItems, isEqual) =>
+  items.filter(
+    (item, index) =>
+      ![...storedItems, ...items.slice(0, index)].some(other =>
+        isEqual(item, other),
+      ),
+  );
+
+/** Returns `{items}` or `{error}`. */
+function parseItems(input, storedItems, format) {
+  const texts = splitInput(input, format.separator);
+  if (texts.length === 0) {
+    return { error: format.emptyError };
   }
-  if (words.length === 0) {
-    return { error: 'Already on your list' };
+  if (texts.some(text => text.length > MAX_ITEM_LENGTH)) {
+    return { error: `Use at most ${MAX_ITEM_LENGTH} characters` };
   }
-  if (words.some(word => word.length > MAX_INPUT_LENGTH)) {
-    return { error: `Use at most ${MAX_INPUT_LENGTH} characters` };
+  if (storedItems.length + texts.length > MAX_ITEM_COUNT) {
+    return {
+      error: `You can list up to ${MAX_ITEM_COUNT} ${format.pluralNoun}`,
+    };
   }
-  if (storedWords.length + words.length > MAX_ALLOWLIST_ENTRY_COUNT) {
-    return { error: `You can list up to ${MAX_ALLOWLIST_ENTRY_COUNT} words` };
-  }
-  return { words };
+  const items = filterNewItems(
+    texts.map(format.createItem),
+    storedItems,
+    format.isEqual,
+  );
+  return items.length > 0 ? { items } : { error: 'Already on your list' };
 }
 
-/** Parses a typed name or phone number. Returns `{person}` or `{error}`. */
-export function parsePerson(input, storedPeople) {
-  const { senderName: displayName, senderNumber } = parseSender(input);
-  const storedNames = storedPeople.map(person => person.displayName);
-  if (!foldQuery(input)) {
-    return { error: 'Type a name or number first' };
-  }
-  if (filterNewWords([displayName], storedNames).length === 0) {
-    return { error: 'Already on your list' };
-  }
-  if (displayName.length > MAX_INPUT_LENGTH) {
-    return { error: `Use at most ${MAX_INPUT_LENGTH} characters` };
-  }
-  if (storedPeople.length >= MAX_ALLOWLIST_ENTRY_COUNT) {
-    return { error: `You can list up to ${MAX_ALLOWLIST_ENTRY_COUNT} people` };
-  }
-  const phoneNumbers = senderNumber === null ? [] : [senderNumber];
-  return { person: { displayName, phoneNumbers } };
-}
+/** Parses comma-separated words or phrases into `{items}` or `{error}`. */
+export const parseWords = (input, storedWords) =>
+  parseItems(input, storedWords, {
+    separator: WORD_SEPARATOR,
+    createItem: word => word,
+    isEqual: (word, other) => foldQuery(word) === foldQuery(other),
+    emptyError: 'Type a word first',
+    pluralNoun: 'words',
+  });
+
+/** Parses comma-separated names or numbers into `{items}` or `{error}`. */
+export const parsePeople = (input, storedPeople) =>
+  parseItems(input, storedPeople, {
+    separator: PERSON_SEPARATOR,
+    createItem: text => ({
+      displayName: text,
+      phoneNumbers: isPhoneNumber(text) ? [text] : [],
+    }),
+    isEqual: isSamePerson,
+    emptyError: 'Type a name or number first',
+    pluralNoun: 'people',
+  });

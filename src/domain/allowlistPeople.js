@@ -7,7 +7,7 @@ import {
   normalizeName,
   removeMessageCount,
 } from './senders';
-import { foldText } from './textSearch';
+import { foldQuery, foldText } from './textSearch';
 import { containsPhrase } from './wordBoundaries';
 
 /**
@@ -17,8 +17,6 @@ import { containsPhrase } from './wordBoundaries';
  * @property {string[]} [contactNames] Other names that the address book has for
  *   `phoneNumbers`. They are stored because a headless start reads no contacts.
  */
-
-const foldName = name => foldText(name).trim();
 
 const getNames = ({ displayName, contactNames = [] }) =>
   isPhoneNumber(displayName) ? contactNames : [displayName, ...contactNames];
@@ -31,7 +29,7 @@ export const getPersonLabel = person =>
 const formatSurnameFirst = name => name.replace(/^(.+) (\S+)$/, '$2, $1');
 
 const getFoldedNames = memoizeByReference(people => {
-  const names = people.flatMap(getNames).map(foldName).filter(Boolean);
+  const names = people.flatMap(getNames).map(foldQuery).filter(Boolean);
   return Array.from(new Set([...names, ...names.map(formatSurnameFirst)]));
 });
 
@@ -39,7 +37,7 @@ export const isNumberListed = (digits, people) =>
   findContactsByNumber(digits, getContactIndex(people)) !== undefined;
 
 export const equalsListedName = (text, people) =>
-  getFoldedNames(people).includes(foldName(removeMessageCount(text)));
+  getFoldedNames(people).includes(foldQuery(removeMessageCount(text)));
 
 export function containsListedName(text, people) {
   const foldedText = foldText(text);
@@ -59,9 +57,24 @@ const isNumberOf = (person, other) =>
 
 /** Two named people who share a number, such as a landline, are different. */
 export const isSamePerson = (person, other) =>
-  foldName(getPersonLabel(person)) === foldName(getPersonLabel(other)) ||
+  foldQuery(getPersonLabel(person)) === foldQuery(getPersonLabel(other)) ||
   isNumberOf(person, other) ||
   isNumberOf(other, person);
+
+const findByNumbersOf = ({ phoneNumbers }, people) =>
+  phoneNumbers.flatMap(
+    number =>
+      findContactsByNumber(extractDigits(number), getContactIndex(people)) ??
+      [],
+  );
+
+/** Whether `people` has `contact` with a number, if `contact` has any. */
+export const isContactListed = (contact, people) =>
+  contact.phoneNumbers.length === 0
+    ? people.some(person => person.displayName === contact.displayName)
+    : findByNumbersOf(contact, people).some(person =>
+        isSamePerson(person, contact),
+      );
 
 /** Returns `people` with `person` appended, or merged into the same person. */
 export function mergePerson(people, person) {
@@ -90,13 +103,8 @@ export function mergePerson(people, person) {
  * unchanged or no contact has its numbers, as when the permission is revoked.
  */
 export function resolveContactNames(person, contacts) {
-  const contactIndex = getContactIndex(contacts);
   const names = new Set(
-    person.phoneNumbers
-      .flatMap(
-        number =>
-          findContactsByNumber(extractDigits(number), contactIndex) ?? [],
-      )
+    findByNumbersOf(person, contacts)
       .map(contact => normalizeName(contact.displayName ?? ''))
       .filter(name => name !== '' && !isPhoneNumber(name)),
   );

@@ -1,20 +1,53 @@
+import { extractDigits } from './digits';
 import { memoizeByReference } from './memoizeByReference';
-import { foldQuery, foldText } from './textSearch';
+import {
+  findContactsByNumber,
+  getContactIndex,
+  isPhoneNumber,
+  normalizeName,
+} from './senders';
+import { buildSearchableText, parseQuery } from './textSearch';
 
-const sortContacts = memoizeByReference(contacts =>
-  contacts
-    .filter(contact => contact.displayName)
-    .map(contact => ({
-      contact,
-      searchText: foldText(`${contact.displayName}\0${contact.phoneNumbers}`),
-    }))
-    .sort((a, b) => (a.searchText < b.searchText ? -1 : 1)),
-);
+// Each account on the phone can have its own copy of a contact.
+const mergeContactsByName = memoizeByReference(contacts => {
+  const contactsByName = new Map();
+  for (const contact of contacts) {
+    const displayName = normalizeName(contact.displayName ?? '');
+    const name = buildSearchableText(displayName);
+    const otherNumbers = contactsByName.get(name)?.phoneNumbers ?? [];
+    const phoneNumbers = Array.from(
+      new Set([...otherNumbers, ...contact.phoneNumbers]),
+    );
+    contactsByName.set(name, {
+      displayName,
+      phoneNumbers: phoneNumbers.filter(extractDigits),
+    });
+  }
+  const names = Array.from(contactsByName.keys()).filter(Boolean).sort();
+  return { names, people: names.map(name => contactsByName.get(name)) };
+});
+
+function filterByNumber(people, digits) {
+  const wholeMatches = findContactsByNumber(digits, getContactIndex(people));
+  // A number in international format has no trunk prefix.
+  const significantDigits = digits.replace(/^0+(?=.)/, '');
+  return people.filter(
+    person =>
+      wholeMatches?.includes(person) ||
+      person.phoneNumbers.some(number =>
+        extractDigits(number).includes(significantDigits),
+      ),
+  );
+}
 
 /** Returns the named `contacts` whose name or number matches, sorted by name. */
 export function searchContacts(contacts, query) {
-  const foldedQuery = foldQuery(query);
-  return sortContacts(contacts)
-    .filter(({ searchText }) => searchText.includes(foldedQuery))
-    .map(({ contact }) => contact);
+  const { names, people } = mergeContactsByName(contacts);
+  if (isPhoneNumber(normalizeName(query))) {
+    return filterByNumber(people, extractDigits(query));
+  }
+  const words = parseQuery(query);
+  return people.filter((_, index) =>
+    words.every(word => names[index].includes(word)),
+  );
 }

@@ -8,7 +8,7 @@ const MIN_SUFFIX_DIGIT_COUNT = 7;
 // The zero-width joiner and non-joiner are part of emoji and of Persian words.
 const INVISIBLE_CHARACTERS = /(?!\u200c|\u200d)\p{Cf}/gu;
 const HAS_NON_ASCII = /[\u0080-\uffff]/;
-const PHONE_NUMBER = /^\(?\+?[\d\s()./\u2010-\u2015-]{3,40}$/;
+const PHONE_NUMBER = /^(?=.*\d)\(?\+?[\d\s()./\u2010-\u2015-]{3,40}$/;
 const TEL_URI = /^tel:([^;,]{1,80})/i;
 const PERCENT_ESCAPES = /%[\da-f]{2}/gi;
 const MESSAGE_COUNT_SUFFIX = / \(\d{1,3}( [^()]{1,30})?\)$/;

@@ -1,44 +1,45 @@
-import { createAction } from '@reduxjs/toolkit';
-import { createPlainReducer } from './createPlainReducer';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { contactsLoaded, postCaptured } from './sharedActions';
 
-// What the phone last reported; null until it answers. Never stored.
-const INITIAL_DEVICE = {
-  accessStatus: null,
-  permissions: { contacts: null, location: null, notifications: null },
-  contacts: [],
-  defaultSmsApp: null,
-  uninstalledPackages: [],
-};
-
-export const accessStatusChanged = createAction('device/accessStatusChanged');
-/** `{name, status}` */
-export const permissionChanged = createAction('device/permissionChanged');
-/** `{defaultSmsApp, uninstalledPackages}` */
-export const appsChecked = createAction('device/appsChecked');
-
-export default createPlainReducer(() => INITIAL_DEVICE, {
-  [accessStatusChanged.type]: (device, accessStatus) => ({
-    ...device,
-    accessStatus,
-  }),
-
-  [permissionChanged.type]: (device, { name, status }) => ({
-    ...device,
-    permissions: { ...device.permissions, [name]: status },
-  }),
-
-  [appsChecked.type]: (device, apps) => ({ ...device, ...apps }),
-
-  [contactsLoaded.type]: (device, contacts) => ({ ...device, contacts }),
-
-  [postCaptured.type]: (device, { post }) =>
-    device.uninstalledPackages.includes(post.packageName)
-      ? {
-          ...device,
-          uninstalledPackages: device.uninstalledPackages.filter(
-            packageName => packageName !== post.packageName,
-          ),
+/** The latest results of device queries; null before the first. Never stored. */
+const slice = createSlice({
+  name: 'device',
+  initialState: {
+    accessStatus: null,
+    permissions: { contacts: null, location: null, notifications: null },
+    contacts: [],
+    defaultSmsApp: null,
+    installedApps: [],
+    uninstalledPackages: [],
+  },
+  reducers: {
+    accessStatusChanged(device, { payload: accessStatus }) {
+      device.accessStatus = accessStatus;
+    },
+    permissionChanged(device, { payload: { name, status } }) {
+      device.permissions[name] = status;
+    },
+    /** `{defaultSmsApp, installedApps, uninstalledPackages}` */
+    installedAppsLoaded(device, { payload }) {
+      Object.assign(device, payload);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(contactsLoaded, (device, { payload: contacts }) => {
+        // Immer does not traverse a frozen array.
+        device.contacts = Object.freeze(contacts);
+      })
+      .addCase(postCaptured, (device, { payload: { post } }) => {
+        const index = original(device).uninstalledPackages.indexOf(
+          post.packageName,
+        );
+        if (index !== -1) {
+          device.uninstalledPackages.splice(index, 1);
         }
-      : device,
+      }),
 });
+
+export const { accessStatusChanged, permissionChanged, installedAppsLoaded } =
+  slice.actions;
+export default slice.reducer;

@@ -67,3 +67,45 @@ test('a link is ignored, and "Not now" leads to Home with the red card', async (
     getButton(app.getByTestId('regrant-card'), 'Grant access'),
   ).toBeVisible();
 });
+
+test('the choices of the second panel apply to the first focus', async ({
+  app,
+  checkScreen,
+  simulator,
+}) => {
+  await simulator.setPermission('notifications', 'granted');
+  await checkScreen('onboarding-collection');
+  await getButton(app, 'Next').click();
+  await expect(app.getByText('Do Not Disturb')).toBeInViewport();
+  await expect(app.getByTestId('allow-codes')).toBeChecked();
+  await app.getByTestId('allow-reminders').click();
+  await app.getByTestId('open-people-picker').click();
+  await simulator.setPermission('contacts', 'granted');
+  await app.getByRole('checkbox', { name: 'Mum' }).click();
+  await app.getByRole('checkbox', { name: 'Dad' }).click();
+  await app.getByRole('checkbox', { name: 'Dad' }).click();
+  await app.getByRole('searchbox').pressSequentially('Leena\n');
+  await expect(app.getByRole('checkbox').first()).toHaveText(/Leena/);
+  await getButton(app, 'Done').click();
+  await expect(app.getByTestId('open-people-picker')).toContainText(
+    'Mum and Leena',
+  );
+  await checkScreen('onboarding-allowlist');
+  await getButton(app, 'Next').click();
+  await checkScreen('onboarding-access');
+  await simulator.setAccessGranted(true);
+  await app.getByTestId('focus-collect_all').click();
+
+  for (const fields of [
+    { key: 'person', category: 'msg', title: 'Mum', text: 'Call me' },
+    { key: 'approval', title: 'Approve sign-in?' },
+    { key: 'reminder', category: 'reminder', text: 'Water the plants' },
+    { key: 'other', category: 'msg', title: 'Dad', text: 'Hi' },
+  ]) {
+    await simulator.postNotification(fields);
+  }
+  expect(await simulator.getActiveNotifications()).toMatchObject([
+    { key: 'person' },
+    { key: 'approval' },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { APPS } from '../../dev/data/apps';
 import { expect, getButton, test } from './support/notificationScreens';
 
 const MAIL = {
@@ -47,7 +48,7 @@ test('Rules lists and searches the installed apps that have posted', async ({
   await simulator.postNotification({ text: 'Hello' });
   await expect(app.getByTestId('rule-row')).toHaveCount(2);
 
-  await app.getByRole('searchbox', { name: 'Search apps' }).fill(' CAFE ');
+  await app.getByRole('searchbox', { name: 'Search all apps' }).fill(' CAFE ');
   await expect(app.getByTestId('rule-row')).toHaveText([
     /Café Mail1 this week/,
   ]);
@@ -55,64 +56,47 @@ test('Rules lists and searches the installed apps that have posted', async ({
   await expect(app.getByText('No matching app')).toBeVisible();
 });
 
-test.describe('Always let through', () => {
-  test.beforeEach(async ({ app, startCollecting }) => {
-    await startCollecting('home');
-    await app.getByTestId('open-rules').click();
-    await app.getByTestId('open-allowlist').click();
-  });
+test('search sets the rule of an app that has never posted', async ({
+  app,
+  checkScreen,
+  simulator,
+  startCollecting,
+}) => {
+  await startCollecting('home');
+  await app.getByTestId('open-rules').click();
+  await checkScreen('rules-empty');
+  await app.getByRole('searchbox').fill('authent');
+  await app.getByRole('radio', { name: 'Allow' }).click();
+  await checkScreen('rules-search');
+  await getButton(app, 'Clear search').click();
+  await expect(app.getByRole('radio', { name: 'Allow' })).toBeChecked();
 
-  test('allows a picked contact, a typed number and words', async ({
-    app,
-    simulator,
-  }) => {
-    await simulator.setContacts([
-      { displayName: 'Noor Haddad', phoneNumbers: [] },
-    ]);
-    await getButton(app, 'Pick from contacts').click();
-    await getButton(app, 'Noor Haddad').click();
-    await app.getByTestId('allowlist-person-input').fill('040 123 4567');
-    await getButton(app, 'Add person').click();
-    await app
-      .getByTestId('allowlist-keyword-input')
-      .pressSequentially('outage\n');
-    await app
-      .getByRole('button', { name: 'Let sign-in codes through' })
-      .click();
+  await simulator.postNotification({ ...APPS.authenticator, text: 'Open' });
+  expect(await simulator.getActiveNotifications()).toHaveLength(1);
+});
 
-    for (const fields of [
-      { key: 'name', category: 'msg', title: 'Noor Haddad', text: 'Hi' },
-      { key: 'number', category: 'msg', title: '+358401234567', text: 'Hi' },
-      { key: 'word', text: 'OUTAGE in billing' },
-      { key: 'code', text: 'Your code is 1234' },
-      { key: 'other', text: 'Lunch?' },
-    ]) {
-      await simulator.postNotification(fields);
-    }
-    const active = await simulator.getActiveNotifications();
-    expect(active.map(({ key }) => key)).toEqual([
-      'name',
-      'number',
-      'word',
-      'code',
-    ]);
-    await getButton(app, 'Back').click();
-    await expect(app.getByTestId('open-allowlist')).toContainText(
-      '2 people, 6 words',
-    );
-  });
+test('a work-profile app has its own row, count and rule', async ({
+  app,
+  checkScreen,
+  openApp,
+  simulator,
+}) => {
+  await openApp();
+  await simulator.postNotification(MAIL);
+  await simulator.postNotification({ ...MAIL, isWorkProfile: true });
+  await simulator.postNotification({ ...MAIL, isWorkProfile: true });
+  await app.getByTestId('open-rules').click();
+  await expect(app.getByTestId('rule-row')).toHaveText([
+    /Café Mail1 this week/,
+    /Café Mail \(work\)2 this week/,
+  ]);
 
-  test('keeps a rejected word in the field, and undoes a removal', async ({
-    app,
-  }) => {
-    const input = app.getByTestId('allowlist-keyword-input');
-    await input.pressSequentially('urgent\nURGENT\n');
-    await expect(app.getByText('Already on your list')).toBeVisible();
-    await expect(input).toHaveValue('URGENT');
-
-    await getButton(app, 'Remove urgent').click();
-    await expect(getButton(app, 'Remove urgent')).toBeHidden();
-    await getButton(app, 'Undo').click();
-    await expect(getButton(app, 'Remove urgent')).toBeVisible();
-  });
+  await app.getByTestId('rule-example.mail-allow').click();
+  await expect(app.getByTestId('rule-example.mail:work-allow')).toBeChecked();
+  await app.getByTestId('rule-example.mail:work-collect').click();
+  await expect(app.getByTestId('rule-example.mail-allow')).toBeChecked();
+  await expect
+    .poll(() => simulator.getActiveNotifications())
+    .toMatchObject([{ isWorkProfile: false }]);
+  await checkScreen('rules-work-profile');
 });

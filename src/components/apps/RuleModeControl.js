@@ -6,9 +6,14 @@ import { RULE_MODE_LABELS, RULE_MODES } from '../../domain/rules';
 import { selectRuleMode } from '../../store/selectors/rules';
 import SegmentedControl from '../controls/SegmentedControl';
 
-/** Shows the rule of `app`, `{packageName, appLabel, isWorkProfile}`, and saves a change at once. */
-const RuleModeControl = props => {
-  const { app = props } = props;
+const MODE_TONES = {
+  collect: 'collected',
+  allow: 'allowed',
+  follow: 'default',
+};
+
+/** Shows and sets the rule of `app`: `{packageName, appLabel, isWorkProfile}`. */
+const RuleModeControl = ({ app }) => {
   const dispatch = useDispatch();
   const selectedMode = useSelector(state => selectRuleMode(state, app));
   return (
@@ -17,6 +22,7 @@ const RuleModeControl = props => {
       options={RULE_MODES.map(mode => ({
         value: mode,
         label: RULE_MODE_LABELS[mode],
+        tone: MODE_TONES[mode],
         testID: `rule-${getAppId(app)}-${mode}`,
       }))}
       value={selectedMode}

@@ -3,8 +3,8 @@ import { memo, useState } from 'react';
 import IconButton from '../../components/controls/IconButton';
 import TextField from '../../components/forms/TextField';
 
-/** `onAdd(input)` returns an error message, or nothing when it added the input. */
-const AddField = ({ addLabel, onAdd, ...fieldProps }) => {
+/** `parseInput(input)` returns `{error}`, or the `{items}` to pass to `onAdd`. */
+const AddField = ({ addLabel, parseInput, onAdd, ...fieldProps }) => {
   const [input, setInput] = useState('');
   const [error, setError] = useState();
 
@@ -13,9 +13,12 @@ const AddField = ({ addLabel, onAdd, ...fieldProps }) => {
     setError(undefined);
   };
   const submitInput = () => {
-    const message = onAdd(input);
-    setError(message);
-    setInput(message ? input : '');
+    const result = parseInput(input);
+    setError(result.error);
+    if (result.items) {
+      onAdd(result.items);
+      setInput('');
+    }
   };
 
   return (

@@ -1,46 +1,66 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import AppText from '../../components/typography/AppText';
+import Icon from '../../components/typography/Icon';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import PanelIllustration from './PanelIllustration';
+import useTheme from '../../hooks/useTheme';
 
-/** The element `notice` takes the space of the illustration. */
-const OnboardingPanel = ({ panel, width, isCurrent, notice }) => {
+// On a shorter screen the icon would push the content out of view.
+const MIN_ICON_SCREEN_HEIGHT = 700;
+
+/** One page of the pager. `iconBackground` is a colour of the theme. */
+const OnboardingPanel = ({
+  icon,
+  iconBackground = 'primary',
+  title,
+  message,
+  width,
+  isCurrent,
+  children,
+}) => {
+  const { height } = useSafeAreaFrame();
+  const backgroundColor = useTheme().colors[iconBackground];
   const styles = useStyles();
   return (
-    <View aria-hidden={!isCurrent} style={[styles.panel, { width }]}>
-      <ScrollView
-        tabIndex={isCurrent ? 0 : -1}
-        contentContainerStyle={styles.content}
-      >
-        {!notice && <PanelIllustration panel={panel} />}
-        <AppText role="heading" variant="title" style={styles.title}>
-          {panel.title}
-        </AppText>
-        <AppText color="secondary" style={styles.message}>
-          {panel.message}
-        </AppText>
-        {notice}
+    <View
+      aria-hidden={!isCurrent}
+      inert={!isCurrent}
+      style={[styles.panel, { width }]}
+    >
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {height >= MIN_ICON_SCREEN_HEIGHT && (
+          <Icon
+            icon={icon}
+            color="onPrimary"
+            size={32}
+            style={[styles.icon, { backgroundColor }]}
+          />
+        )}
+        <View style={styles.heading}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText variant="label" color="secondary" style={styles.message}>
+            {message}
+          </AppText>
+        </View>
+        {children}
       </ScrollView>
     </View>
   );
 };
 
-const useStyles = createThemedStyles(({ spacing, typography }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   panel: { height: '100%' },
   content: {
-    flexGrow: 1,
-    justifyContent: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
   },
-  title: { textAlign: 'center' },
-  message: {
-    ...typography.label,
-    marginBottom: spacing.sm,
-    fontWeight: '400',
-    textAlign: 'center',
-  },
+  icon: { alignSelf: 'flex-start', padding: spacing.lg, borderRadius: 20 },
+  heading: { gap: spacing.sm, marginBottom: spacing.xs },
+  message: { fontWeight: '400' },
 }));
 
 export default memo(OnboardingPanel);

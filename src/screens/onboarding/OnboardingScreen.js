@@ -2,58 +2,51 @@ import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Button from '../../components/controls/Button';
-import Banner from '../../components/feedback/Banner';
+import SaveWarning from '../../components/feedback/SaveWarning';
 import SnackbarAnchor from '../../components/feedback/SnackbarAnchor';
 import createThemedStyles from '../../hooks/createThemedStyles';
+import AccessPanel from './AccessPanel';
+import AllowlistPanel from './AllowlistPanel';
+import CollectionPanel from './CollectionPanel';
 import OnboardingHeader from './OnboardingHeader';
-import OnboardingPanel from './OnboardingPanel';
 import PageDots from './PageDots';
-import { PANELS } from './panels';
 import useOnboarding from './useOnboarding';
 import usePager from './usePager';
 
-const LAST_PAGE_INDEX = PANELS.length - 1;
+const PAGE_COUNT = 3;
 
 const OnboardingScreen = () => {
   const styles = useStyles();
   const { needsAccess, isAccessRefused, openSettings, completeOnboarding } =
     useOnboarding();
-  const { pageIndex, pageWidth, showNextPage, scrollViewProps } = usePager();
+  const { pageIndex, isMeasured, getPageProps, showNextPage, scrollViewProps } =
+    usePager();
 
   const lastAction = needsAccess
     ? { label: 'Open notification access', onPress: openSettings }
     : { label: 'Get started', onPress: completeOnboarding };
   const action =
-    pageIndex === LAST_PAGE_INDEX
+    pageIndex === PAGE_COUNT - 1
       ? lastAction
       : { label: 'Next', onPress: showNextPage };
-  const retryBanner = isAccessRefused && (
-    <Banner
-      testID="access-retry-banner"
-      tone="warning"
-      title="Access was not granted"
-      message="Switch on Afterbell in the list. If its switch is greyed out, open Afterbell’s App info, tap the three dots and choose “Allow restricted settings” first."
-      actions={[{ label: 'Try again', onPress: openSettings }]}
-    />
-  );
 
   return (
     <SafeAreaView testID="onboarding" style={styles.screen}>
       <OnboardingHeader onSkip={completeOnboarding} />
+      <SaveWarning style={styles.warning} />
       <ScrollView {...scrollViewProps}>
-        {pageWidth > 0 &&
-          PANELS.map((panel, index) => (
-            <OnboardingPanel
-              key={panel.title}
-              panel={panel}
-              width={pageWidth}
-              isCurrent={index === pageIndex}
-              notice={index === LAST_PAGE_INDEX && retryBanner}
-            />
-          ))}
+        {isMeasured && <CollectionPanel {...getPageProps(0)} />}
+        {isMeasured && <AllowlistPanel {...getPageProps(1)} />}
+        {isMeasured && (
+          <AccessPanel
+            isAccessRefused={isAccessRefused}
+            onRetry={openSettings}
+            {...getPageProps(2)}
+          />
+        )}
       </ScrollView>
       <SnackbarAnchor style={styles.footer}>
-        <PageDots pageCount={PANELS.length} pageIndex={pageIndex} />
+        <PageDots pageCount={PAGE_COUNT} pageIndex={pageIndex} />
         <Button {...action} />
       </SnackbarAnchor>
     </SafeAreaView>
@@ -62,6 +55,7 @@ const OnboardingScreen = () => {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   screen: { flex: 1 },
+  warning: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   footer: { gap: spacing.lg, padding: spacing.lg },
 }));
 

@@ -16,7 +16,7 @@ export default function useOnboarding() {
   const [hasReturned, setHasReturned] = useState(false);
   const wasDenied = useRef(false);
 
-  // Android binds the listener after the grant, so `disconnected` counts too.
+  // Android binds the listener after the grant, so `disconnected` also means granted.
   useEffect(() => {
     if (accessStatus === 'denied') {
       wasDenied.current = true;

@@ -8,7 +8,11 @@ export default function usePager() {
 
   return {
     pageIndex,
-    pageWidth,
+    isMeasured: pageWidth > 0,
+    getPageProps: index => ({
+      width: pageWidth,
+      isCurrent: index === pageIndex,
+    }),
     showNextPage() {
       setPageIndex(pageIndex + 1);
       ref.current.scrollTo({ x: (pageIndex + 1) * pageWidth, animated: false });

@@ -4,28 +4,29 @@ import AppIcon from '../../components/apps/AppIcon';
 import RuleModeControl from '../../components/apps/RuleModeControl';
 import CardSlice from '../../components/layout/CardSlice';
 import AppText from '../../components/typography/AppText';
+import { formatAppLabel } from '../../domain/apps';
 import { formatNumber } from '../../domain/formatCount';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
-const RuleRow = ({ packageName, appLabel, mode, weekCount, isLast }) => {
+const RuleRow = ({ app, weekCount, isFirst, isLast }) => {
   const styles = useStyles();
   return (
-    <CardSlice isLast={isLast}>
+    <CardSlice isFirst={isFirst} isLast={isLast}>
       <View testID="rule-row" style={styles.row}>
         <View style={styles.app}>
-          <AppIcon packageName={packageName} appLabel={appLabel} size={30} />
+          <AppIcon
+            packageName={app.packageName}
+            appLabel={app.appLabel}
+            size={30}
+          />
           <AppText variant="strong" numberOfLines={2} style={styles.label}>
-            {appLabel}
+            {formatAppLabel(app)}
           </AppText>
           <AppText variant="caption" color="muted" style={styles.count}>
-            {formatNumber(weekCount)} this week
+            {weekCount > 0 ? formatNumber(weekCount) : 'None'} this week
           </AppText>
         </View>
-        <RuleModeControl
-          packageName={packageName}
-          appLabel={appLabel}
-          mode={mode}
-        />
+        <RuleModeControl app={app} />
       </View>
     </CardSlice>
   );

@@ -4,39 +4,50 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import EmptyState from '../../components/feedback/EmptyState';
 import SearchField from '../../components/forms/SearchField';
 import Screen from '../../components/layout/Screen';
+import { getAppId } from '../../domain/apps';
+import AllowlistLink from './AllowlistLink';
 import RuleRow from './RuleRow';
-import RulesHeader from './RulesHeader';
+import RulesFooter from './RulesFooter';
 import useRules from './useRules';
 
 const NO_APPS = {
   icon: SlidersHorizontal,
   title: 'No apps yet',
-  message: 'An app appears here after it sends its first notification.',
+  message:
+    'Apps appear here once they send a notification. Search to set a rule for any app now.',
 };
 const NO_MATCH = {
   icon: SearchX,
   title: 'No matching app',
-  message:
-    'Check the spelling. Only apps that have sent a notification are listed.',
+  message: 'Check the spelling, or try the name under the app’s icon.',
 };
 
 export default function RulesScreen() {
-  const { query, setQuery, visibleRules, hasRules } = useRules();
+  const { query, setQuery, isSearching, apps, weekCounts } = useRules();
   return (
     <Screen hasBackButton title="Rules">
       <SearchField
-        placeholder="Search apps"
+        placeholder="Search all apps"
         value={query}
         onChangeText={setQuery}
       />
       <FlashList
-        data={visibleRules}
-        keyExtractor={rule => rule.packageName}
-        renderItem={({ item, index }) => (
-          <RuleRow {...item} isLast={index === visibleRules.length - 1} />
+        key={isSearching}
+        data={apps}
+        keyExtractor={getAppId}
+        renderItem={({ item: app, index }) => (
+          <RuleRow
+            app={app}
+            weekCount={weekCounts.get(getAppId(app)) ?? 0}
+            isFirst={index === 0}
+            isLast={index === apps.length - 1}
+          />
         )}
-        ListHeaderComponent={<RulesHeader hasRows={visibleRules.length > 0} />}
-        ListEmptyComponent={<EmptyState {...(hasRules ? NO_MATCH : NO_APPS)} />}
+        ListHeaderComponent={isSearching ? null : <AllowlistLink />}
+        ListFooterComponent={apps.length > 0 ? <RulesFooter /> : null}
+        ListEmptyComponent={
+          <EmptyState {...(isSearching ? NO_MATCH : NO_APPS)} />
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}

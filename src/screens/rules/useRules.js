@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { foldQuery, foldText } from '../../domain/textSearch';
+import { searchApps, sortAppsByCount } from '../../domain/appList';
 import useNow from '../../hooks/useNow';
 import useReport from '../../hooks/useReport';
 import { selectAppsWithRules } from '../../store/selectors/rules';
@@ -9,23 +9,24 @@ const WEEK_DAY_COUNT = 7;
 
 export default function useRules() {
   const [query, setQuery] = useState('');
-  const rules = useSelector(selectAppsWithRules);
-  const { apps } = useReport(WEEK_DAY_COUNT, useNow());
-  const counts = useMemo(
-    () => new Map(apps.map(app => [app.packageName, app.count])),
-    [apps],
+  const appsWithRules = useSelector(selectAppsWithRules);
+  const installedApps = useSelector(state => state.device.installedApps);
+  const reportApps = useReport(WEEK_DAY_COUNT, useNow()).apps;
+  // Later counts do not change the order, so that no control moves during a tap.
+  const [initialReportApps] = useState(reportApps);
+  const isSearching = query.trim() !== '';
+
+  const apps = useMemo(
+    () =>
+      isSearching
+        ? searchApps([...installedApps, ...appsWithRules], query)
+        : sortAppsByCount(appsWithRules, initialReportApps),
+    [appsWithRules, initialReportApps, installedApps, isSearching, query],
   );
-  // The order is fixed on opening, so that no control moves under a finger.
-  const [initialCounts] = useState(counts);
+  const weekCounts = useMemo(
+    () => new Map(reportApps.map(app => [app.appId, app.count])),
+    [reportApps],
+  );
 
-  const visibleRules = useMemo(() => {
-    const foldedQuery = foldQuery(query);
-    const getRank = rule => initialCounts.get(rule.packageName) ?? 0;
-    return rules
-      .filter(rule => foldText(rule.appLabel).includes(foldedQuery))
-      .sort((a, b) => getRank(b) - getRank(a))
-      .map(rule => ({ ...rule, weekCount: counts.get(rule.packageName) ?? 0 }));
-  }, [counts, initialCounts, query, rules]);
-
-  return { query, setQuery, visibleRules, hasRules: rules.length > 0 };
+  return { query, setQuery, isSearching, apps, weekCounts };
 }

@@ -1,0 +1,45 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
+import { memo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import AllowlistRows from '../../components/allowlist/AllowlistRows';
+import PeoplePicker from '../../components/allowlist/PeoplePicker';
+import ListRow from '../../components/layout/ListRow';
+import AppText from '../../components/typography/AppText';
+import { formatPeople } from '../../domain/formatAllowlist';
+import OnboardingPanel from './OnboardingPanel';
+
+const AllowlistPanel = pageProps => {
+  const people = useSelector(state => state.allowlist.people);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <OnboardingPanel
+      icon={ShieldCheck}
+      iconBackground="allowedFill"
+      title="What should still reach you?"
+      message="These stay in your status bar. You can change them in Rules."
+      {...pageProps}
+    >
+      <AllowlistRows>
+        <ListRow
+          icon={Users}
+          title="People"
+          subtitle={
+            people.length > 0
+              ? formatPeople(people)
+              : 'Choose whose messages get through'
+          }
+          onPress={() => setIsPickerOpen(true)}
+          testID="open-people-picker"
+        />
+      </AllowlistRows>
+      <AppText variant="caption" color="muted">
+        Sounds, vibration, calls and alarms are left to your phone. For full
+        quiet, turn on Do Not Disturb too.
+      </AppText>
+      {isPickerOpen && <PeoplePicker onClose={() => setIsPickerOpen(false)} />}
+    </OnboardingPanel>
+  );
+};
+
+export default memo(AllowlistPanel);

@@ -1,0 +1,51 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { memo } from 'react';
+import OnboardingPanel from './OnboardingPanel';
+import SampleNotification from './SampleNotification';
+
+const COLLECTED = { label: 'Collected', tone: 'info' };
+const ALLOWED = { label: 'Allowed', tone: 'success' };
+
+const CollectionPanel = pageProps => (
+  <OnboardingPanel
+    icon={BellOff}
+    title="Clear your status bar"
+    message="With focus on, Afterbell collects notifications as they arrive. What cannot wait still comes through."
+    {...pageProps}
+  >
+    <SampleNotification
+      icon={Newspaper}
+      color="orange"
+      title="News"
+      text="Evening briefing"
+      status={COLLECTED}
+    />
+    <SampleNotification
+      icon={MessageCircle}
+      color="green"
+      title="Chat"
+      text="See you at the gate"
+      status={COLLECTED}
+    />
+    <SampleNotification
+      icon={Calendar}
+      color="violet"
+      title="Calendar"
+      text="Seminar in 10 min"
+      status={ALLOWED}
+    />
+    <SampleNotification
+      icon={Landmark}
+      color="primary"
+      title="Bank"
+      text="Your sign-in code"
+      status={ALLOWED}
+    />
+  </OnboardingPanel>
+);
+
+export default memo(CollectionPanel);
