@@ -48,13 +48,11 @@ function hasCode(text, tokens, findTerms) {
   // "Verification code 4821" outweighs a sender's name such as "Daily Deals".
   const isExplicit =
     codeTokens.some(token => token.shapeScore > WORD_SHAPE_SCORE) &&
-    (secrecy.length > 0 ||
-      code.some(term =>
-        isNear(text, term, authentication, PREPOSITION_DISTANCE),
-      ));
+    code.some(term => isNear(text, term, authentication, PREPOSITION_DISTANCE));
   return (
     isExplicit ||
-    !(isPromotion(text, findTerms) || findTerms('otherCode').length > 0)
+    (!isPromotion(text, findTerms) &&
+      (secrecy.length > 0 || findTerms('otherCode').length === 0))
   );
 }
 

@@ -56,7 +56,7 @@ function scorePosition(text, token, { code, copula, enter, label }) {
     return isLabelled ? -Infinity : -1;
   }
   if (LINE_START.test(prefix)) {
-    return VALUE_END.test(text.slice(token.end)) ? 3 : 1;
+    return VALUE_END.test(text.slice(token.end)) ? 4 : 1;
   }
   const isValue =
     VALUE_START.test(prefix) ||
