@@ -84,6 +84,12 @@ const REMINDERS = [
   { title: 'Medication', text: '1 tablet with water' },
 ].map(reminder => ({ ...reminder, category: 'reminder' }));
 
+const PAYMENTS = [
+  '12 EUR at Café Aalto',
+  '950 EUR at Student Housing',
+  '3 EUR at Tramline',
+].map(text => ({ key: 'payment', title: 'Card payment', text }));
+
 const APPROVAL = {
   title: 'Approve sign-in?',
   text: 'Campus VPN, from a laptop near you',
@@ -135,6 +141,7 @@ const DEFINITIONS = [
   ['Sign-in code', APPS.messages, createChatScript, CODE_SMS],
   ['Approval', APPS.authenticator, createPostScript, [APPROVAL]],
   ['Reminder', APPS.calendar, createPostScript, REMINDERS],
+  ['Card payment', APPS.bank, createPostScript, PAYMENTS],
   ['Delivery', APPS.parcel, createPostScript, [DELIVERY]],
   ['News', APPS.headlines, createPostScript, [NEWS]],
   ['Repeating alert', APPS.weather, createRepostScript, WARNING],

@@ -3,7 +3,7 @@ import { getPostOutcome } from '../browser/getPostOutcome';
 import usePhone from '../browser/usePhone';
 
 function describeOutcome({ action, reason, isRepost }, isActive) {
-  const cause = reason ? `: ${reason}` : '';
+  const cause = reason ? ` because ${reason}` : '';
   if (isRepost) {
     const location = isActive ? 'stays in' : 'is gone from';
     return `It repeats an earlier post, so it counts once. It ${location} the status bar.`;

@@ -1,5 +1,5 @@
 import { createPayload } from '../../dev/simulator/createPayload';
-import { DAY_MS } from '../../src/domain/durations';
+import { DAY_MS, HOUR_MS } from '../../src/domain/durations';
 import {
   createStoredValues,
   loadEntry,
@@ -119,8 +119,34 @@ it('applies retention in the daily job, with no foreground service', async () =>
   expect(nativeModules.RNBackgroundActions.start).not.toHaveBeenCalled();
 });
 
+it('displays a digest whose alarm is late before it replaces the trigger', async () => {
+  const { setDigestEnabled } = require('../../src/application/digest');
+  const { NotifeeApiModule } = nativeModules;
+  const { store } = loadEntry();
+  await sendEvent('posted', createPost('Gate changed to B4'));
+  await store.dispatch(setDigestEnabled(true));
+  await sendEvent('alarm');
+  const [notification, trigger] =
+    NotifeeApiModule.createTriggerNotification.mock.lastCall;
+  NotifeeApiModule.getTriggerNotifications.mockResolvedValueOnce([
+    { notification, trigger },
+  ]);
+
+  jest.setSystemTime(trigger.timestamp + HOUR_MS);
+  await sendEvent('posted', createPost('Parcel delivered'));
+
+  expect(
+    NotifeeApiModule.displayNotification.mock.calls
+      .flat()
+      .filter(({ id }) => id === 'digest'),
+  ).toMatchObject([{ body: expect.stringMatching(/^2 unread/) }]);
+  expect(
+    NotifeeApiModule.createTriggerNotification.mock.lastCall[1].timestamp,
+  ).toBe(trigger.timestamp + DAY_MS);
+});
+
 it("stops focus from the indicator's action while the app is closed", async () => {
-  const { STOP_FOCUS_ACTION } = require('../../src/domain/ownNotifications');
+  const { STOP_FOCUS_ACTION } = require('../../src/domain/focusNotifications');
   loadEntry();
   await sendNotificationEvent('ACTION_PRESS', {
     pressAction: { id: STOP_FOCUS_ACTION.id },

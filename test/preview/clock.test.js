@@ -75,4 +75,22 @@ test('pressing a notification removes it and launches the app', async () => {
   expect(getDisplayed()).toEqual([]);
   expect(appState.isForeground()).toBe(true);
   expect(await localNotifications.getInitialUrl()).toBe(DIGEST.url);
+  expect(await localNotifications.getInitialUrl()).toBeNull();
+});
+
+test('only an update of a displayed notification can be silent', async () => {
+  const handleDismissed = jest.fn();
+  const displaySilently = () =>
+    localNotifications.displayNotification(DIGEST, { isSilent: true });
+  localNotifications.onDismissed(handleDismissed);
+
+  await displaySilently();
+  await displaySilently();
+  expect(simulator.getOutputs().alerts).toHaveLength(1);
+
+  await simulator.dismissLocalNotification('digest');
+  expect(handleDismissed.mock.calls).toEqual([['digest']]);
+  expect(await localNotifications.isDisplayed('digest')).toBe(false);
+  await displaySilently();
+  expect(simulator.getOutputs().alerts).toHaveLength(2);
 });

@@ -98,3 +98,42 @@ test('a new process loses handlers and content intents', async () => {
   );
   expect(simulator.getActiveNotifications()).toEqual([]);
 });
+
+test('a content intent belongs to one version of a key', async () => {
+  const first = await simulator.postNotification({
+    key: 'a',
+    contentIntentAvailable: false,
+  });
+  const second = await simulator.postNotification({ key: 'a' });
+  const openSource = ({ packageName, key, postedAt }) =>
+    listener.openSource(packageName, key, postedAt);
+
+  expect(await openSource(first)).toBe('app');
+  expect(await openSource(second)).toBe('thread');
+});
+
+test.each([
+  [false, 'connected'],
+  [true, 'disconnected'],
+])(
+  'with the rebind fault %s, a rebind request leaves %s',
+  async (isEnabled, expectedStatus) => {
+    await simulator.setFault('listenerDisconnected', true);
+    await simulator.setFault('rebind', isEnabled);
+
+    await listener.requestRebind();
+
+    expect(await listener.getAccessStatus()).toBe(expectedStatus);
+  },
+);
+
+test('lists apps that have not posted, and an unknown app until its uninstall', async () => {
+  const app = { packageName: 'org.example.notes', appLabel: 'Notes' };
+  await simulator.postNotification(app);
+  expect(await listener.getInstalledApps()).toEqual(
+    expect.arrayContaining([APPS.authenticator, app]),
+  );
+
+  await simulator.uninstallApp(app.packageName);
+  expect(await listener.getInstalledApps()).not.toContainEqual(app);
+});

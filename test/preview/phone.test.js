@@ -1,5 +1,8 @@
 import { MAX_VALUE_BYTES } from '../../dev/fakes/storage';
 import { createSimulator } from '../../dev/simulator/createSimulator';
+import { flushPromises } from '../support/startApp';
+
+afterEach(() => jest.useRealTimers());
 
 test('storage counts UTF-8 bytes and rejects a whole oversized write', async () => {
   const { simulator, createServices } = createSimulator();
@@ -65,4 +68,45 @@ test('a prompt stays open until the permission is set', async () => {
 
   expect(await request).toBe('granted');
   expect(getPhoneState().requestedPermission).toBeNull();
+});
+
+test('a stalled write completes after the fault, unless its process has ended', async () => {
+  const { simulator, createServices } = createSimulator();
+  await simulator.setFault('storageStall', true);
+  createServices().storage.setMany({ a: '1' });
+  const { storage } = createServices();
+  const write = storage.setMany({ b: '2' });
+
+  await simulator.setFault('cancel', false);
+  await flushPromises();
+  expect(await storage.getAllKeys()).toEqual([]);
+  await simulator.setFault('storageStall', false);
+  await write;
+
+  expect(await storage.getAllKeys()).toEqual(['b']);
+});
+
+test('a slow fix takes 6 s and reports the position at its end', async () => {
+  jest.useFakeTimers();
+  const { simulator, createServices } = createSimulator();
+  const handlePosition = jest.fn();
+  await simulator.setFault('slowLocation', true);
+
+  createServices().location.getCurrentPosition().then(handlePosition);
+  await jest.advanceTimersByTimeAsync(5999);
+  await simulator.setLocation({ lat: 51.5, lon: -0.12 });
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(handlePosition.mock.calls).toEqual([[{ lat: 51.5, lon: -0.12 }]]);
+});
+
+test('a snapshot that lacks a fault gets its default', () => {
+  const { simulator } = createSimulator({
+    snapshot: { faults: { cancel: true } },
+  });
+
+  expect(simulator.getSnapshot().faults).toMatchObject({
+    cancel: true,
+    alarm: false,
+  });
 });
