@@ -1,13 +1,14 @@
+import { formatAppLabel } from '../domain/apps';
 import { formatRecordCount, getRecordNoun } from '../domain/inbox/recordCounts';
+import { formatClipboardText } from '../domain/inbox/recordText';
 import {
   recordsDeleted,
   recordsMarked,
   recordsRestored,
 } from '../store/notificationsSlice';
-import { selectInboxGroups } from '../store/selectors/inbox';
-import { getInboxIndex } from '../store/selectors/inboxIndex';
 import { deletionAnnounced, snackbarShown } from '../store/snackbarSlice';
 import { openRecordSource } from './capture/openRecordSource';
+import { addPeople, removePerson } from './rules';
 
 const getIds = records => records.map(record => record.id);
 
@@ -15,9 +16,32 @@ export const markRecords = (records, isRead) =>
   recordsMarked({ ids: getIds(records), isRead });
 
 /** Marks the row read and resolves to `thread`, `app` or `unavailable`. */
-export const openRow = row => dispatch => {
+export const openRow = row => async dispatch => {
   dispatch(markRecords(row.unreadRecords, true));
-  return dispatch(openRecordSource(row.record));
+  const result = await dispatch(openRecordSource(row.record));
+  if (result === 'unavailable') {
+    const message = `${formatAppLabel(row.record)} could not be opened`;
+    dispatch(snackbarShown({ message }));
+  }
+  return result;
+};
+
+export const copyRowText =
+  (row, isSearch) =>
+  (dispatch, getState, { clipboard }) => {
+    clipboard.copyText(formatClipboardText(row, isSearch));
+    dispatch(snackbarShown({ message: 'Text copied' }));
+  };
+
+/** Adds `person` to the allowlist, and offers Undo. */
+export const allowSender = person => dispatch => {
+  dispatch(
+    snackbarShown({
+      message: `${person.displayName} will always get through`,
+      undoAction: removePerson(person),
+    }),
+  );
+  return dispatch(addPeople([person]));
 };
 
 /** Marks `unreadRecords` read, and offers Undo. */
@@ -43,17 +67,5 @@ export const deleteRecords = records => dispatch => {
       count: records.length,
       undoAction: recordsRestored(records),
     }),
-  );
-};
-
-export const deleteRow = id => (dispatch, getState) => {
-  const row = getInboxIndex(getState().notifications).rowsById.get(id);
-  return row && dispatch(deleteRecords(row.records));
-};
-
-export const clearApp = appId => (dispatch, getState) => {
-  const group = selectInboxGroups(getState()).find(({ id }) => id === appId);
-  return (
-    group && dispatch(deleteRecords(group.rows.flatMap(row => row.records)))
   );
 };

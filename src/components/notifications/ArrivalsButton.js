@@ -5,14 +5,14 @@ import createThemedStyles from '../../hooks/createThemedStyles';
 import Button from '../controls/Button';
 import FadeInView from '../layout/FadeInView';
 
-/** Floats over a list that is holding back `arrivalCount` arrivals. */
-const ArrivalsButton = ({ arrivalCount, onPress }) => {
+/** Floats over a list in which `rowCount` rows have deferred records. */
+const ArrivalsButton = ({ rowCount, onPress }) => {
   const styles = useStyles();
   return (
     <FadeInView distance={-12} aria-live="polite" style={styles.container}>
       <Button
         icon={ArrowUp}
-        label={`${formatNumber(arrivalCount)} just arrived`}
+        label={`${formatNumber(rowCount)} just arrived`}
         onPress={onPress}
         style={styles.button}
       />

@@ -1,83 +1,71 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useRef } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { buildRowItems } from '../../domain/inbox/listItems';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useNow from '../../hooks/useNow';
-import CardSlice from '../layout/CardSlice';
 import ArrivalsButton from './ArrivalsButton';
-import GestureHint from './GestureHint';
+import ListCell from './ListCell';
 import NotificationRow from './NotificationRow';
 import RowMenu from './RowMenu';
-import useHeldGroups from './useHeldGroups';
-import useLineWidthEm from './useLineWidthEm';
-import useRowActions from './useRowActions';
+import SectionItem from './SectionItem';
+import useListItems from './useListItems';
+import useListScroll from './useListScroll';
 
-// Anchoring would follow a group that an arrival moves to the top.
+// Anchoring would follow a card that a new record moves to the top.
 const NO_SCROLL_ANCHOR = { disabled: true };
+const NO_WORDS = [];
 
 const getItemKey = item => item.key;
 const getItemType = item => item.type;
 
 /**
- * Lists the rows of `groups`. `buildItems(groups, maxRowCount)` returns the list
- * items, and `renderGroupItem(item)` draws those that are not rows.
+ * Lists `sections`. `list` and `actions` come from `useListState` and
+ * `useListActions`, and `sectionComponents` is passed to `SectionItem`.
  */
 const NotificationList = ({
-  groups: liveGroups,
-  filterKey,
-  buildItems = buildRowItems,
-  renderGroupItem,
-  foldedQuery = '',
-  isUnreadOnly = false,
+  list,
+  actions,
+  sections,
+  sectionComponents,
+  words = NO_WORDS,
   showsSender = false,
   header,
+  footer,
   emptyState,
   rowTestID,
 }) => {
   const styles = useStyles();
-  const listRef = useRef(null);
   const now = useNow();
-  const lineWidthEm = useLineWidthEm();
-  const { actions, expansions, menuRow } = useRowActions(isUnreadOnly);
-  const {
-    groups,
-    arrivalCount,
-    maxRowCount,
-    showArrivals,
-    touchProps,
-    scrollProps,
-  } = useHeldGroups(listRef, liveGroups, filterKey);
-  const items = useMemo(
-    () => buildItems(groups, maxRowCount),
-    [buildItems, groups, maxRowCount],
-  );
-  useScrollToTop(listRef);
+  const { items, hasNextPage, loadNextPage } = useListItems(sections, list);
+  const { scrollToTop, touchProps, onScroll } = useListScroll(list, items);
+  const { expansionsById, menuRow } = list;
+  const rowProps = { actions, now, words, showsSender };
 
   const renderItem = ({ item }) => (
-    <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
+    <ListCell item={item} transition={list.transition}>
       {item.type === 'row' ? (
         <NotificationRow
+          {...rowProps}
           row={item.row}
-          actions={actions}
-          expansion={expansions.get(item.row.key)}
-          now={now}
-          foldedQuery={foldedQuery}
-          lineWidthEm={lineWidthEm}
-          showsSender={showsSender}
+          isRemoved={item.isRemoved}
+          expansion={expansionsById.get(item.row.id)}
           testID={rowTestID}
         />
       ) : (
-        renderGroupItem(item)
+        <SectionItem
+          type={item.type}
+          section={item.section}
+          actions={actions}
+          components={sectionComponents}
+        />
       )}
-    </CardSlice>
+    </ListCell>
   );
 
   return (
     <View style={styles.container} {...touchProps}>
       <FlashList
-        ref={listRef}
+        ref={list.listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
@@ -85,17 +73,27 @@ const NotificationList = ({
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={items.length > 0 ? <GestureHint /> : null}
+        ListFooterComponent={items.length > 0 && !hasNextPage ? footer : null}
+        onScroll={onScroll}
+        onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        {...scrollProps}
       />
-      {arrivalCount > 0 && (
-        <ArrivalsButton arrivalCount={arrivalCount} onPress={showArrivals} />
+      {list.deferredRowCount > 0 && (
+        <ArrivalsButton
+          rowCount={list.deferredRowCount}
+          onPress={scrollToTop}
+        />
       )}
-      {menuRow && <RowMenu row={menuRow} actions={actions} />}
+      {menuRow && (
+        <RowMenu
+          {...rowProps}
+          row={menuRow}
+          isExpanded={Boolean(expansionsById.get(menuRow.id))}
+        />
+      )}
     </View>
   );
 };

@@ -1,83 +1,31 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
-import { isRecordTruncated } from '../../domain/inbox/rowText';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import Touchable from '../controls/Touchable';
-import getReadToggle from './getReadToggle';
-import RowAvatar from './RowAvatar';
-import RowDetails from './RowDetails';
-import RowLinks from './RowLinks';
-import RowSummary from './RowSummary';
+import CollapsedRow from './CollapsedRow';
+import ExpandedRow from './ExpandedRow';
+import RowMenuButton from './RowMenuButton';
 import SwipeableRow from './SwipeableRow';
 
-/** `actions` and `expansion` come from `useRowActions`. */
+/** The row that the Inbox and Texts share. It is collapsed without `expansion`. */
 const NotificationRow = ({
-  row,
-  actions,
-  expansion,
-  now,
-  foldedQuery,
-  lineWidthEm,
   showsSender,
+  isRemoved,
   testID,
+  ...contentProps
 }) => {
-  const styles = useStyles();
-  const isExpanded = Boolean(expansion);
-  const hasLinks =
-    isExpanded ||
-    row.earlierCount > 0 ||
-    isRecordTruncated(row.record, lineWidthEm);
+  const { row, actions, expansion } = contentProps;
+  const Content = expansion ? ExpandedRow : CollapsedRow;
   return (
-    <SwipeableRow row={row} actions={actions}>
+    <SwipeableRow row={row} actions={actions} isRemoved={isRemoved}>
       <View testID={testID}>
-        <Touchable
-          component={Pressable}
-          accessibilityHint={`Opens ${row.record.appLabel}`}
-          accessibilityActions={[
-            { name: 'toggleRead', label: getReadToggle(row).label },
-            { name: 'deleteRow', label: 'Delete' },
-          ]}
-          onAccessibilityAction={event =>
-            actions[event.nativeEvent.actionName](row)
-          }
-          onPress={() => actions.openRow(row)}
-          onLongPress={() => actions.showMenu(row)}
-          style={styles.row}
-        >
-          <RowAvatar record={row.record} showsSender={showsSender} />
-          <View style={styles.body}>
-            <RowSummary
-              row={row}
-              now={now}
-              foldedQuery={foldedQuery}
-              isExpanded={isExpanded}
-            />
-            <RowDetails
-              row={row}
-              expansion={expansion}
-              now={now}
-              foldedQuery={foldedQuery}
-            />
-          </View>
-        </Touchable>
-        {hasLinks && (
-          <RowLinks row={row} expansion={expansion} actions={actions} />
-        )}
+        <Content {...contentProps} />
+        <RowMenuButton
+          row={row}
+          showsSender={showsSender}
+          onPress={actions.setMenuRow}
+        />
       </View>
     </SwipeableRow>
   );
 };
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  body: { flex: 1 },
-}));
 
 export default memo(NotificationRow);

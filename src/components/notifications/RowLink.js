@@ -5,8 +5,12 @@ import Touchable from '../controls/Touchable';
 import AppText from '../typography/AppText';
 import Icon from '../typography/Icon';
 
-const RowLink = ({ label, icon, ...touchableProps }) => (
-  <Touchable component={Pressable} style={useStyles().link} {...touchableProps}>
+const RowLink = ({ label, icon, style, ...touchableProps }) => (
+  <Touchable
+    component={Pressable}
+    style={[useStyles().link, style]}
+    {...touchableProps}
+  >
     <AppText variant="captionStrong" color="link">
       {label}
     </AppText>
@@ -18,9 +22,9 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
-    paddingTop: spacing.xs,
-    paddingEnd: spacing.md,
+    gap: spacing.xs,
+    minHeight: 44,
+    paddingEnd: spacing.lg,
   },
 }));
 

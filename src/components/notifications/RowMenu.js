@@ -1,44 +1,29 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Trash from 'lucide-react-native/icons/trash';
-import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import { memo } from 'react';
-import { getRecordTitle } from '../../domain/inbox/rowText';
+import { formatAppLabel } from '../../domain/apps';
+import {
+  formatDayAndTime,
+  getRecordTitle,
+} from '../../domain/inbox/recordText';
+import useIs24Hour from '../../hooks/useIs24Hour';
 import Menu from '../overlays/Menu';
-import getReadToggle from './getReadToggle';
+import AppRuleSection from './AppRuleSection';
 import RowAvatar from './RowAvatar';
+import useRowMenuItems from './useRowMenuItems';
 
-const RowMenu = ({ row, actions }) => {
+const RowMenu = ({ row, actions, words, isExpanded, now, showsSender }) => {
   const { record } = row;
-  const readToggle = getReadToggle(row);
+  const time = formatDayAndTime(record.postedAt, now, useIs24Hour());
+  const items = useRowMenuItems({ row, actions, words, isExpanded });
   return (
     <Menu
       title={getRecordTitle(record)}
-      leading={<RowAvatar record={record} />}
-      onClose={actions.closeMenu}
-      items={[
-        {
-          icon: ExternalLink,
-          title: `Open in ${record.appLabel}`,
-          onPress: () => actions.openRow(row),
-        },
-        {
-          icon: UnfoldVertical,
-          title: 'Show full text',
-          onPress: () => actions.expandRow(row),
-        },
-        {
-          icon: readToggle.icon,
-          title: readToggle.label,
-          onPress: () => actions.toggleRead(row),
-        },
-        {
-          icon: Trash,
-          title: 'Delete',
-          color: 'error',
-          onPress: () => actions.deleteRow(row),
-        },
-      ]}
-    />
+      subtitle={`${formatAppLabel(record)} · ${time}`}
+      leading={<RowAvatar row={row} showsSender={showsSender} />}
+      items={items}
+      onClose={() => actions.setMenuRow(null)}
+    >
+      <AppRuleSection app={record} />
+    </Menu>
   );
 };
 

@@ -9,24 +9,32 @@ import SwipeAction, { SWIPE_ACTION_WIDTH } from './SwipeAction';
 
 const SPRING = { mass: 0.5, energyThreshold: 1e-4 };
 
-/** A swipe to the left deletes `row`, and one to the right inverts its read mark. */
-const SwipeableRow = ({ row, actions, children }) => {
+/** A swipe to the left deletes `row`, and one to the right inverts its read state. */
+const SwipeableRow = ({ row, actions, isRemoved, children }) => {
   const styles = useStyles();
   const swipeableRef = useRef(null);
-  // Most rows are never swiped, so the panels' icons mount on the first drag.
-  const [wasDragged, setWasDragged] = useState(false);
+  // A swipe applies to the row as it was when the drag started. Most rows are
+  // never dragged, so the panels' icons also wait for this.
+  const [draggedRow, setDraggedRow] = useState(null);
 
-  // The list recycles this component for other rows.
+  // A deleted row stays open while it collapses, and the list then recycles it.
   useLayoutEffect(() => {
-    swipeableRef.current.reset();
-  }, [row.key]);
+    if (!isRemoved) {
+      swipeableRef.current.reset();
+    }
+  }, [isRemoved, row.id]);
 
   const applySwipe = direction => {
-    swipeableRef.current.close();
     if (direction === SwipeDirection.LEFT) {
-      actions.deleteRow(row);
+      actions.deleteRow(draggedRow);
     } else {
-      actions.toggleRead(row);
+      actions.toggleRead(draggedRow);
+    }
+    if (
+      direction !== SwipeDirection.LEFT ||
+      row.records.length !== draggedRow.records.length
+    ) {
+      swipeableRef.current.close();
     }
   };
 
@@ -36,12 +44,12 @@ const SwipeableRow = ({ row, actions, children }) => {
       animationOptions={SPRING}
       overshootLeft={false}
       rightThreshold={SWIPE_ACTION_WIDTH}
-      onSwipeableOpenStartDrag={() => setWasDragged(true)}
+      onSwipeableOpenStartDrag={() => setDraggedRow(row)}
       onSwipeableOpen={applySwipe}
       renderLeftActions={progress => (
         <SwipeAction
           progress={progress}
-          hasContent={wasDragged}
+          hasContent={draggedRow !== null}
           {...getReadToggle(row)}
           style={styles.readAction}
         />
@@ -49,7 +57,7 @@ const SwipeableRow = ({ row, actions, children }) => {
       renderRightActions={progress => (
         <SwipeAction
           progress={progress}
-          hasContent={wasDragged}
+          hasContent={draggedRow !== null}
           icon={Trash}
           label="Delete"
           style={styles.deleteAction}

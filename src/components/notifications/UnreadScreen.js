@@ -1,25 +1,23 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatNumber } from '../../domain/formatCount';
 import Button from '../controls/Button';
 import Screen from '../layout/Screen';
 
-/** A `Screen` whose header has the unread count and "Mark all read". */
+/** A `Screen` whose header has "Mark all read". */
 const UnreadScreen = ({
-  unreadCount,
+  hasUnreadRows,
   onMarkAllRead,
   markAllReadTestID,
   ...screenProps
 }) => (
   <Screen
-    subtitle={`${formatNumber(unreadCount)} unread`}
     actions={
       <Button
         variant="link"
         icon={CheckCheck}
         label="Mark all read"
-        disabled={unreadCount === 0}
+        disabled={!hasUnreadRows}
         testID={markAllReadTestID}
         onPress={onMarkAllRead}
         style={styles.button}

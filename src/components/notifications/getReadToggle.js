@@ -1,9 +1,9 @@
-import Mail from 'lucide-react-native/icons/mail';
-import MailOpen from 'lucide-react-native/icons/mail-open';
+import Check from 'lucide-react-native/icons/check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 
-/** Returns the icon and label of the action that inverts a row's read mark. */
+/** Returns the icon and label of the action that inverts a row's read state. */
 export default function getReadToggle({ isUnread }) {
   return isUnread
-    ? { icon: MailOpen, label: 'Mark read' }
-    : { icon: Mail, label: 'Mark unread' };
+    ? { icon: Check, label: 'Mark read' }
+    : { icon: CircleDot, label: 'Mark unread' };
 }

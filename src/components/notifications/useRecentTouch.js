@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
-// A gesture that takes over cancels the touch, so this must outlast a swipe.
+// A native gesture cancels the touch, so this must exceed a swipe's duration.
 const TOUCH_TIMEOUT_MS = 1500;
 
 /** Tracks whether the view that takes `touchProps` is being or was just touched. */
@@ -9,25 +9,28 @@ export default function useRecentTouch() {
   const timeoutId = useRef(null);
   useEffect(() => () => clearTimeout(timeoutId.current), []);
 
-  const clearTouch = () => setIsTouched(false);
+  const handlers = useMemo(() => {
+    const clearTouch = () => setIsTouched(false);
 
-  function startTouch() {
-    clearTimeout(timeoutId.current);
-    setIsTouched(true);
-  }
+    function startTouch() {
+      clearTimeout(timeoutId.current);
+      setIsTouched(true);
+    }
 
-  function endTouch() {
-    clearTimeout(timeoutId.current);
-    timeoutId.current = setTimeout(clearTouch, TOUCH_TIMEOUT_MS);
-  }
+    function endTouch() {
+      clearTimeout(timeoutId.current);
+      timeoutId.current = setTimeout(clearTouch, TOUCH_TIMEOUT_MS);
+    }
 
-  return {
-    isTouched,
-    clearTouch,
-    touchProps: {
-      onTouchStart: startTouch,
-      onTouchEnd: endTouch,
-      onTouchCancel: endTouch,
-    },
-  };
+    return {
+      clearTouch,
+      touchProps: {
+        onTouchStart: startTouch,
+        onTouchEnd: endTouch,
+        onTouchCancel: endTouch,
+      },
+    };
+  }, []);
+
+  return { isTouched, ...handlers };
 }

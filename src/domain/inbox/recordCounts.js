@@ -1,4 +1,4 @@
-import { formatCount } from '../formatCount';
+import { formatCount, formatNumber } from '../formatCount';
 
 /** Returns the singular noun that the screens use for `records`. */
 export const getRecordNoun = records =>
@@ -7,3 +7,13 @@ export const getRecordNoun = records =>
 /** Returns "2 messages" or "1 notification". */
 export const formatRecordCount = records =>
   formatCount(records.length, getRecordNoun(records));
+
+export const formatMatchCount = count => formatCount(count, 'match', 'matches');
+
+/** Returns "3 matches", "3 unread" or "All read" for a `ListGroup`. */
+export function formatGroupCount({ matchCount, unreadCount }) {
+  if (matchCount !== undefined) {
+    return formatMatchCount(matchCount);
+  }
+  return unreadCount > 0 ? `${formatNumber(unreadCount)} unread` : 'All read';
+}

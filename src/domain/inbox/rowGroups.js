@@ -60,10 +60,7 @@ export function updateGroups(groups, removedRows, addedRows, getGroupId) {
   }
   const changedGroups = Array.from(changesById, ([id, changes]) => {
     const group = groups.find(other => other.id === id) ?? EMPTY_GROUP;
-    const updated = updateGroup(id, group, changes);
-    const { packageName, appLabel } = updated.rows[0]?.record ?? {};
-    const unreadCount = updated.unreadRows.length;
-    return { ...updated, packageName, appLabel, unreadCount };
+    return updateGroup(id, group, changes);
   });
   return updateSortedArray(
     groups,

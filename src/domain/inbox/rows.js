@@ -13,6 +13,9 @@ import { updateSortedArray } from '../updateSortedArray';
  * @property {boolean} isUnread
  * @property {boolean} hasContact Any sender is a saved contact.
  * @property {boolean} isGroupChat
+ * @property {import('../types').NotificationRecord[]} [pinnedRecords] On a
+ *   pinned row, the records that were unread; see `createListGroups`.
+ * @property {true} [hasDeferredRecords]
  */
 
 const NO_ITEMS = [];
@@ -59,8 +62,6 @@ function extendRow(id, sequence, base, addedRecords) {
   const unreadRecords = insertRecords(base.unreadRecords, addedUnreadRecords);
   return {
     id,
-    key: id,
-    earlierCount: records.length - 1,
     sequence,
     record: records[records.length - 1],
     records,
@@ -100,3 +101,10 @@ export function updateRow(row, removedRecords, addedRecords) {
 /** Orders rows newest first. */
 export const compareRows = (a, b) =>
   b.record.postedAt - a.record.postedAt || b.sequence - a.sequence;
+
+/** Returns the records that `row` presents as new, also once it is pinned. */
+export const getNewRecords = row => row.pinnedRecords ?? row.unreadRecords;
+
+export const getRecords = rows => rows.flatMap(row => row.records);
+
+export const getUnreadRecords = rows => rows.flatMap(row => row.unreadRecords);

@@ -1,44 +1,53 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { View } from 'react-native';
-import IconButton from '../../components/controls/IconButton';
+import Button from '../../components/controls/Button';
 import Touchable from '../../components/controls/Touchable';
-import Pill from '../../components/feedback/Pill';
 import AppText from '../../components/typography/AppText';
 import Icon from '../../components/typography/Icon';
-import { formatNumber } from '../../domain/formatCount';
+import { formatAppLabel } from '../../domain/apps';
+import { formatGroupCount } from '../../domain/inbox/recordCounts';
+import { getGroupApp } from '../../domain/inbox/rowGroups';
 import createThemedStyles from '../../hooks/createThemedStyles';
+import GroupMenuButton from './GroupMenuButton';
 
-const GroupHeader = ({ group, isCollapsed, onChangeLayout, onShowMenu }) => {
+/** The first line of an app's card. Pressing its label collapses the card. */
+const GroupHeader = ({ section, actions }) => {
   const styles = useStyles();
-  const { packageName, appLabel, unreadCount } = group;
+  const { group } = section;
+  const appLabel = formatAppLabel(getGroupApp(group));
+  const isCollapsed = section.rowLimit === 0;
   return (
     <View style={styles.header}>
       <Touchable
         testID="inbox-group"
         aria-expanded={!isCollapsed}
         onPress={() =>
-          onChangeLayout(packageName, isCollapsed ? null : 'collapsed')
+          actions.setRowLimit(section, isCollapsed ? undefined : 0)
         }
         style={styles.toggle}
       >
         <AppText variant="strong" numberOfLines={1} style={styles.label}>
           {appLabel}
         </AppText>
-        {unreadCount > 0 && <Pill label={`${formatNumber(unreadCount)} new`} />}
-        <Icon
-          icon={isCollapsed ? ChevronDown : ChevronUp}
-          style={styles.chevron}
-        />
+        <AppText variant="caption" color="muted">
+          {formatGroupCount(group)}
+        </AppText>
+        {isCollapsed && <Icon icon={ChevronDown} size={16} />}
       </Touchable>
-      <IconButton
-        icon={EllipsisVertical}
-        size={20}
-        label={`Actions for ${appLabel}`}
-        onPress={() => onShowMenu(packageName)}
-      />
+      {group.newRows.length > 0 && group.matchCount === undefined && (
+        <Button
+          variant="link"
+          icon={Check}
+          label="Done"
+          aria-label={`Done with ${appLabel}`}
+          testID={`inbox-done-${group.id}`}
+          onPress={() => actions.markRowsRead(group.newRows)}
+          style={styles.doneButton}
+        />
+      )}
+      <GroupMenuButton group={group} actions={actions} />
     </View>
   );
 };
@@ -48,12 +57,15 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   toggle: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
     paddingStart: spacing.lg,
+    paddingVertical: spacing.xs,
   },
-  label: { flexShrink: 1 },
-  chevron: { marginStart: 'auto' },
+  label: { maxWidth: '100%' },
+  doneButton: { gap: spacing.xs, paddingEnd: spacing.xs },
 }));
 
 export default memo(GroupHeader);

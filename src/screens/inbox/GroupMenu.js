@@ -1,42 +1,45 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import { useDispatch } from 'react-redux';
-import { clearApp } from '../../application/inbox';
-import AppIcon from '../../components/apps/AppIcon';
+import AppRuleSection from '../../components/notifications/AppRuleSection';
+import RowAvatar from '../../components/notifications/RowAvatar';
 import Menu from '../../components/overlays/Menu';
-import { formatCount, formatNumber } from '../../domain/formatCount';
-import { rowsMarked } from '../../store/notificationsSlice';
+import { formatAppLabel } from '../../domain/apps';
+import {
+  formatGroupCount,
+  formatRecordCount,
+} from '../../domain/inbox/recordCounts';
+import { getGroupApp } from '../../domain/inbox/rowGroups';
+import { getRecords, getUnreadRecords } from '../../domain/inbox/rows';
 
-/** Acts on all rows of `group`, whatever the filters show. */
-const GroupMenu = ({ group, onClose }) => {
-  const dispatch = useDispatch();
-  const { packageName, appLabel, rows, unreadCount } = group;
+/** Acts on the rows of `group`, which `isFiltered` if they are not all of the app's. */
+const GroupMenu = ({ group, isFiltered, actions }) => {
+  const app = getGroupApp(group);
+  const unreadRecords = getUnreadRecords(group.newRows);
   return (
     <Menu
-      title={appLabel}
-      subtitle={`${formatNumber(unreadCount)} unread`}
-      leading={<AppIcon packageName={packageName} appLabel={appLabel} />}
-      onClose={onClose}
+      title={formatAppLabel(app)}
+      subtitle={formatGroupCount(group)}
+      leading={<RowAvatar row={group.rows[0]} />}
+      onClose={() => actions.setMenuGroup(null)}
       items={[
-        {
+        unreadRecords.length > 0 && {
           icon: CheckCheck,
-          title: 'Mark app read',
-          disabled: unreadCount === 0,
-          onPress: () =>
-            dispatch(
-              rowsMarked({ keys: rows.map(row => row.key), isRead: true }),
-            ),
+          title: isFiltered ? 'Mark these read' : 'Mark app read',
+          subtitle: formatRecordCount(unreadRecords),
+          onPress: () => actions.markRowsRead(group.newRows),
         },
         {
           icon: Trash,
-          title: 'Clear app',
-          subtitle: `Deletes ${formatCount(rows.length, 'notification')}`,
+          title: isFiltered ? 'Clear these' : 'Clear app',
+          subtitle: `Deletes ${formatRecordCount(getRecords(group.rows))}`,
           color: 'error',
-          onPress: () => dispatch(clearApp(packageName)),
+          onPress: () => actions.deleteRows(group.rows),
         },
-      ]}
-    />
+      ].filter(Boolean)}
+    >
+      <AppRuleSection app={app} />
+    </Menu>
   );
 };
 

@@ -4,11 +4,12 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
 import EmptyState from '../../components/feedback/EmptyState';
+import { SEARCH_SCOPE_MESSAGE } from './SearchScopeNote';
 
 const NO_MATCH = {
   icon: SearchX,
   title: 'No matches',
-  message: 'Try another word, or clear the filters.',
+  message: SEARCH_SCOPE_MESSAGE,
 };
 const NO_UNREAD = {
   icon: CheckCheck,
@@ -16,7 +17,7 @@ const NO_UNREAD = {
   message: 'Clear the filters to see what you have already read.',
 };
 
-const InboxEmptyState = ({ isInboxEmpty, isSearching, onClearFilters }) => {
+const InboxEmptyState = ({ isInboxEmpty, isSearch, onClearFilters }) => {
   const navigation = useNavigation();
   return isInboxEmpty ? (
     <EmptyState
@@ -33,7 +34,7 @@ const InboxEmptyState = ({ isInboxEmpty, isSearching, onClearFilters }) => {
     />
   ) : (
     <EmptyState
-      {...(isSearching ? NO_MATCH : NO_UNREAD)}
+      {...(isSearch ? NO_MATCH : NO_UNREAD)}
       actions={[
         {
           label: 'Clear filters',

@@ -2,38 +2,34 @@ import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import Chip from '../../components/controls/Chip';
 import SearchField from '../../components/forms/SearchField';
-import { memoizeByReference } from '../../domain/memoizeByReference';
-import { foldText } from '../../domain/textSearch';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import AppChip from './AppChip';
-import useSearchWarmUp from './useSearchWarmUp';
+import useAppChips from './useAppChips';
 
-const ALL_APPS = { packageName: null, appLabel: 'All apps' };
-
-// Alphabetical, so that an arrival does not reorder the chips.
-const getSortKey = memoizeByReference(group =>
-  foldText(`${group.appLabel} ${group.packageName}`),
-);
-const compareLabels = (a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1);
-
-const InboxFilters = ({ groups, filters, onChange }) => {
+const InboxFilters = ({
+  filters,
+  groups,
+  selectedGroup,
+  onChange,
+  onSearchFocus,
+}) => {
   const styles = useStyles();
-  const warmUpSearch = useSearchWarmUp();
-  const apps = [ALL_APPS, ...[...groups].sort(compareLabels)];
+  const chips = useAppChips(groups, selectedGroup);
   return (
     <View>
       <SearchField
         testID="inbox-search"
         placeholder="Search notifications"
         value={filters.query}
-        onFocus={warmUpSearch}
+        onFocus={onSearchFocus}
         onChangeText={query => onChange({ query })}
       />
       <ScrollView
+        key={filters.resetKey}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
+        style={styles.scrollView}
         contentContainerStyle={[styles.chips, styles.content]}
       >
         <Chip
@@ -43,12 +39,11 @@ const InboxFilters = ({ groups, filters, onChange }) => {
           onPress={() => onChange({ isUnreadOnly: !filters.isUnreadOnly })}
         />
         <View role="radiogroup" aria-label="App" style={styles.chips}>
-          {apps.map(({ packageName, appLabel }) => (
+          {chips.map(chip => (
             <AppChip
-              key={packageName}
-              packageName={packageName}
-              appLabel={appLabel}
-              isSelected={packageName === filters.packageName}
+              key={chip.appId}
+              {...chip}
+              isSelected={chip.appId === filters.appId}
               onChange={onChange}
             />
           ))}
@@ -59,11 +54,7 @@ const InboxFilters = ({ groups, filters, onChange }) => {
 };
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  scroller: {
-    marginHorizontal: -spacing.lg,
-    marginTop: spacing.xs,
-    marginBottom: -spacing.sm,
-  },
+  scrollView: { marginHorizontal: -spacing.lg, marginVertical: spacing.xs },
   content: { paddingHorizontal: spacing.lg },
   chips: { flexDirection: 'row', gap: spacing.sm },
 }));

@@ -1,63 +1,60 @@
 import { memo } from 'react';
-import Button from '../../components/controls/Button';
+import GestureHint from '../../components/notifications/GestureHint';
 import NotificationList from '../../components/notifications/NotificationList';
 import UnreadScreen from '../../components/notifications/UnreadScreen';
-import { formatNumber } from '../../domain/formatCount';
+import CaughtUp from './CaughtUp';
+import EarlierHeader from './EarlierHeader';
 import GroupHeader from './GroupHeader';
 import GroupMenu from './GroupMenu';
 import InboxEmptyState from './InboxEmptyState';
 import InboxFilters from './InboxFilters';
+import SearchScopeNote from './SearchScopeNote';
 import useInbox from './useInbox';
+
+const SECTION_COMPONENTS = {
+  app: GroupHeader,
+  caughtUp: CaughtUp,
+  earlierApp: EarlierHeader,
+};
 
 const InboxScreen = () => {
   const inbox = useInbox();
-  const isInboxEmpty = inbox.allGroups.length === 0;
-
-  const renderGroupItem = ({ type, group, isCollapsed, hiddenCount }) =>
-    type === 'header' ? (
-      <GroupHeader
-        group={group}
-        isCollapsed={isCollapsed}
-        onChangeLayout={inbox.setGroupLayout}
-        onShowMenu={inbox.showMenu}
-      />
-    ) : (
-      <Button
-        variant="link"
-        label={`Show ${formatNumber(hiddenCount)} more`}
-        accessibilityHint={`From ${group.appLabel}`}
-        onPress={() => inbox.setGroupLayout(group.packageName, 'full')}
-      />
-    );
-
+  const { list, actions } = inbox.listProps;
   return (
     <UnreadScreen
       title="Inbox"
-      unreadCount={inbox.unreadCount}
+      subtitle={inbox.subtitle}
+      hasUnreadRows={inbox.hasUnreadRows}
       onMarkAllRead={inbox.markAllRead}
       markAllReadTestID="inbox-mark-all-read"
     >
-      {!isInboxEmpty && (
-        <InboxFilters
-          groups={inbox.allGroups}
-          filters={inbox.filters}
-          onChange={inbox.changeFilters}
-        />
-      )}
       <NotificationList
         {...inbox.listProps}
-        renderGroupItem={renderGroupItem}
+        sectionComponents={SECTION_COMPONENTS}
         rowTestID="inbox-row"
+        header={
+          inbox.isEmpty ? null : (
+            <>
+              <InboxFilters {...inbox.filterProps} />
+              {inbox.hasNewRows && <GestureHint />}
+            </>
+          )
+        }
+        footer={inbox.isSearch ? <SearchScopeNote /> : null}
         emptyState={
           <InboxEmptyState
-            isInboxEmpty={isInboxEmpty}
-            isSearching={inbox.listProps.foldedQuery !== ''}
+            isInboxEmpty={inbox.isEmpty}
+            isSearch={inbox.isSearch}
             onClearFilters={inbox.clearFilters}
           />
         }
       />
-      {inbox.menuGroup && (
-        <GroupMenu group={inbox.menuGroup} onClose={inbox.closeMenu} />
+      {list.menuGroup && (
+        <GroupMenu
+          group={list.menuGroup}
+          isFiltered={inbox.isSearch || inbox.filterProps.filters.isUnreadOnly}
+          actions={actions}
+        />
       )}
     </UnreadScreen>
   );

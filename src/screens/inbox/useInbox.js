@@ -1,81 +1,79 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { buildGroupItems } from '../../domain/inbox/listItems';
-import { foldQuery } from '../../domain/textSearch';
-import { allRowsRead } from '../../store/notificationsSlice';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import useListActions from '../../components/notifications/useListActions';
+import useListState from '../../components/notifications/useListState';
+import { formatAppLabel } from '../../domain/apps';
+import { formatNumber } from '../../domain/formatCount';
 import {
-  selectInboxGroups,
-  selectUnreadCount,
-} from '../../store/selectors/inbox';
-import { filterGroups } from '../../store/selectors/inboxSearch';
+  createCatchUpSections,
+  createFilteredSections,
+} from '../../domain/inbox/inboxSections';
+import { sumCounts } from '../../domain/inbox/listGroups';
+import { formatMatchCount } from '../../domain/inbox/recordCounts';
+import { getAppGroupId, getGroupApp } from '../../domain/inbox/rowGroups';
+import { selectUnreadCount } from '../../store/selectors/inbox';
+import { filterGroups } from '../../store/selectors/inboxFilters';
+import useInboxFilters from './useInboxFilters';
+import useSearchQuery from './useSearchQuery';
 
-const NO_FILTERS = { query: '', packageName: null, isUnreadOnly: false };
-const NO_LAYOUTS = new Map();
+function formatSubtitle({ groups, isSearch, selectedGroup, unreadCount }) {
+  const count = isSearch
+    ? formatMatchCount(sumCounts(groups, group => group.matchCount))
+    : `${formatNumber(selectedGroup?.unreadCount ?? unreadCount)} unread`;
+  return selectedGroup
+    ? `${count} in ${formatAppLabel(getGroupApp(selectedGroup))}`
+    : count;
+}
 
 export default function useInbox() {
-  const dispatch = useDispatch();
-  const allGroups = useSelector(selectInboxGroups);
+  const { filters, changeFilters, clearFilters } = useInboxFilters();
+  const { appId, isUnreadOnly } = filters;
+  const { words, startWarmUp } = useSearchQuery(filters.query);
+  const isSearch = words.length > 0;
+  const list = useListState(getAppGroupId, filters);
+  const actions = useListActions(list, isSearch);
   const unreadCount = useSelector(selectUnreadCount);
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const [layoutsByPackage, setLayoutsByPackage] = useState(NO_LAYOUTS);
-  const [menuPackageName, setMenuPackageName] = useState(null);
+  const { deletedRows, pinnedRecordsById } = list;
+  const isEmpty = list.groups.length === 0;
 
-  const { packageName, isUnreadOnly } = filters;
-  const foldedQuery = foldQuery(filters.query);
-  const findGroup = name => allGroups.find(group => group.packageName === name);
-
-  // An app's chip goes with its last row.
-  if (filters.packageName !== null && !findGroup(filters.packageName)) {
-    setFilters({ ...filters, packageName: null });
+  // Reset `filters.appId` when no group has that app.
+  const selectedGroup = list.groups.find(group => group.id === appId);
+  if (appId !== null && !selectedGroup) {
+    changeFilters({ appId: null });
   }
 
+  const matchingGroups = useMemo(
+    () => filterGroups(list.groups, { words, isUnreadOnly, pinnedRecordsById }),
+    [isUnreadOnly, list.groups, pinnedRecordsById, words],
+  );
   const groups = useMemo(
-    () => filterGroups(allGroups, { packageName, isUnreadOnly, foldedQuery }),
-    [allGroups, foldedQuery, isUnreadOnly, packageName],
+    () => matchingGroups.filter(group => appId === null || group.id === appId),
+    [appId, matchingGroups],
   );
-
-  const defaultLayout =
-    foldedQuery === '' && packageName === null ? 'preview' : 'full';
-  const buildItems = useCallback(
-    (shownGroups, maxRowCount) =>
-      buildGroupItems(
-        shownGroups,
-        maxRowCount,
-        name => layoutsByPackage.get(name) ?? defaultLayout,
-      ),
-    [defaultLayout, layoutsByPackage],
-  );
-
-  // Layouts reset, so that no match is inside a collapsed group.
-  const changeFilters = useCallback(changes => {
-    setFilters(previous => ({ ...previous, ...changes }));
-    setLayoutsByPackage(NO_LAYOUTS);
-  }, []);
-
-  /** A `layout` of null restores the default. */
-  const setGroupLayout = useCallback(
-    (name, layout) =>
-      setLayoutsByPackage(previous => new Map(previous).set(name, layout)),
-    [],
+  const sections = useMemo(
+    () =>
+      isSearch || isEmpty || appId !== null
+        ? createFilteredSections(groups, deletedRows)
+        : createCatchUpSections(groups, deletedRows),
+    [appId, deletedRows, groups, isEmpty, isSearch],
   );
 
   return {
-    allGroups,
-    unreadCount,
-    filters,
-    listProps: {
-      groups,
-      buildItems,
-      foldedQuery,
-      isUnreadOnly,
-      filterKey: filters,
+    isEmpty,
+    isSearch,
+    subtitle: formatSubtitle({ groups, isSearch, selectedGroup, unreadCount }),
+    hasUnreadRows: groups.some(group => group.unreadCount > 0),
+    hasNewRows: list.groups.some(group => group.newRows.length > 0),
+    listProps: { list, actions, sections, words },
+    filterProps: {
+      filters,
+      groups: matchingGroups,
+      selectedGroup,
+      onChange: changeFilters,
+      onSearchFocus: startWarmUp,
     },
-    menuGroup: findGroup(menuPackageName),
-    changeFilters,
-    clearFilters: () => changeFilters(NO_FILTERS),
-    setGroupLayout,
-    showMenu: setMenuPackageName,
-    closeMenu: () => setMenuPackageName(null),
-    markAllRead: () => dispatch(allRowsRead()),
+    clearFilters,
+    markAllRead: () =>
+      actions.markRowsRead(groups.flatMap(group => group.newRows)),
   };
 }

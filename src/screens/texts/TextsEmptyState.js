@@ -1,10 +1,11 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { dispatchAndLogFailure } from '../../application/logFailure';
 import { setRuleMode } from '../../application/rules';
 import EmptyState from '../../components/feedback/EmptyState';
-import { selectRule } from '../../store/selectors/rules';
+import { describeTextCollection } from '../../domain/inbox/describeTextCollection';
+import useEffectiveFocus from '../../hooks/useEffectiveFocus';
+import { selectRuleMode } from '../../store/selectors/rules';
 
 const TITLES = {
   contacts: 'No texts from contacts',
@@ -14,32 +15,22 @@ const TITLES = {
 const TextsEmptyState = ({ segment }) => {
   const dispatch = useDispatch();
   const smsApp = useSelector(state => state.device.defaultSmsApp);
-  const isCollected = useSelector(
-    state => selectRule(state, smsApp?.packageName)?.mode === 'collect',
-  );
-  const advice = isCollected
-    ? `${smsApp.appLabel} is set to Collect, so new texts will be sorted as they arrive.`
-    : 'Turn on Collect All, or set your messaging app to Collect.';
-  const actions =
-    smsApp && !isCollected
-      ? [
-          {
-            label: `Set ${smsApp.appLabel} to Collect`,
-            onPress: () =>
-              dispatchAndLogFailure(
-                dispatch,
-                'setRuleMode',
-                setRuleMode(smsApp, 'collect'),
-              ),
-          },
-        ]
-      : [];
+  const { message, canSetRule } = describeTextCollection({
+    accessStatus: useSelector(state => state.device.accessStatus),
+    focusMode: useEffectiveFocus().focus.mode,
+    appLabel: smsApp?.appLabel ?? null,
+    ruleMode: useSelector(state => smsApp && selectRuleMode(state, smsApp)),
+  });
+  const collectAction = canSetRule && {
+    label: `Set ${smsApp.appLabel} to Collect`,
+    onPress: () => dispatch(setRuleMode(smsApp, 'collect')),
+  };
   return (
     <EmptyState
       icon={MessageSquareText}
       title={TITLES[segment]}
-      message={`Only collected messages appear here. ${advice}`}
-      actions={actions}
+      message={`Only collected messages appear here. ${message}`}
+      actions={collectAction ? [collectAction] : []}
     />
   );
 };

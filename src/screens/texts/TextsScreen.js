@@ -7,33 +7,24 @@ import ContactsBanner from './ContactsBanner';
 import TextsEmptyState from './TextsEmptyState';
 import useTexts from './useTexts';
 
-const createOption = (value, name, count) => ({
-  value,
-  label: `${name} · ${formatNumber(count)}`,
-  testID: `texts-${value}`,
-});
-
 const TextsScreen = () => {
   const texts = useTexts();
   return (
     <UnreadScreen
       title="Texts"
-      unreadCount={texts.unreadCount}
+      subtitle={`${formatNumber(texts.unreadCount)} unread`}
+      hasUnreadRows={texts.unreadCount > 0}
       onMarkAllRead={texts.markAllRead}
       markAllReadTestID="texts-mark-all-read"
     >
       <SegmentedControl
         label="Sender"
-        options={[
-          createOption('contacts', 'Contacts', texts.contactCount),
-          createOption('unknown', 'Unknown', texts.unknownCount),
-        ]}
+        options={texts.segmentOptions}
         value={texts.segment}
         onChange={texts.selectSegment}
       />
       <NotificationList
-        groups={texts.groups}
-        filterKey={texts.segment}
+        {...texts.listProps}
         showsSender
         rowTestID="text-row"
         header={

@@ -1,0 +1,37 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo } from 'react';
+import { Pressable } from 'react-native-gesture-handler';
+import { getRecordTitle } from '../../domain/inbox/recordText';
+import createThemedStyles from '../../hooks/createThemedStyles';
+import Touchable from '../controls/Touchable';
+import Icon from '../typography/Icon';
+import RowAvatar from './RowAvatar';
+import { ROW_PADDING, TEXT_INSET } from './rowMetrics';
+
+/** A row's avatar, which opens its menu. */
+const RowMenuButton = ({ row, showsSender, onPress }) => (
+  <Touchable
+    component={Pressable}
+    aria-label={`Menu for ${getRecordTitle(row.record)}`}
+    testID="row-menu-button"
+    onPress={() => onPress(row)}
+    style={useStyles().button}
+  >
+    <RowAvatar row={row} showsSender={showsSender} />
+    <Icon icon={Ellipsis} size={15} />
+  </Touchable>
+);
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  button: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    alignItems: 'center',
+    width: TEXT_INSET,
+    paddingTop: ROW_PADDING + 1,
+    paddingStart: spacing.xs,
+  },
+}));
+
+export default memo(RowMenuButton);

@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { createListGroupsSelector } from '../../store/selectors/listGroups';
+
+// Android's double-tap timeout. It exceeds the duration of the animation.
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+const INITIAL_STATE = {
+  pinnedRecordsById: new Map(),
+  expansionsById: new Map(),
+  rowLimitsBySection: new Map(),
+  deletedRows: [],
+  pageCount: 1,
+  menuRow: null,
+  menuGroup: null,
+  // `{rowId}` while removed items, and the row `rowId`, animate their heights.
+  transition: null,
+};
+
+/**
+ * Holds the state of a `NotificationList` whose rows are grouped by `getGroupId`.
+ * It resets when `filterKey` changes and when the user leaves the screen.
+ */
+export default function useListState(getGroupId, filterKey) {
+  const listRef = useRef(null);
+  const isFocused = useIsFocused();
+  const resetKey = useMemo(
+    () => ({ filterKey, isFocused }),
+    [filterKey, isFocused],
+  );
+  const [state, setState] = useState({ ...INITIAL_STATE, resetKey });
+  if (state.resetKey !== resetKey) {
+    setState({ ...INITIAL_STATE, resetKey });
+  }
+
+  const updateState = useCallback(
+    getChanges =>
+      setState(previous => ({ ...previous, ...getChanges(previous) })),
+    [],
+  );
+
+  useEffect(() => {
+    if (state.transition === null) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      () => updateState(() => ({ transition: null })),
+      DOUBLE_TAP_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [state.transition, updateState]);
+
+  const [selectListGroups] = useState(() =>
+    createListGroupsSelector(getGroupId),
+  );
+  const listGroups = useSelector(storeState =>
+    selectListGroups(storeState, state.pinnedRecordsById),
+  );
+
+  return { ...state, ...listGroups, listRef, updateState };
+}

@@ -1,0 +1,144 @@
+import { formatNumber } from '../formatCount';
+import { estimateLineCount } from './estimateLineCount';
+import { getExcerpt } from './getExcerpt';
+import {
+  findNewestTextRecord,
+  getRecordPrefix,
+  getRecordTitle,
+  joinPrefix,
+  splitSubject,
+} from './recordText';
+import { getNewRecords } from './rows';
+
+/**
+ * One text of a collapsed row.
+ *
+ * @typedef {object} PreviewText
+ * @property {string} key
+ * @property {'title'|'subject'|'body'|'subText'} kind
+ * @property {?string} prefix
+ * @property {string} text
+ * @property {number} [lineLimit] Absent on an excerpt, whose match must show.
+ * @property {boolean} isShortened `text` is not the whole text.
+ * @property {number} [postedAt] A time to show below the text.
+ */
+
+const MAX_MESSAGE_COUNT = 3;
+const MAX_MATCH_COUNT = 20;
+const LINE_LIMIT = 2;
+// More than `LINE_LIMIT` lines hold on a tablet. It bounds the cost of layout.
+const MAX_TEXT_LENGTH = 400;
+// The width of a bold title relative to body text, plus the unread dot.
+const TITLE_WIDTH_FACTOR = 1.2;
+
+// Widths in em, without digits. `new` and `read` match, so a pinned row does not rewrap.
+const TOGGLE_WIDTHS = { new: 4.6, read: 4.6, earlier: 5.6, matches: 6.5 };
+const DIGIT_WIDTH = 0.5;
+const UNLABELLED_TOGGLE = { label: null, widthEm: 2.6 };
+
+function createText(kind, wholeText, lineLimit, words, prefix = null) {
+  const excerpt = getExcerpt(wholeText, words);
+  if (excerpt !== null) {
+    const isShortened = excerpt !== wholeText.replace(/\s+/g, ' ');
+    return { kind, prefix, text: excerpt, isShortened };
+  }
+  return {
+    kind,
+    prefix,
+    text: wholeText.slice(0, MAX_TEXT_LENGTH).replace(/\s*\n\s*/g, '\n'),
+    lineLimit,
+    isShortened: wholeText.length > MAX_TEXT_LENGTH,
+  };
+}
+
+// A mail's or a message's `subText` usually repeats the name of the account.
+const isSubTextShown = ({ subText, category, isMessage }, words) =>
+  Boolean(subText) &&
+  ((category !== 'email' && !isMessage) || getExcerpt(subText, words) !== null);
+
+function createRecordTexts(record, row, words, isDated) {
+  const prefix = getRecordPrefix(record, row);
+  const { subject, body } = splitSubject(record);
+  return [
+    subject && createText('subject', subject, 1, words),
+    (body || prefix) &&
+      createText('body', body, subject ? 1 : LINE_LIMIT, words, prefix),
+    isSubTextShown(record, words) &&
+      createText('subText', record.subText, 1, words),
+  ]
+    .filter(Boolean)
+    .map((text, index, texts) => ({
+      ...text,
+      key: `${record.id}:${text.kind}`,
+      ...(isDated &&
+        index === texts.length - 1 && { postedAt: record.postedAt }),
+    }));
+}
+
+/** Returns the records that a collapsed row shows when there is no search. */
+function getPreviewRecords(row) {
+  const newRecords = getNewRecords(row);
+  if (row.record.isMessage && newRecords.some(record => record.text !== '')) {
+    return newRecords.slice(-MAX_MESSAGE_COUNT);
+  }
+  return [findNewestTextRecord(row)];
+}
+
+const createToggle = (count, noun) => ({
+  label: `${formatNumber(count)} ${noun}`,
+  widthEm: TOGGLE_WIDTHS[noun] + DIGIT_WIDTH * formatNumber(count).length,
+});
+
+function createCountToggle(row, isSearch) {
+  const recordCount = row.records.length;
+  if (isSearch) {
+    return recordCount > MAX_MATCH_COUNT
+      ? createToggle(recordCount, 'matches')
+      : null;
+  }
+  const newCount = getNewRecords(row).length;
+  if (newCount > 1) {
+    return createToggle(newCount, row.isUnread ? 'new' : 'read');
+  }
+  if (recordCount === 1) {
+    return null;
+  }
+  return newCount === 0
+    ? createToggle(recordCount - 1, 'earlier')
+    : UNLABELLED_TOGGLE;
+}
+
+const mayBeTruncated = ({ prefix, text, lineLimit, isShortened }, widthEm) =>
+  isShortened ||
+  estimateLineCount(joinPrefix(prefix, text), widthEm) > lineLimit;
+
+/**
+ * Returns what a collapsed row shows. With search `words`, `row` must hold only
+ * its matching records. `toggle` is null if expanding would show nothing more.
+ *
+ * @returns {{title: PreviewText, texts: PreviewText[], toggle: ?object}}
+ */
+export function createRowPreview(row, words, lineWidthEm) {
+  const isSearch = words.length > 0;
+  const records = isSearch
+    ? row.records.slice(-MAX_MATCH_COUNT).reverse()
+    : getPreviewRecords(row);
+  const isDated = isSearch && records.length > 1;
+  const title = createText(
+    'title',
+    getRecordTitle(row.record),
+    LINE_LIMIT,
+    words,
+  );
+  const texts = records.flatMap(record =>
+    createRecordTexts(record, row, words, isDated),
+  );
+  const hasHiddenText = () =>
+    records.some(record => record.subText && !isSubTextShown(record, words)) ||
+    mayBeTruncated(title, lineWidthEm / TITLE_WIDTH_FACTOR) ||
+    texts.some(text => mayBeTruncated(text, lineWidthEm));
+  const toggle =
+    createCountToggle(row, isSearch) ??
+    (hasHiddenText() ? UNLABELLED_TOGGLE : null);
+  return { title, texts, toggle };
+}

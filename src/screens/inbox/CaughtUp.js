@@ -1,0 +1,19 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import EmptyState from '../../components/feedback/EmptyState';
+import FadeInView from '../../components/layout/FadeInView';
+import useNextScheduleText from '../../hooks/useNextScheduleText';
+
+const CaughtUp = () => (
+  <FadeInView distance={12}>
+    <EmptyState
+      testID="inbox-caught-up"
+      icon={Check}
+      tone="success"
+      title="All caught up"
+      message={useNextScheduleText() ?? 'Nothing unread is waiting.'}
+    />
+  </FadeInView>
+);
+
+export default memo(CaughtUp);
