@@ -22,10 +22,11 @@ const DAY_COUNT = 62;
 const UNREAD_SPAN_MS = 6 * HOUR_MS;
 const RANDOM_SEED = 7;
 const TOP_APP_DAILY_COUNT = 34;
-const RANK_DECAY = 0.63;
-const DAILY_GROWTH_INTO_PAST = 0.006;
+const COUNT_RATIO_PER_RANK = 0.63;
+// Older days have more posts, so that Reports shows a downward trend.
+const COUNT_INCREASE_PER_DAY_OF_AGE = 0.006;
 
-/** The owner's habit: Collect All at work, with an hour of Hide All. */
+/** Returns Collect All in working hours, with one hour of Hide All. */
 function getFocusMode(time) {
   const hour = getHours(time);
   if (isWeekend(time)) {
@@ -41,10 +42,10 @@ const isOfficeHour = time =>
   !isWeekend(time) && getHours(time) >= 8 && getHours(time) < 18;
 
 function pickPostTimes(random, appRank, now) {
-  const meanCount = TOP_APP_DAILY_COUNT * RANK_DECAY ** appRank;
+  const meanCount = TOP_APP_DAILY_COUNT * COUNT_RATIO_PER_RANK ** appRank;
   return Array.from({ length: DAY_COUNT }).flatMap((_, dayCount) => {
     const factor =
-      0.75 + random.getFloat() / 2 + dayCount * DAILY_GROWTH_INTO_PAST;
+      0.75 + random.getFloat() / 2 + dayCount * COUNT_INCREASE_PER_DAY_OF_AGE;
     return Array.from({ length: Math.round(meanCount * factor) }, () =>
       pickTimeOfDay(random, now, dayCount),
     );

@@ -3,7 +3,7 @@ import { createDataset, createRecord } from '../datasetItems';
 import { createDemoEvents } from './createDemoEvents';
 import { createDemoMeetUps } from './createDemoMeetUps';
 import { READ_CHAT_SCRIPT } from './readChatScript';
-import { READ_NOTICE_SCRIPT } from './readNoticeScript';
+import { READ_NOTIFICATION_SCRIPT } from './readNotificationScript';
 import { UNREAD_SCRIPT } from './unreadScript';
 
 const RULE_MODES = new Map([
@@ -17,14 +17,20 @@ export function createDemoHistory(now) {
   const createRecords = (script, isRead) =>
     script
       .flatMap(createFields => createFields(now))
-      .map(fields => createRecord({ ...fields, isRead }));
+      .map(fields => ({
+        ...createRecord({ ...fields, isRead }),
+        ...(fields.category && { category: fields.category }),
+      }));
 
   return {
     ...createDataset({
       apps: DAILY_APPS,
       ruleModes: RULE_MODES,
       records: [
-        ...createRecords([...READ_CHAT_SCRIPT, ...READ_NOTICE_SCRIPT], true),
+        ...createRecords(
+          [...READ_CHAT_SCRIPT, ...READ_NOTIFICATION_SCRIPT],
+          true,
+        ),
         ...createRecords(UNREAD_SCRIPT, false),
       ],
       events: createDemoEvents(RULE_MODES, now),

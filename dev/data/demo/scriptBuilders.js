@@ -2,6 +2,7 @@ import { parse } from 'date-fns/parse';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/durations';
+import { APPS } from '../apps';
 import { getConversationKey } from '../datasetItems';
 
 const MESSAGE_INTERVAL_MS = 50 * SECOND_MS;
@@ -26,8 +27,19 @@ export const subtractDays = (dayCount, timeOfDay) => now =>
 
 // Each builder below returns a function from `now` to the fields of records.
 
-export const defineNotice = (app, getTime, title, text) => now =>
+export const defineNotification = (app, getTime, title, text) => now =>
   [{ app, title, text, postedAt: getTime(now) }];
+
+export const defineMail = (getTime, senderName, subject, body) => now =>
+  [
+    {
+      app: APPS.postbox,
+      category: 'email',
+      title: senderName,
+      text: `${subject}\n${body}`,
+      postedAt: getTime(now),
+    },
+  ];
 
 /** `messages` are `[senderName, text]`; the last is sent at `getTime(now)`. */
 export const defineGroupChat = (app, getTime, title, messages) => now =>

@@ -3,36 +3,37 @@ import { createPhoneNumber } from '../contacts';
 import {
   defineChat,
   defineGroupChat,
-  defineNotice,
+  defineMail,
+  defineNotification,
   subtractMinutes,
 } from './scriptBuilders';
 
-const { chatter, headlines, messages, postbox, teamroom } = APPS;
+const { chatter, headlines, messages, teamroom } = APPS;
 
 /** The last few hours, which the phone's owner has not read yet. */
 export const UNREAD_SCRIPT = [
   defineChat(chatter, subtractMinutes(2), 'Mira', [
     'The Tallinn ferry is booked! 🎉',
-    'Boarding closes 30 minutes before it leaves',
+    'Boarding closes 30 minutes early',
     'They moved us to gate B4',
-    'See you at the gate. I have the tickets, so just bring your passport.',
+    'Just bring your passport',
   ]),
   defineGroupChat(chatter, subtractMinutes(18), 'Choir', [
-    ['Aino Korhonen', 'The hall is taken until half past six next week.'],
-    ['Élodie Marchand', 'Could we start an hour later, then?'],
+    ['Aino Korhonen', 'The hall is taken at six'],
+    ['Élodie Marchand', 'An hour later, then?'],
     ['Omar', '7 pm works for me'],
   ]),
   defineGroupChat(chatter, subtractMinutes(41), 'Study group', [
-    ['Ines Varga', 'Has anyone solved exercise 4? My variance is negative 😅'],
-    ['Tomas Lind', 'Let’s go through it over lunch at Kappeli'],
+    ['Ines Varga', 'Who solved exercise 4? 😅'],
+    ['Tomas Lind', 'Over lunch?'],
   ]),
   defineChat(chatter, subtractMinutes(74), 'Mum', [
     'The parcel arrived, thank you ❤️',
-    'Dad has already eaten half of the liquorice',
+    'Dad ate half the liquorice',
   ]),
   defineGroupChat(chatter, subtractMinutes(109), 'Flat 4B', [
-    ['Jonas Weber', 'We are out of coffee filters'],
-    ['Sanna', 'I’ll get some. Sauna turn is at eight, by the way'],
+    ['Jonas Weber', 'We are out of coffee'],
+    ['Sanna', 'I’ll get some'],
   ]),
   defineChat(chatter, subtractMinutes(152), 'Ben Okafor', [
     'New routes at the climbing hall. Shall we try them next week?',
@@ -47,41 +48,41 @@ export const UNREAD_SCRIPT = [
     'Дякую! Your lecture notes saved me.',
   ]),
 
-  defineNotice(
-    postbox,
+  defineMail(
     subtractMinutes(7),
     'Dana Reyes',
-    'Thesis seminar: we moved to room 412. Bring the signed form.\nYou are second to present, so plan for twenty minutes and ten for questions.\nSend me the slides the evening before.',
+    'Thesis seminar',
+    'We moved to room 412. Bring the signed form.\nYou are second to present, so plan for twenty minutes and ten for questions.\nSend me the slides the evening before.',
   ),
-  defineNotice(
-    postbox,
+  defineMail(
     subtractMinutes(58),
     'Henrik Aalto',
-    'Lease draft for review. The rent stays the same, and the bike cellar is now included.',
+    'Lease draft for review',
+    'The rent stays the same, and the bike cellar is now included.',
   ),
-  defineNotice(
-    postbox,
+  defineMail(
     subtractMinutes(126),
     'City Library',
-    'Your reserved book is ready to pick up',
+    'Your reserved book is ready',
+    'Pick it up at Oodi within a week.',
   ),
-  defineNotice(
-    postbox,
+  defineMail(
     subtractMinutes(171),
     'Gulf Ferries',
-    'Booking 7KQ2 is confirmed: Helsinki to Tallinn, 2 passengers',
+    'Booking 7KQ2 is confirmed',
+    'Helsinki to Tallinn, 2 passengers',
   ),
-  defineNotice(
-    postbox,
+  defineMail(
     subtractMinutes(244),
     'Student Services',
-    'Course registration closes in five days',
+    'Course registration',
+    'It closes in five days.',
   ),
-  defineNotice(
-    postbox,
+  defineMail(
     subtractMinutes(352),
     'Kulma Cinema',
-    'This week: three silent films with a live piano',
+    'This week',
+    'Three silent films with a live piano',
   ),
 
   defineGroupChat(teamroom, subtractMinutes(26), '#transit-survey', [
@@ -91,13 +92,13 @@ export const UNREAD_SCRIPT = [
   defineChat(teamroom, subtractMinutes(88), 'Amara Diallo', [
     'No rush, but I left two comments on your methods section.',
   ]),
-  defineNotice(
+  defineNotification(
     teamroom,
     subtractMinutes(138),
     'Task assigned to you',
     'Check the postcode column for duplicates',
   ),
-  defineNotice(
+  defineNotification(
     teamroom,
     subtractMinutes(229),
     'Review moved',
@@ -114,13 +115,13 @@ export const UNREAD_SCRIPT = [
     'Reminder: dental check-up next week at 08:40. Reply C to cancel.',
   ]),
 
-  defineNotice(
+  defineNotification(
     headlines,
     subtractMinutes(49),
     'Local',
     'The new harbour tram line opens two months early',
   ),
-  defineNotice(
+  defineNotification(
     headlines,
     subtractMinutes(213),
     'Science',

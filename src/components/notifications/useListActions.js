@@ -53,10 +53,10 @@ function createActions({ dispatch, listRef, updateState, isSearch }) {
 
   return {
     async openRow(row) {
-      const time = performance.now();
+      const time = Date.now();
       if (
         lastOpened?.id === row.id &&
-        time - lastOpened.time < DOUBLE_TAP_TIMEOUT_MS
+        Math.abs(time - lastOpened.time) < DOUBLE_TAP_TIMEOUT_MS
       ) {
         return;
       }

@@ -1,20 +1,22 @@
 import { APPS } from '../apps';
-import { defineNotice, subtractDays } from './scriptBuilders';
+import { defineMail, defineNotification, subtractDays } from './scriptBuilders';
 
-// Each row is [days ago, time of day, title, text].
-const NOTICES_BY_APP = {
-  postbox: [
-    [1, '09:12', 'Dana Reyes', 'Chapter 3 reads much better now'],
-    [2, '14:40', 'Spoke & Chain', 'We have your bike. Expect it in two days.'],
-    [4, '08:05', 'Payroll', 'Your payslip is available'],
-    [6, '16:22', 'Climbing Club', 'Your ten-visit card has two visits left'],
-    [8, '10:47', 'Henrik Aalto', 'The plumber will look at the tap tomorrow'],
-    [11, '13:30', 'Student Services', 'Your grade for Statistics II: 4 of 5'],
-    [14, '09:58', 'Dana Reyes', 'Comments on chapter 3, mostly small ones'],
-    [18, '19:15', 'Kulma Cinema', 'Your tickets: row 5, seats 8 and 9'],
-    [23, '11:02', 'City Library', 'You are number 6 in the queue'],
-    [27, '15:44', 'Amara Diallo', 'Welcome to the transit survey team'],
-  ],
+// Each tuple is [days ago, time of day, sender, subject, body].
+const MAILS = [
+  [1, '09:12', 'Dana Reyes', 'Chapter 3', 'It reads much better now.'],
+  [2, '14:40', 'Spoke & Chain', 'We have your bike', 'Expect it in two days.'],
+  [4, '08:05', 'Payroll', 'Your payslip is available', 'Pay day is Friday.'],
+  [6, '16:22', 'Climbing Club', 'Your ten-visit card', 'Two visits are left.'],
+  [8, '10:47', 'Henrik Aalto', 'Kitchen tap', 'The plumber comes tomorrow.'],
+  [11, '13:30', 'Student Services', 'Statistics II', 'Your grade is 4 of 5.'],
+  [14, '09:58', 'Dana Reyes', 'Comments on chapter 3', 'Mostly small ones.'],
+  [18, '19:15', 'Kulma Cinema', 'Your tickets', 'Row 5, seats 8 and 9'],
+  [23, '11:02', 'City Library', 'Reservation', 'You are number 6 in the queue'],
+  [27, '15:44', 'Amara Diallo', 'Transit survey', 'Welcome to the team!'],
+];
+
+// Each tuple is [days ago, time of day, title, text].
+const NOTIFICATIONS_BY_APP = {
   headlines: [
     [1, '07:00', 'Morning briefing', 'Libraries extend their evening hours'],
     [2, '18:00', 'Evening briefing', 'Rents level off for the first time'],
@@ -51,13 +53,17 @@ const NOTICES_BY_APP = {
 };
 
 /** The notifications of the past month that are not messages. */
-export const READ_NOTICE_SCRIPT = Object.entries(NOTICES_BY_APP).flatMap(
-  ([appName, rows]) =>
-    rows.map(([dayCount, timeOfDay, ...content]) =>
-      defineNotice(
+export const READ_NOTIFICATION_SCRIPT = [
+  ...MAILS.map(([dayCount, timeOfDay, ...content]) =>
+    defineMail(subtractDays(dayCount, timeOfDay), ...content),
+  ),
+  ...Object.entries(NOTIFICATIONS_BY_APP).flatMap(([appName, tuples]) =>
+    tuples.map(([dayCount, timeOfDay, ...content]) =>
+      defineNotification(
         APPS[appName],
         subtractDays(dayCount, timeOfDay),
         ...content,
       ),
     ),
-);
+  ),
+];
