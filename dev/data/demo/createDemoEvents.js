@@ -5,17 +5,26 @@ import { APPS, DAILY_APPS } from '../apps';
 import { createRandom } from '../createRandom';
 import { pickTimeOfDay } from '../dailyRhythm';
 import { createEvent } from '../datasetItems';
+import { subtractDays } from './scriptBuilders';
 
-const ACTIONS_BY_MODE = {
-  allow: 'allowed',
-  collect: 'collected',
-  off: 'allowed',
-  collect_all: 'collected',
-  hide_all: 'hidden',
+// The keys are rule modes and focus modes.
+const DECISIONS_BY_MODE = {
+  allow: { action: 'allowed', reason: 'rule' },
+  collect: { action: 'collected' },
+  off: { action: 'allowed', reason: 'focus_off' },
+  collect_all: { action: 'collected' },
+  hide_all: { action: 'hidden' },
 };
 
-const resolveAction = ({ ruleMode, focusMode }) =>
-  ACTIONS_BY_MODE[ruleMode] ?? ACTIONS_BY_MODE[focusMode];
+const KINDS_BY_APP = new Map([
+  [APPS.calendar, 'reminder'],
+  [APPS.chatter, 'message'],
+  [APPS.messages, 'message'],
+  [APPS.teamroom, 'message'],
+]);
+
+// Headlines also posts outside focus, which makes Reports suggest a rule for it.
+const HEADLINE_TIMES = ['06:10', '06:35', '07:05', '07:25', '07:50', '20:30'];
 
 // Reports compares 30 days with the 30 before them.
 const DAY_COUNT = 62;
@@ -52,6 +61,11 @@ function pickPostTimes(random, appRank, now) {
   });
 }
 
+const getHeadlineTimes = now =>
+  Array.from({ length: DAY_COUNT }).flatMap((_, dayCount) =>
+    HEADLINE_TIMES.map(timeOfDay => subtractDays(dayCount, timeOfDay)(now)),
+  );
+
 /** Creates the events of posts that were allowed, hidden or later deleted. */
 export function createDemoEvents(ruleModes, now) {
   const random = createRandom(RANDOM_SEED);
@@ -60,6 +74,7 @@ export function createDemoEvents(ruleModes, now) {
     ruleModes.get(app) === 'allow' ? now : now - UNREAD_SPAN_MS;
   return DAILY_APPS.flatMap((app, appRank) =>
     pickPostTimes(random, appRank, now)
+      .concat(app === APPS.headlines ? getHeadlineTimes(now) : [])
       .filter(time => time <= getEndTime(app))
       .filter(time => app !== APPS.teamroom || isOfficeHour(time))
       .map((postedAt, index) =>
@@ -67,10 +82,8 @@ export function createDemoEvents(ruleModes, now) {
           app,
           key: `${app.packageName}|${index}`,
           postedAt,
-          action: resolveAction({
-            ruleMode: ruleModes.get(app),
-            focusMode: getFocusMode(postedAt),
-          }),
+          kind: KINDS_BY_APP.get(app),
+          ...DECISIONS_BY_MODE[ruleModes.get(app) ?? getFocusMode(postedAt)],
         }),
       ),
   );

@@ -7,7 +7,7 @@ import { READ_NOTIFICATION_SCRIPT } from './readNotificationScript';
 import { UNREAD_SCRIPT } from './unreadScript';
 
 const RULE_MODES = new Map([
-  [APPS.headlines, 'collect'],
+  [APPS.parcel, 'collect'],
   [APPS.calendar, 'allow'],
   [APPS.transit, 'allow'],
 ]);
@@ -17,10 +17,7 @@ export function createDemoHistory(now) {
   const createRecords = (script, isRead) =>
     script
       .flatMap(createFields => createFields(now))
-      .map(fields => ({
-        ...createRecord({ ...fields, isRead }),
-        ...(fields.category && { category: fields.category }),
-      }));
+      .map(fields => createRecord({ ...fields, isRead }));
 
   return {
     ...createDataset({

@@ -26,6 +26,6 @@ const RowText = ({ kind, prefix, text, lineLimit, words, style }) => (
   </AppText>
 );
 
-const styles = StyleSheet.create({ emphasis: { fontWeight: '500' } });
+const styles = StyleSheet.create({ emphasis: { fontWeight: '700' } });
 
 export default memo(RowText);

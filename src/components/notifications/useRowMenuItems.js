@@ -26,7 +26,7 @@ export default function useRowMenuItems({ row, actions, words, isExpanded }) {
   return [
     !hasToggle && {
       icon: UnfoldVertical,
-      title: 'Show full text',
+      title: row.records.length > 1 ? 'Show earlier' : 'Show full text',
       onPress: () => actions.expandRow(row),
     },
     {

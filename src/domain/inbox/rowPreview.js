@@ -28,7 +28,7 @@ const MAX_MATCH_COUNT = 20;
 const LINE_LIMIT = 2;
 // More than `LINE_LIMIT` lines hold on a tablet. It bounds the cost of layout.
 const MAX_TEXT_LENGTH = 400;
-// The width of a bold title relative to body text, plus the unread dot.
+// The width of a bold title relative to body text.
 const TITLE_WIDTH_FACTOR = 1.2;
 
 // Widths in em, without digits. `new` and `read` match, so a pinned row does not rewrap.
@@ -100,12 +100,9 @@ function createCountToggle(row, isSearch) {
   if (newCount > 1) {
     return createToggle(newCount, row.isUnread ? 'new' : 'read');
   }
-  if (recordCount === 1) {
-    return null;
-  }
-  return newCount === 0
+  return newCount === 0 && recordCount > 1
     ? createToggle(recordCount - 1, 'earlier')
-    : UNLABELLED_TOGGLE;
+    : null;
 }
 
 const mayBeTruncated = ({ prefix, text, lineLimit, isShortened }, widthEm) =>
@@ -114,7 +111,7 @@ const mayBeTruncated = ({ prefix, text, lineLimit, isShortened }, widthEm) =>
 
 /**
  * Returns what a collapsed row shows. With search `words`, `row` must hold only
- * its matching records. `toggle` is null if expanding would show nothing more.
+ * its matching records. `toggle` is null if there is no count or hidden text.
  *
  * @returns {{title: PreviewText, texts: PreviewText[], toggle: ?object}}
  */
@@ -140,5 +137,10 @@ export function createRowPreview(row, words, lineWidthEm) {
   const toggle =
     createCountToggle(row, isSearch) ??
     (hasHiddenText() ? UNLABELLED_TOGGLE : null);
+  const lastText = texts[texts.length - 1];
+  if (toggle?.label && lastText?.lineLimit === LINE_LIMIT) {
+    // The extra line compensates for the width that the toggle takes.
+    lastText.lineLimit += 1;
+  }
   return { title, texts, toggle };
 }

@@ -59,7 +59,10 @@ function extendRow(id, sequence, base, addedRecords) {
     previous = record;
   }
   const records = insertRecords(base.records, addedRecords);
-  const unreadRecords = insertRecords(base.unreadRecords, addedUnreadRecords);
+  const unreadRecords =
+    base.unreadRecords.length + addedUnreadRecords.length === records.length
+      ? records
+      : insertRecords(base.unreadRecords, addedUnreadRecords);
   return {
     id,
     sequence,

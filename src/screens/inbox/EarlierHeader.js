@@ -21,7 +21,7 @@ const EarlierHeader = ({ section, actions }) => {
   const { group, rows, rowLimit } = section;
   const isExpanded = rowLimit > 0;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isExpanded && styles.expandedHeader]}>
       <Touchable
         testID={`inbox-earlier-${group.id}`}
         aria-expanded={isExpanded}
@@ -51,8 +51,9 @@ const EarlierHeader = ({ section, actions }) => {
   );
 };
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   header: { flexDirection: 'row' },
+  expandedHeader: { backgroundColor: colors.background },
   toggle: {
     flex: 1,
     flexDirection: 'row',
