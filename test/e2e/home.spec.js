@@ -50,6 +50,64 @@ test('a disconnected listener shows the red card and catches up on reconnecting'
   await expectTitles(rows, ['Missed', 'Stored']);
 });
 
+test('a failed reconnect names battery restrictions and offers App info', async ({
+  app,
+  checkScreen,
+  simulator,
+  startCollecting,
+}) => {
+  const card = app.getByTestId('regrant-card');
+  await startCollecting('home');
+  await simulator.setFault('rebind', true);
+  await simulator.setFault('listenerDisconnected', true);
+  await expect(app.getByTestId('focus-status')).toContainText(
+    'Nothing is being collected',
+  );
+  await expect(card).not.toContainText('Autostart');
+
+  await getButton(card, 'Reconnect').click();
+  await expect(card).toContainText(/Battery.*Autostart/);
+  await checkScreen('reconnect-failed');
+  await getButton(card, 'App info').click();
+  expect((await simulator.getPhoneState()).systemPage).toBe('permissions');
+});
+
+test('the unread card names the contacts who wrote, and opens Texts', async ({
+  app,
+  simulator,
+  startCollecting,
+}) => {
+  const contactsRow = app.getByTestId('unread-contacts');
+  await startCollecting('home');
+  await expect(app.getByTestId('unread-count')).toHaveText('0');
+  await simulator.setContacts(
+    ['Mum', 'Noor Haddad'].map(displayName => ({
+      displayName,
+      phoneNumbers: [],
+    })),
+  );
+  for (const title of ['Noor Haddad', 'Stranger', 'Mum']) {
+    await simulator.postNotification({ category: 'msg', title, text: 'Hi' });
+  }
+  await expect(app.getByTestId('unread-count')).toHaveText('3');
+  await expect(contactsRow).toContainText('Mum and Noor wrote to you');
+  await contactsRow.click();
+  await expect(app.getByRole('tab', { selected: true })).toContainText('Texts');
+});
+
+test('the fullest Home fits 390 × 844 without scrolling', async ({
+  app,
+  openApp,
+  simulator,
+}) => {
+  await openApp({ seed: 'demo' });
+  await simulator.postNotification({ text: 'In the status bar' });
+  await app.getByTestId('focus-hide_all').click();
+  await expect(app.getByTestId('focus-backfill')).toBeVisible();
+  await expect(app.getByTestId('unread-contacts')).toBeVisible();
+  await expect(app.getByTestId('top-senders')).toBeInViewport({ ratio: 1 });
+});
+
 test('top senders are the three busiest apps of the current day', async ({
   app,
   openApp,

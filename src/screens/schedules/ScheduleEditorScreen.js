@@ -14,6 +14,7 @@ const ScheduleEditorScreen = ({ route }) => {
     <Screen
       hasBackButton
       isScrollable
+      testID="schedule-editor"
       title={scheduleId ? 'Edit schedule' : 'New schedule'}
       footer={
         <Button testID="schedule-save" label="Save" onPress={saveDraft} />

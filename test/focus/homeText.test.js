@@ -1,0 +1,52 @@
+import { formatNextSchedule } from '../../src/domain/focusText';
+import {
+  formatContactNames,
+  formatFocusSummary,
+} from '../../src/domain/homeText';
+import { createDraft, parseTime } from './support';
+
+it.each([
+  [[4], '08:00', true, 'Work starts at 09:00'],
+  [[5], '14:00', false, 'Work starts tomorrow at 9:00 AM'],
+  [[1], '14:00', true, 'Work starts Monday at 09:00'],
+  [[4], '14:00', true, 'Work starts next Thursday at 09:00'],
+])(
+  'names the next start on days %j at %s',
+  (days, time, is24Hour, expected) => {
+    const schedule = {
+      ...createDraft('Work', '09:00', '12:00', days),
+      isEnabled: true,
+    };
+    expect(formatNextSchedule([schedule], parseTime(time), is24Hour)).toBe(
+      expected,
+    );
+  },
+);
+
+it.each([
+  [['Mum'], 'Mum'],
+  [['Mum', 'Noor Haddad'], 'Mum and Noor'],
+  [['Mum', 'Dr Virtanen', 'J. Lind'], 'Mum, Dr Virtanen and J. Lind'],
+  [['Aino Korhonen', 'Aino Lind'], 'Aino Korhonen and Aino Lind'],
+  [['Mum', 'Noor', 'Omar', 'Tomas'], 'Mum, Noor and 2 more'],
+])('names the contacts %j', (names, expected) => {
+  expect(formatContactNames(names)).toBe(`${expected} wrote to you`);
+});
+
+it.each([
+  ['09:00', 0, '12:05', 'Focus ended 12:00 · 3 h'],
+  ['11:35', 6, '12:05', 'Focus ended 12:00 · 25 min · 6 not saved'],
+  ['12:00', 0, '12:05', 'Focus ended 12:00'],
+  ['09:00', 0, '2027-01-08T08:00', null],
+  ['09:00', 0, '11:00', null],
+])(
+  'summarizes a period from %s with %i hidden, at %s',
+  (start, hiddenCount, time, expected) => {
+    const summary = {
+      startedAt: parseTime(start),
+      endedAt: parseTime('12:00'),
+      hiddenCount,
+    };
+    expect(formatFocusSummary(summary, parseTime(time), true)).toBe(expected);
+  },
+);
