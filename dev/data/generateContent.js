@@ -2,7 +2,7 @@ import { APPS } from './apps';
 import { createPhoneNumber, DEMO_CONTACTS } from './contacts';
 import { getConversationKey } from './datasetItems';
 
-const MESSAGING_APPS = [APPS.chatter, APPS.teamroom, APPS.messages];
+export const MESSAGING_APPS = [APPS.chatter, APPS.teamroom, APPS.messages];
 
 const NAMES = [
   ...DEMO_CONTACTS.map(contact => contact.displayName),

@@ -4,7 +4,7 @@ import { DAILY_APPS, MINOR_APPS } from './apps';
 import { createRandom } from './createRandom';
 import { pickTimeOfDay } from './dailyRhythm';
 import { createDataset, createEvent, createRecord } from './datasetItems';
-import { generateContent } from './generateContent';
+import { generateContent, MESSAGING_APPS } from './generateContent';
 
 export const TYPICAL_SIZE = { recordCount: 3000, eventCount: 9000 };
 export const LARGE_SIZE = { recordCount: 30000, eventCount: 90000 };
@@ -13,8 +13,13 @@ const HISTORY_APPS = [...DAILY_APPS, ...MINOR_APPS];
 const ZIPF_WEIGHTS = HISTORY_APPS.map((_, index) => 1 / (index + 1));
 const READ_PROBABILITY = 0.9;
 
-// A `collected` event without a record stands for a deleted notification.
-const ACTIONS = ['allowed', 'allowed', 'allowed', 'collected', 'hidden'];
+// A `collected` event without a record represents a deleted notification.
+const DECISIONS = [
+  { action: 'allowed', reason: 'focus_off' },
+  { action: 'collected' },
+  { action: 'hidden' },
+];
+const DECISION_WEIGHTS = [3, 1, 1];
 
 /**
  * Generates a dataset from which default retention at `now` removes nothing.
@@ -43,13 +48,15 @@ export function generateHistory({ recordCount, eventCount, seed, now }) {
       isRead: random.getFloat() < READ_PROBABILITY,
     });
   });
-  const events = Array.from({ length: eventCount - recordCount }, (_, key) =>
-    createEvent({
-      app: pickApp(),
+  const events = Array.from({ length: eventCount - recordCount }, (_, key) => {
+    const app = pickApp();
+    return createEvent({
+      app,
       key,
       postedAt: pickPastTime(EVENT_RETENTION_DAYS),
-      action: random.pickItem(ACTIONS),
-    }),
-  );
+      ...DECISIONS[random.pickWeightedIndex(DECISION_WEIGHTS)],
+      ...(MESSAGING_APPS.includes(app) && { kind: 'message' }),
+    });
+  });
   return createDataset({ apps: HISTORY_APPS, records, events, now });
 }
