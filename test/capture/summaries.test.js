@@ -89,6 +89,16 @@ describe('a summary that is alone', () => {
     expect(app.getActiveKeys()).toEqual([]);
   });
 
+  it('is stored by a backfill after the clock returns to its time', async () => {
+    const app = await startApp({ focusMode: 'off' });
+    await app.post(SUMMARY);
+    await app.postAfterDelay(HOUR_MS, CHILD);
+    await app.advanceTime(-HOUR_MS);
+    await app.dispatch(setFocusMode('collect_all'));
+    expect(app.getTexts()).toEqual([SUMMARY.text, CHILD.text]);
+    expect(app.getActiveKeys()).toEqual([]);
+  });
+
   it('is stored by a backfill only after 5 s', async () => {
     const app = await startApp();
     await app.post(SUMMARY);

@@ -26,6 +26,9 @@ const SUMMARY_WINDOW_MS = 5 * SECOND_MS;
 const isWithinWindow = (time, otherTime) =>
   Math.abs(time - otherTime) <= SUMMARY_WINDOW_MS;
 
+const isSamePost = (payload, other) =>
+  payload.key === other?.key && payload.postedAt === other.postedAt;
+
 const findChildren = ({ groupKey }, payloads) =>
   payloads.filter(
     other => groupKey && other.groupKey === groupKey && !isGroupSummary(other),
@@ -116,16 +119,18 @@ export const backfillSummary =
   async (dispatch, getState, { clock }) => {
     const now = clock.getTime();
     const group = getGroup(getState(), summary);
-    const hadChildren =
-      group.hasChildren && group.summary?.postedAt === summary.postedAt;
-    const isOrphan = hadChildren && isWithinWindow(now, group.childCancelledAt);
-    const hasChildren = findChildren(summary, payloads).some(
+    const children = findChildren(summary, payloads);
+    const hadChildren = group.hasChildren && isSamePost(summary, group.summary);
+    const hasChildren = children.some(
       child =>
         hadChildren || child.postedAt - summary.postedAt <= SUMMARY_WINDOW_MS,
     );
-    if (isOrphan) {
+    const isRecent =
+      children.length === 0 && isWithinWindow(now, summary.postedAt);
+    const wasAlone = isSamePost(summary, group.loneSummary);
+    if (hadChildren && isWithinWindow(now, group.childCancelledAt)) {
       await dispatch(cancelSummary(summary));
-    } else if (hasChildren || isWithinWindow(now, summary.postedAt)) {
+    } else if (!wasAlone && (hasChildren || isRecent)) {
       group.summary = summary;
       group.hasChildren = hasChildren || hadChildren;
     } else {
@@ -151,11 +156,8 @@ export const cancelOrphanedSummary =
       await dispatch(cancelSummary(summary));
     } else if (loneSummary) {
       // The listener refused its first cancel if `removed` was already posted.
-      const isActive = (await listener.getActiveNotifications()).some(
-        ({ key, postedAt }) =>
-          key === loneSummary.key && postedAt === loneSummary.postedAt,
-      );
-      if (isActive) {
+      const payloads = await listener.getActiveNotifications();
+      if (payloads.some(payload => isSamePost(payload, loneSummary))) {
         await dispatch(captureOrCancelSummary(loneSummary));
       }
     }

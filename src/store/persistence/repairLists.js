@@ -20,7 +20,7 @@ const createCollectedEvent = record => ({
   packageName: record.packageName,
   postedAt: record.postedAt,
   action: 'collected',
-  seenAt: record.capturedAt,
+  seenAt: Math.max(record.postedAt, record.capturedAt),
   ...(record.isWorkProfile && { isWorkProfile: true }),
 });
 

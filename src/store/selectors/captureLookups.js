@@ -1,6 +1,7 @@
 import { parseEntryId } from '../../domain/capture/entryIds';
 import { getContactIndex } from '../../domain/senders';
 import { createListIndex } from './createListIndex';
+import { findItem } from './itemLookup';
 import { selectAppLabel } from './rules';
 
 // Repost windows last at most 30 minutes, so a start parses only recent ids.
@@ -9,11 +10,11 @@ const RECENT_EVENT_COUNT = 2000;
 const MAX_IDS_PER_KEY = 100;
 const NO_ITEMS = [];
 
-const getItemsById = createListIndex(
+const getEventsById = createListIndex(
   () => new Map(),
-  (itemsById, removedItems, addedItems) => {
-    removedItems.forEach(item => itemsById.delete(item.id));
-    addedItems.forEach(item => itemsById.set(item.id, item));
+  (eventsById, removedEvents, addedEvents) => {
+    removedEvents.forEach(event => eventsById.delete(event.id));
+    addedEvents.forEach(event => eventsById.set(event.id, event));
   },
 );
 
@@ -63,11 +64,11 @@ const getVersion1IdsByTime = createListIndex(
 /** @returns {import('../../domain/types').CaptureLookups} */
 export function selectCaptureLookups(state) {
   const { events, notifications, metadata } = state;
-  const eventsById = getItemsById(events);
+  const eventsById = getEventsById(events);
   const getEvent = id => eventsById.get(id);
   return {
     getEvent,
-    getRecord: id => getItemsById(notifications).get(id),
+    getRecord: id => findItem(notifications, id),
     getParsedIds: keyHash =>
       getParsedIdsByKeyHash(events).get(keyHash) ?? NO_ITEMS,
     getVersion1Events: time =>
