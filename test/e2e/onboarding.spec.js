@@ -82,8 +82,8 @@ test('the choices of the second panel apply to the first focus', async ({
   await app.getByTestId('open-people-picker').click();
   await simulator.setPermission('contacts', 'granted');
   await app.getByRole('checkbox', { name: 'Mum' }).click();
-  await app.getByRole('checkbox', { name: 'Dad' }).click();
-  await app.getByRole('checkbox', { name: 'Dad' }).click();
+  await app.getByRole('checkbox', { name: /^Dad/ }).click();
+  await app.getByRole('checkbox', { name: /^Dad/ }).click();
   await app.getByRole('searchbox').pressSequentially('Leena\n');
   await expect(app.getByRole('checkbox').first()).toHaveText(/Leena/);
   await getButton(app, 'Done').click();
