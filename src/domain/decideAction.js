@@ -1,8 +1,7 @@
 import { hasListedPerson, hasListedWord } from './allowlist';
 import { isGroupChat } from './capture/classifyPost';
 import { MINUTE_MS } from './durations';
-import { parseSender } from './senders';
-import { isSignInText } from './signIn/isSignInText';
+import { hasSignInCode } from './signIn/hasSignInCode';
 
 const RECENT_MESSAGE_WINDOW_MS = 5 * MINUTE_MS;
 const REMINDER_CATEGORIES = ['reminder', 'event'];
@@ -20,18 +19,6 @@ const filterCurrentEntries = (post, entries, isGroup) =>
       index === entries.length - 1 ||
       (!isGroup && post.postedAt - entry.postedAt <= RECENT_MESSAGE_WINDOW_MS),
   );
-
-function hasSignInCode({ post, entries, isGroup }) {
-  // A group's name is not about its messages, and a short number is no code.
-  const isTitleContent =
-    post.title !== null &&
-    !isGroup &&
-    !(post.isMessage && parseSender(post.title).senderNumber);
-  const prefix = isTitleContent ? `${post.title}\n` : '';
-  return (
-    post.isRedacted || entries.some(entry => isSignInText(prefix + entry.text))
-  );
-}
 
 /** @returns {import('./types').PostKind|undefined} */
 function getPostKind(content) {

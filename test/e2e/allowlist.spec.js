@@ -117,10 +117,14 @@ test('without contacts access, the picker adds a typed number and offers access'
   await expect(getChips(app)).toHaveText([/Mira/]);
 });
 
-test('a rejected word stays in the field', async ({ app }) => {
+test('a rejected word stays in the field, and leaving asks first', async ({
+  app,
+}) => {
   const input = app.getByTestId('allowlist-keyword-input');
   await input.pressSequentially('urgent\nURGENT\n');
   await expect(app.getByText('Already on your list')).toBeVisible();
+  await getButton(app, 'Back').click();
+  await getButton(app, 'Keep editing').click();
   await expect(input).toHaveValue('URGENT');
 });
 

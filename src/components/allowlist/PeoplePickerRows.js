@@ -1,9 +1,11 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo } from 'react';
-import { formatPeople } from '../../domain/formatAllowlist';
+import { StyleSheet } from 'react-native';
+import { formatList } from '../../domain/formatList';
 import Button from '../controls/Button';
 import ListRow from '../layout/ListRow';
 import AppText from '../typography/AppText';
+import Icon from '../typography/Icon';
 import PersonRow from './PersonRow';
 
 /** `picker` is the result of `usePeoplePicker`. */
@@ -17,10 +19,11 @@ const PeoplePickerRows = ({ picker }) => (
     )}
     {picker.typedPeople && (
       <ListRow
-        icon={UserPlus}
+        leading={<Icon icon={UserPlus} color="link" style={styles.icon} />}
         color="link"
-        title={`Add ${formatPeople(picker.typedPeople)}`}
-        subtitle="As typed"
+        title={`Add ${formatList(
+          picker.typedPeople.map(person => `“${person.displayName}”`),
+        )}`}
         hasChevron={false}
         onPress={picker.addTypedPeople}
       />
@@ -32,5 +35,8 @@ const PeoplePickerRows = ({ picker }) => (
     )}
   </>
 );
+
+// The padding gives the icon the width of an avatar.
+const styles = StyleSheet.create({ icon: { padding: 8 } });
 
 export default memo(PeoplePickerRows);

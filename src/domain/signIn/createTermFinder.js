@@ -3,7 +3,12 @@ import { isWordBoundary } from '../wordBoundaries';
 import TERMS_BY_LANGUAGE from './terms.json';
 
 const NON_LATIN_LETTER = /[\u0370-\u1fff\u3040-\ud7ff]/;
-const termsByType = new Map();
+const FIRST_LETTERS = /^[a-z]{1,3}/;
+const FIRST_LETTERS_OF_WORDS = /\b[a-z]{1,3}/g;
+const LATIN_KEY = 'latin';
+const NON_LATIN_KEY = 'nonLatin';
+
+const indexesByType = new Map();
 
 const parseTerm = term => ({
   stem: term.replaceAll('*', ''),
@@ -11,17 +16,30 @@ const parseTerm = term => ({
   allowsSuffix: term.endsWith('*'),
 });
 
-// Most posts need two types, so the others are not parsed at start-up.
-function getTerms(type) {
-  if (!termsByType.has(type)) {
-    const lists = Object.values(TERMS_BY_LANGUAGE).map(terms => terms[type]);
-    const all = foldText(lists.filter(Boolean).join(', '))
-      .split(', ')
-      .map(parseTerm);
-    const latin = all.filter(({ stem }) => !NON_LATIN_LETTER.test(stem));
-    termsByType.set(type, { all, latin });
+/**
+ * Groups the terms of `type` by a key that any text with that term has: its
+ * first letters if it starts a Latin word, and otherwise its script.
+ */
+function indexTerms(type) {
+  const lists = Object.values(TERMS_BY_LANGUAGE).map(terms => terms[type]);
+  const termsByKey = new Map();
+  for (const term of foldText(lists.filter(Boolean).join(', ')).split(', ')) {
+    const key = NON_LATIN_LETTER.test(term)
+      ? NON_LATIN_KEY
+      : term.match(FIRST_LETTERS)?.[0] ?? LATIN_KEY;
+    const terms = termsByKey.get(key) ?? [];
+    terms.push(parseTerm(term));
+    termsByKey.set(key, terms);
   }
-  return termsByType.get(type);
+  return termsByKey;
+}
+
+// Most posts need two types, so the others are not indexed at start-up.
+function getTermIndex(type) {
+  if (!indexesByType.has(type)) {
+    indexesByType.set(type, indexTerms(type));
+  }
+  return indexesByType.get(type);
 }
 
 /** Returns the nearest word boundary in the direction of `step`, 1 or -1. */
@@ -57,11 +75,22 @@ function findRanges(text, { stem, allowsPrefix, allowsSuffix }) {
  * at an end that has `*`.
  */
 export function createTermFinder(foldedText) {
-  const script = NON_LATIN_LETTER.test(foldedText) ? 'all' : 'latin';
+  const keys = [
+    LATIN_KEY,
+    ...new Set(foldedText.match(FIRST_LETTERS_OF_WORDS)),
+  ];
+  if (NON_LATIN_LETTER.test(foldedText)) {
+    keys.push(NON_LATIN_KEY);
+  }
   return type => {
-    const terms = getTerms(type)[script];
-    return terms
-      .filter(term => foldedText.includes(term.stem))
-      .flatMap(term => findRanges(foldedText, term));
+    const termsByKey = getTermIndex(type);
+    const ranges = [];
+    const addRanges = term => {
+      if (foldedText.includes(term.stem)) {
+        ranges.push(...findRanges(foldedText, term));
+      }
+    };
+    keys.forEach(key => termsByKey.get(key)?.forEach(addRanges));
+    return ranges;
   };
 }

@@ -9,7 +9,9 @@ const NON_TOKENS = joinPatterns([
   // International phone numbers, masked card numbers and numbered items.
   /\+\d[\d ()-]+|[*•#№]\d+(?![\d*])|\b\d+\*+\d+/,
   // A term with no space before its code.
-  /\b(?:OTP|PIN|[Cc]ode|is)(?=\d{4})/,
+  /\b(?:OTP|PIN|[Cc]ode|is)-?(?=\d{4})/,
+  // Issue keys and model numbers.
+  /\b[A-Za-z]{3,}-\d{4}\b/,
   // Amounts.
   /[$€£¥₹₽₩₺] ?\d+|\b\d+[.,]\d\d(?![\d分])/,
   // Dates, times and decimals.
@@ -19,7 +21,7 @@ const TOKENS = joinPatterns([
   /\d+(?:[ \u00a0\u2009\u202f\u2010-\u2013-]\d+(?![.,:/]?\d))*\b/,
   /\b[A-Z\d]{3,4}-[A-Z\d]{3,4}\b/,
   /\b[A-Za-z]*\d[A-Za-z\d]*/,
-  /\b(?<=: |is )[A-Z]{5,8}(?=[.\n]|$)/,
+  /\b(?<=[:：]\s|is )[A-Z]{5,8}(?=[.\n]|$)/,
 ]);
 const CANDIDATE = new RegExp(`${NON_TOKENS}|(${TOKENS})`, 'g');
 const MAY_HAVE_TOKEN = /\d|[A-Z]{3}/;
@@ -33,10 +35,11 @@ export const WORD_SHAPE_SCORE = -2;
 const SHAPE_SCORES = [
   [/^(?:19|20)\d\d$|^[1-9]\d00$|^\d{2,5}000$/, -1], // A year, a time or a round amount.
   [/^\d{6}$/, 1],
-  [/^\d{4,8}$/, 0],
-  [/^\d{3}$|^\d{9,10}$/, -2],
+  [/^\d{4,10}$/, 0],
+  [/^\d{3}$/, -2],
   [/^\d+[a-z]{0,4}$|^\d{1,3}[A-Z]{1,2}$|^[xX]+\d+$/, null], // 25th, 30GB, XX4821
   [/^[a-z]{4,}\d{2,}$|^\d+[a-z]{3,}$/i, WORD_SHAPE_SCORE], // SAVE20, 10OFF
+  [/^[A-Z][a-z]+\d[A-Z][a-z]+$/, WORD_SHAPE_SCORE], // Stop2End
   [/^[A-Z]+$/, -1],
   [/^[a-z\d]{4,10}$/i, 0],
 ];

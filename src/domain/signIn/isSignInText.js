@@ -37,7 +37,7 @@ function hasCode(text, tokens, findTerms) {
     enter,
     copula: findTerms('copula'),
     label: findTerms('label'),
-    purpose: [...findTerms('purpose'), ...findTerms('payment')],
+    purpose: findTerms('purpose'),
   };
   const codeTokens = tokens.filter(
     token => scoreToken(text, token, terms) >= MIN_CODE_SCORE,

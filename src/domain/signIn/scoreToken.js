@@ -8,6 +8,7 @@ import {
 
 // Receipts and adverts also say "code", in longer texts than sign-in messages.
 const SHORT_TEXT_LENGTH = 110;
+const SHORT_LINE_LENGTH = 28;
 
 const LINE_START = /(^|\0|[>\]】]) ?([a-z]{1,3}-)?$/;
 const VALUE_START = /[:=("'[「『【*-] ?$/;
@@ -39,7 +40,11 @@ function scoreReference(text, token, { code, authentication, enter }) {
 }
 
 /** Scores how much `token` stands out as the value that `text` delivers. */
-function scorePosition(text, token, { code, copula, enter, label }) {
+function scorePosition(
+  text,
+  token,
+  { authentication, code, copula, enter, label },
+) {
   const prefix = text.slice(
     Math.max(0, token.start - PHRASE_DISTANCE),
     token.start,
@@ -48,21 +53,29 @@ function scorePosition(text, token, { code, copula, enter, label }) {
   const labels = label.filter(
     ({ start, end }) =>
       end <= token.start &&
-      !code.some(term => term.end > start && term.end <= token.start),
+      ![...code, ...authentication].some(
+        term => term.end > start && term.end <= token.start,
+      ),
   );
+  const hasVerb = isNear(text, token, [...copula, ...enter], ADJACENT_DISTANCE);
   if (isNear(text, token, labels, PHRASE_DISTANCE)) {
     const isLabelled =
       isNear(text, token, labels, ADJACENT_DISTANCE) && !prefix.includes(':');
-    return isLabelled ? -Infinity : -1;
+    return isLabelled ? -Infinity : Number(hasVerb) - 1;
   }
+  const isAtClauseEnd = VALUE_END.test(text.slice(token.end));
   if (LINE_START.test(prefix)) {
-    return VALUE_END.test(text.slice(token.end)) ? 4 : 1;
+    return isAtClauseEnd ? 4 : 1;
   }
-  const isValue =
-    VALUE_START.test(prefix) ||
-    isNear(text, token, code, PHRASE_DISTANCE) ||
-    isNear(text, token, [...copula, ...enter], ADJACENT_DISTANCE);
-  return isValue ? 1 : 0;
+  if (VALUE_START.test(prefix) || hasVerb) {
+    return 1;
+  }
+  // Adverts also say "code 4821", but seldom in so short a line.
+  if (isNear(text, token, code, PHRASE_DISTANCE)) {
+    const lineStart = text.lastIndexOf('\0', token.start) + 1;
+    return text.length - lineStart <= SHORT_LINE_LENGTH ? 1 : 0;
+  }
+  return isAtClauseEnd ? 0 : -2;
 }
 
 /**

@@ -3,9 +3,9 @@ import { memo, useState } from 'react';
 import IconButton from '../../components/controls/IconButton';
 import TextField from '../../components/forms/TextField';
 
-/** `parseInput(input)` returns `{error}`, or the `{items}` to pass to `onAdd`. */
-const AddField = ({ addLabel, parseInput, onAdd, ...fieldProps }) => {
-  const [input, setInput] = useState('');
+/** `list` is `people` or `words` from `useAllowlist`. */
+const AddField = ({ addLabel, list, ...fieldProps }) => {
+  const { input, setInput, parseInput, onAdd } = list;
   const [error, setError] = useState();
 
   const changeInput = text => {

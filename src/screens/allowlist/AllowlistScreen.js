@@ -1,4 +1,5 @@
 import AllowlistRows from '../../components/allowlist/AllowlistRows';
+import DiscardGuard from '../../components/forms/DiscardGuard';
 import Screen from '../../components/layout/Screen';
 import AppText from '../../components/typography/AppText';
 import PeopleCard from './PeopleCard';
@@ -6,7 +7,7 @@ import useAllowlist from './useAllowlist';
 import WordsCard from './WordsCard';
 
 export default function AllowlistScreen() {
-  const { people, words } = useAllowlist();
+  const { people, words, hasPendingInput } = useAllowlist();
   return (
     <Screen hasBackButton isScrollable title="Always let through">
       <AppText color="secondary">
@@ -14,8 +15,9 @@ export default function AllowlistScreen() {
         Collect.
       </AppText>
       <AllowlistRows />
-      <PeopleCard {...people} />
-      <WordsCard {...words} />
+      <PeopleCard list={people} />
+      <WordsCard list={words} />
+      <DiscardGuard hasChanges={hasPendingInput} />
     </Screen>
   );
 }

@@ -11,16 +11,16 @@ import AddField from './AddField';
 
 const renderAvatar = name => <Avatar name={name} size={22} />;
 
-const PeopleCard = ({ labels, parseInput, onAdd, onRemove }) => {
+const PeopleCard = ({ list }) => {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Card title="People">
       <RemovableChips
-        labels={labels}
+        labels={list.labels}
         renderLeading={renderAvatar}
-        onRemove={onRemove}
+        onRemove={list.onRemove}
       />
-      {labels.some(isPhoneNumber) && (
+      {list.labels.some(isPhoneNumber) && (
         <ContactsAccessBanner message="Texts from a saved number often show only its name. Allow access to match those too." />
       )}
       <AddField
@@ -28,8 +28,7 @@ const PeopleCard = ({ labels, parseInput, onAdd, onRemove }) => {
         addLabel="Add person"
         placeholder="As it appears in messages"
         autoCapitalize="words"
-        parseInput={parseInput}
-        onAdd={onAdd}
+        list={list}
         testID="allowlist-person-input"
       />
       <Button

@@ -3,16 +3,15 @@ import RemovableChips from '../../components/controls/RemovableChips';
 import Card from '../../components/layout/Card';
 import AddField from './AddField';
 
-const WordsCard = ({ labels, parseInput, onAdd, onRemove }) => (
+const WordsCard = ({ list }) => (
   <Card title="Words">
-    <RemovableChips labels={labels} onRemove={onRemove} />
+    <RemovableChips labels={list.labels} onRemove={list.onRemove} />
     <AddField
       label="Whole word or phrase"
       addLabel="Add word"
       placeholder="For example, urgent"
       autoCapitalize="none"
-      parseInput={parseInput}
-      onAdd={onAdd}
+      list={list}
       testID="allowlist-keyword-input"
     />
   </Card>

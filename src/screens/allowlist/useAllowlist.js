@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   addPeople,
@@ -9,17 +10,21 @@ import { parsePeople, parseWords } from '../../domain/allowlistInput';
 import { getPersonLabel } from '../../domain/allowlistPeople';
 import { deletionAnnounced } from '../../store/snackbarSlice';
 
-/** Returns `{labels, parseInput, onAdd, onRemove}` for `people` and for `words`. */
 export default function useAllowlist() {
   const dispatch = useDispatch();
   const { people, words } = useSelector(state => state.allowlist);
+  const [peopleInput, setPeopleInput] = useState('');
+  const [wordsInput, setWordsInput] = useState('');
   const offerUndo = (noun, label, undoAction) =>
     dispatch(
       deletionAnnounced({ noun, message: `Removed “${label}”`, undoAction }),
     );
 
   return {
+    hasPendingInput: `${peopleInput}${wordsInput}`.trim() !== '',
     people: {
+      input: peopleInput,
+      setInput: setPeopleInput,
       labels: people.map(getPersonLabel),
       parseInput: input => parsePeople(input, people),
       onAdd: items => dispatch(addPeople(items)),
@@ -30,6 +35,8 @@ export default function useAllowlist() {
       },
     },
     words: {
+      input: wordsInput,
+      setInput: setWordsInput,
       labels: words,
       parseInput: input => parseWords(input, words),
       onAdd: items => dispatch(addWords(items)),

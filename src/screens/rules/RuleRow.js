@@ -19,7 +19,7 @@ const RuleRow = ({ app, weekCount, isFirst, isLast }) => {
             appLabel={app.appLabel}
             size={30}
           />
-          <AppText variant="strong" numberOfLines={2} style={styles.label}>
+          <AppText variant="strong" style={styles.label}>
             {formatAppLabel(app)}
           </AppText>
           <AppText variant="caption" color="muted" style={styles.count}>

@@ -7,7 +7,7 @@ const getRulesByPackage = memoizeByReference(
   rules => new Map(rules.map(rule => [rule.packageName, rule])),
 );
 
-export const selectRule = (state, packageName) =>
+const selectRule = (state, packageName) =>
   getRulesByPackage(state.rules).get(packageName);
 
 export const selectRuleMode = (state, app) =>
