@@ -67,8 +67,6 @@ export function createFakeListener(phone, getAppIcon) {
     getDefaultSmsApp: async () =>
       appLabels.has(DEFAULT_SMS_APP.packageName) ? DEFAULT_SMS_APP : null,
 
-    getInstalledPackages: async () => [...appLabels.keys()],
-
     getInstalledApps: async () =>
       Array.from(appLabels, ([packageName, appLabel]) => ({
         packageName,

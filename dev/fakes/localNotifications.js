@@ -32,12 +32,18 @@ export function removeLocalNotification(phone, id) {
   });
 }
 
-export function scheduleLocalNotification(phone, notification, firesAt) {
+export function scheduleLocalNotification(phone, trigger) {
   phone.updateState({
-    scheduledNotifications: replaceById(phone.state.scheduledNotifications, {
-      ...notification,
-      firesAt,
-    }),
+    scheduledNotifications: replaceById(
+      phone.state.scheduledNotifications,
+      trigger,
+    ),
+  });
+}
+
+export function cancelTrigger(phone, id) {
+  phone.updateState({
+    scheduledNotifications: omitById(phone.state.scheduledNotifications, id),
   });
 }
 
@@ -59,17 +65,18 @@ export function createFakeLocalNotifications(phone) {
 
     dismiss: async id => removeLocalNotification(phone, id),
 
-    scheduleDaily: async (notification, firesAt) =>
-      scheduleLocalNotification(phone, notification, firesAt),
+    scheduleDaily: async (notification, firesAt, { isRepeating = true } = {}) =>
+      scheduleLocalNotification(phone, {
+        ...notification,
+        firesAt,
+        isRepeating,
+      }),
 
     getScheduledTime: async id =>
       state.scheduledNotifications.find(trigger => trigger.id === id)
         ?.firesAt ?? null,
 
-    cancelScheduled: async id =>
-      phone.updateState({
-        scheduledNotifications: omitById(state.scheduledNotifications, id),
-      }),
+    cancelScheduled: async id => cancelTrigger(phone, id),
 
     onAction: handler => appProcess.addHandler('action', handler),
     onDismissed: handler => appProcess.addHandler('dismissed', handler),

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { DAY_MS } from '../../src/domain/durations';
 import {
+  cancelTrigger,
   displayLocalNotification,
   removeLocalNotification,
   scheduleLocalNotification,
@@ -22,12 +23,20 @@ const getNextDueTime = ({ state, scheduledTasks }, now) =>
   );
 
 function fireDueTriggers(phone, now) {
-  for (const trigger of phone.state.scheduledNotifications) {
-    const { firesAt, ...notification } = trigger;
-    if (isDue(firesAt, now)) {
+  const dueTriggers = phone.state.scheduledNotifications.filter(({ firesAt }) =>
+    isDue(firesAt, now),
+  );
+  for (const trigger of dueTriggers) {
+    const { firesAt, isRepeating, ...notification } = trigger;
+    displayLocalNotification(phone, notification);
+    if (isRepeating) {
       const nextDate = addDays(firesAt, differenceInDays(now, firesAt) + 1);
-      displayLocalNotification(phone, notification);
-      scheduleLocalNotification(phone, notification, nextDate.getTime());
+      scheduleLocalNotification(phone, {
+        ...trigger,
+        firesAt: nextDate.getTime(),
+      });
+    } else {
+      cancelTrigger(phone, trigger.id);
     }
   }
 }

@@ -81,13 +81,17 @@ async function isDisplayed(id) {
   return entries.some(({ notification }) => notification.id === id);
 }
 
-async function scheduleDaily(notification, firesAt) {
+async function scheduleDaily(
+  notification,
+  firesAt,
+  { isRepeating = true } = {},
+) {
   await notifee.createTriggerNotification(
     await prepareNotification(notification),
     {
       type: TriggerType.TIMESTAMP,
       timestamp: firesAt,
-      repeatFrequency: RepeatFrequency.DAILY,
+      ...(isRepeating && { repeatFrequency: RepeatFrequency.DAILY }),
       // An inexact alarm needs no SCHEDULE_EXACT_ALARM permission.
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     },

@@ -116,6 +116,14 @@ it('schedules a daily inexact alarm and reads its time back', async () => {
   expect(await localNotifications.getScheduledTime('focus')).toBeNull();
 });
 
+it('schedules a trigger that does not repeat', async () => {
+  await localNotifications.scheduleDaily(DIGEST, Date.now() + 3600000, {
+    isRepeating: false,
+  });
+  const [, trigger] = nativeModule.createTriggerNotification.mock.lastCall;
+  expect(trigger.repeatFrequency).toBe(notifyKit.RepeatFrequency.NONE);
+});
+
 it('reports an action that is pressed while the app is open', async () => {
   const { DeviceEventEmitter } = require('react-native');
   const handleAction = jest.fn();

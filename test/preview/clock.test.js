@@ -28,6 +28,17 @@ test('a trigger fires when due and repeats at the same local time', async () => 
   );
 });
 
+test('a trigger that does not repeat fires once', async () => {
+  await localNotifications.scheduleDaily(DIGEST, NOW + HOUR_MS, {
+    isRepeating: false,
+  });
+
+  await simulator.advanceTime(3 * DAY_MS);
+
+  expect(simulator.getOutputs().alerts).toHaveLength(1);
+  expect(await localNotifications.getScheduledTime('digest')).toBeNull();
+});
+
 test('a trigger advances but shows nothing without the permission', async () => {
   await localNotifications.scheduleDaily(DIGEST, NOW + HOUR_MS);
   await simulator.setPermission('notifications', 'denied');
