@@ -38,7 +38,7 @@ export function createRuntime(services) {
       startRuntime();
     }
     if (await loading) {
-      // An alarm can be late or missing, so every event does its work.
+      // An alarm can be late or missing, so every event checks the timers.
       store.dispatch(checkFocus());
       await dispatchAndLogFailure(
         store.dispatch,

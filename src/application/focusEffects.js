@@ -30,6 +30,7 @@ export const ALARM_SELECTORS = [
 export const TILE_SELECTORS = [
   ...ALARM_SELECTORS,
   state => state.device.accessStatus,
+  state => state.settings.hasCompletedOnboarding,
   selectCaptureError,
 ];
 
@@ -60,13 +61,14 @@ const readFocusStatus =
     dispatch(checkFocus());
     return {
       focus: getState().focus,
+      hasCompletedOnboarding: getState().settings.hasCompletedOnboarding,
       captureError: selectCaptureError(getState(), accessStatus),
       now,
       is24Hour: clock.is24Hour(),
     };
   };
 
-/** Leaves an unchanged indicator alone: posting it again reorders the shade. */
+/** Skips an unchanged, displayed indicator: an update reorders the shade. */
 export const syncIndicator =
   () =>
   async (dispatch, getState, { lastIndicator, localNotifications }) => {

@@ -71,7 +71,9 @@ function formatTileSubtitle({ focus, captureError, now, is24Hour }) {
 
 export const buildTileState = status => ({
   isActive: status.focus.mode !== 'off',
-  subtitle: formatTileSubtitle(status),
+  subtitle: status.hasCompletedOnboarding
+    ? formatTileSubtitle(status)
+    : 'Not set up',
 });
 
 /** Names apps only, because a locked screen can show it. */

@@ -76,9 +76,12 @@ export function formatFocusSummary(summary, now, is24Hour) {
     return null;
   }
   const { startedAt, endedAt, hiddenCount } = summary;
+  // Seconds are dropped first, so that the length agrees with the clock times.
+  const minuteCount =
+    Math.floor(endedAt / MINUTE_MS) - Math.floor(startedAt / MINUTE_MS);
   return joinParts([
     `Focus ended ${formatClockTime(endedAt, is24Hour)}`,
-    endedAt - startedAt >= MINUTE_MS && formatTimeSince(startedAt, endedAt),
+    minuteCount > 0 && formatMinutes(minuteCount),
     formatHiddenCount(hiddenCount),
   ]);
 }

@@ -94,7 +94,7 @@ function computePeriods(schedules, dayStart) {
       period.names.push(name);
     }
   }
-  const windowEnd = addDays(dayStart, WINDOW_DAY_COUNT + 1).getTime();
+  const windowEnd = getLocalTime(dates[dates.length - 1], MINUTES_PER_DAY);
   const weekStart = windowEnd - DAYS_PER_WEEK * DAY_MS;
   if (period?.endsAt >= windowEnd && period.startsAt < weekStart) {
     period.endsAt = null;

@@ -129,7 +129,7 @@ describe('the tile', () => {
     expect(app.simulator.getOutputs()).toMatchObject({
       alarmAt: null,
       localNotifications: [],
-      tile: { isActive: false },
+      tile: { isActive: false, subtitle: 'Not set up' },
     });
   });
 });

@@ -36,6 +36,7 @@ const FocusCard = () => {
           testID="focus-backfill"
           variant="caption"
           color={palette.mutedText}
+          style={styles.notice}
         >
           {formatBackfillNotice(focus.backfillCount)}
         </AppText>
@@ -51,6 +52,7 @@ const useStyles = createThemedStyles(({ radius, spacing }) => ({
     borderWidth: 1,
     borderRadius: radius.xl,
   },
+  notice: { marginBottom: -spacing.xs, textAlign: 'center' },
 }));
 
 export default memo(FocusCard);

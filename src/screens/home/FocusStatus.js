@@ -4,7 +4,7 @@ import AppText from '../../components/typography/AppText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import TimerRing from './TimerRing';
 
-// The height of three lines, reserved in every mode so that the toggle stays put.
+// The height of three lines, reserved in every mode so that the toggle does not move.
 const TEXT_HEIGHT = 78;
 // Window widths divided by the font scale.
 const MIN_FULL_SIZE_WIDTH = 360;

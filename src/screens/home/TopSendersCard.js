@@ -21,7 +21,7 @@ const TopSendersCard = ({ apps }) => (
 );
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  card: { gap: 6, paddingVertical: spacing.md },
 }));
 
 export default memo(TopSendersCard);

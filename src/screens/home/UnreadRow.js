@@ -45,7 +45,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
   },
   // An icon that does not fit beside the text wraps out of view.
   icons: {

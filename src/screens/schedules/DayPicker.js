@@ -34,7 +34,8 @@ const DayPicker = ({ label, days, isEnabled = true, onChange }) => (
 );
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', marginHorizontal: -8 },
+  // The margin makes each target 44 dp wide on a 360 dp screen.
+  days: { flexDirection: 'row', marginHorizontal: -7 },
 });
 
 export default memo(DayPicker);
