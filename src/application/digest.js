@@ -4,15 +4,14 @@ import {
   getLastDigestTime,
   getNextDigestTime,
 } from '../domain/digest';
-import { selectDigestCount } from '../store/selectors/digest';
+import { selectDigestCounts } from '../store/selectors/digest';
 import { digestStatusChanged, digestToggled } from '../store/settingsSlice';
 import { commitState } from './commitState';
 import { requestPermission } from './permissions';
 
 /** `syncDigest` runs when the result of one of these changes. */
 export const DIGEST_SELECTORS = [
-  state => selectDigestCount(state, state.settings.digestStatus.dueAt),
-  state => selectDigestCount(state, state.settings.digestStatus.firedAt),
+  state => selectDigestCounts(state).join(),
   state => state.settings.digestEnabled,
   state => state.settings.digestTime,
 ];
@@ -35,8 +34,8 @@ const updateDigestStatus = now => (dispatch, getState) => {
   const dueAt = digestEnabled
     ? getNextDigestTime(digestTime, firedAt, now)
     : null;
-  const isScheduled = selectDigestCount(getState(), dueAt) > 0;
-  const status = { dueAt, isScheduled, firedAt };
+  const [, dueCount] = selectDigestCounts(getState(), { firedAt, dueAt });
+  const status = { dueAt, isScheduled: dueCount > 0, firedAt };
   if (Object.keys(status).some(key => status[key] !== digestStatus[key])) {
     dispatch(digestStatusChanged(status));
     // Not awaited: a stalled save must not delay the trigger.
@@ -62,16 +61,17 @@ export const syncDigest =
   async (dispatch, getState, { clock, localNotifications }) => {
     const scheduledAt = await localNotifications.getScheduledTime(DIGEST_ID);
     const now = clock.getTime();
-    const { dueAt, firedAt } = dispatch(updateDigestStatus(now));
-    const dueCount = selectDigestCount(getState(), dueAt);
+    const { dueAt } = dispatch(updateDigestStatus(now));
+    const [lastCount, dueCount, followingCount] = selectDigestCounts(
+      getState(),
+    );
     // Replacing a trigger whose alarm is late would skip that day's digest.
     const isLate = scheduledAt !== null && scheduledAt <= now;
-    await updateDisplayedDigest(
-      localNotifications,
-      selectDigestCount(getState(), firedAt ?? dueAt),
-      isLate,
-    );
+    await updateDisplayedDigest(localNotifications, lastCount, isLate);
     await (dueCount === 0
       ? localNotifications.cancelScheduled(DIGEST_ID)
-      : localNotifications.scheduleDaily(buildDigest(dueCount), dueAt));
+      : localNotifications.scheduleDaily(buildDigest(dueCount), dueAt, {
+          // A repeat would display dueCount after some of its rows have expired.
+          isRepeating: followingCount === dueCount,
+        }));
   };

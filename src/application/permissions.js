@@ -6,7 +6,7 @@ const MIN_PROMPT_DURATION_MS = 800;
 
 const selectPermission = (state, name) => state.device.permissions[name];
 
-/** Re-sorts stored texts. After a failed read they stay as they are. */
+/** Updates each record's `senderKind`. A failed read changes no record. */
 const loadContacts =
   () =>
   async (dispatch, getState, { contacts, contactReads }) => {
@@ -41,15 +41,16 @@ export const refreshPermission =
     return dispatch(applyPermission(name, isStillBlocked ? 'blocked' : status));
   };
 
-/** Shows the system prompt if the system allows it. Resolves to the status. */
+/** Requests the permission `name`, and resolves to its status. */
 export const requestPermission =
   name =>
   async (dispatch, getState, { permissions }) =>
     dispatch(applyPermission(name, await permissions.request(name)));
 
 /**
- * Asks again, or opens system settings if the system no longer prompts. Android
- * also reports a second refusal as `blocked`; only the delay tells them apart.
+ * Requests the permission `name`, and opens system settings if no prompt was
+ * shown. Android reports both a suppressed prompt and a second refusal as
+ * `blocked`, so the request's duration distinguishes them.
  */
 export const requestPermissionOrOpenSettings =
   name =>

@@ -22,11 +22,10 @@ const rankApps = talliesByAppId =>
   })).sort((a, b) => b.count - a.count || (a.appId < b.appId ? -1 : 1));
 
 /**
- * Counts the span `dayCount` days earlier, up to the same time of day, so that
- * an unfinished day is not compared with a whole one. Returns null unless
- * history covers that span.
+ * Counts the events of the period `dayCount` days earlier, up to the same time of
+ * day. Returns null if the event history starts after that period does.
  */
-function countPreviousSpan(eventChunks, historyStartedAt, dayCount, now) {
+function countPreviousPeriod(eventChunks, historyStartedAt, dayCount, now) {
   const previousNow = addDays(now, -dayCount).getTime();
   const { start } = getReportRange(dayCount, previousNow);
   const oldestEventAt = getTimeRange(eventChunks[0]).min;
@@ -45,7 +44,7 @@ export function buildReport(eventChunks, historyStartedAt, dayCount, now) {
   const total = sumField(apps, 'count');
   return {
     total,
-    previousTotal: countPreviousSpan(
+    previousTotal: countPreviousPeriod(
       eventChunks,
       historyStartedAt,
       dayCount,

@@ -4,7 +4,7 @@ import { logFailure } from '../application/logFailure';
 import { memoizeByReference } from '../domain/memoizeByReference';
 import useServices from './useServices';
 
-// Deleting all data removes the icon files and changes the listIdentity.
+// Keyed by `listIdentity`, which changes when `deleteAllData` removes the icon files.
 const getIconCache = memoizeByReference(() => new Map());
 const selectIconCache = state => getIconCache(state.notifications.listIdentity);
 

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const ServicesContext = createContext(null);
 
-/** Returns the `services` object that the entry point handed in. */
+/** Returns the `services` object that the entry point passed to `createRuntime`. */
 export default function useServices() {
   return useContext(ServicesContext);
 }

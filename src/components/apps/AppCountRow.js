@@ -53,7 +53,7 @@ const AppCountRow = ({ maxCount, subtitle, onPress, testID, ...app }) => {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 3, marginStart: spacing.xs },
+  label: { flex: 3, minWidth: 84, marginStart: spacing.xs },
   track: { flex: 4, marginEnd: spacing.xs },
   count: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

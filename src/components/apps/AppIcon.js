@@ -17,7 +17,7 @@ const AppIcon = ({ packageName, appLabel, size = 36 }) => {
     <View aria-hidden style={[styles.fallback, shape]}>
       <AppText
         variant="strong"
-        color="link"
+        color="card"
         allowFontScaling={false}
         style={{ fontSize: size * 0.48, lineHeight: size }}
       >
@@ -28,7 +28,7 @@ const AppIcon = ({ packageName, appLabel, size = 36 }) => {
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  fallback: { alignItems: 'center', backgroundColor: colors.tint },
+  fallback: { alignItems: 'center', backgroundColor: colors.muted },
 }));
 
 export default memo(AppIcon);

@@ -12,12 +12,16 @@ import Icon from '../typography/Icon';
 
 const TONE_ICONS = { warning: TriangleAlert, error: CircleAlert };
 
-/** `tone` is a key of `TONES`. Each of `actions` holds the props of a `Button`. */
+/**
+ * `tone` is a key of `TONES`. `titleAction` holds the props of a `Button` beside
+ * the title, and each of `actions` those of one below the message.
+ */
 const Banner = ({
   tone = 'info',
   icon = TONE_ICONS[tone] ?? Info,
   title,
   message,
+  titleAction,
   actions = [],
   style,
   testID,
@@ -34,7 +38,21 @@ const Banner = ({
     >
       <Icon icon={icon} color={foreground} />
       <View style={styles.body}>
-        {title ? <AppText variant="strong">{title}</AppText> : null}
+        {title ? (
+          <View style={styles.titleRow}>
+            <AppText variant="strong" style={styles.title}>
+              {title}
+            </AppText>
+            {titleAction && (
+              <Button
+                variant="link"
+                color={foreground}
+                style={styles.titleAction}
+                {...titleAction}
+              />
+            )}
+          </View>
+        ) : null}
         <AppText color="secondary">{message}</AppText>
         {actions.length > 0 && (
           <View style={styles.actions}>
@@ -61,6 +79,9 @@ const useStyles = createThemedStyles(({ radius, spacing }) => ({
     borderRadius: radius.lg,
   },
   body: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', zIndex: 1 },
+  title: { flex: 1 },
+  titleAction: { marginVertical: -spacing.md, marginEnd: -spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

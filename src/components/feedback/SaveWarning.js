@@ -12,18 +12,19 @@ const SaveWarning = ({ style }) => {
     state => state.storageStatus,
   );
   const message = listener
-    ? 'Your changes are not saved yet, and new notifications stay in the status bar.'
-    : 'Your changes are not saved yet.';
+    ? 'Changes are not saved, and notifications stay in the status bar.'
+    : 'Changes are not saved.';
   if (hasSaveFailed) {
     return (
       <Banner
         testID="save-failed-banner"
         tone="error"
         title="Saving failed"
-        message={`${message} Check that your phone has free space.`}
-        actions={[
-          { label: 'Try again', onPress: () => dispatch(commitState()) },
-        ]}
+        message={`${message} Check for free space.`}
+        titleAction={{
+          label: 'Try again',
+          onPress: () => dispatch(commitState()),
+        }}
         style={style}
       />
     );

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { ScrollView } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import { quarantineNoticeDismissed } from '../../store/metadataSlice';
@@ -13,7 +14,7 @@ const StorageNotices = () => {
     state => state.metadata.hasQuarantineNotice,
   );
   return (
-    <>
+    <ScrollView keyboardShouldPersistTaps="handled" style={styles.container}>
       <SaveWarning style={styles.banner} />
       {hasQuarantineNotice && (
         <Banner
@@ -30,11 +31,13 @@ const StorageNotices = () => {
           style={styles.banner}
         />
       )}
-    </>
+    </ScrollView>
   );
 };
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  // With large text, the banners scroll instead of displacing the content.
+  container: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 }));
 

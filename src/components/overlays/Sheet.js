@@ -1,7 +1,6 @@
 import { memo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import SaveWarning from '../feedback/SaveWarning';
 import Overlay from './Overlay';
 import SheetPanel from './SheetPanel';
 import SheetScrollView from './SheetScrollView';
@@ -45,10 +44,7 @@ const Sheet = ({
         >
           <SheetTitle {...titleProps} />
           {header && <View style={styles.header}>{header}</View>}
-          <SheetScrollView>
-            <SaveWarning />
-            {children}
-          </SheetScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </SheetPanel>

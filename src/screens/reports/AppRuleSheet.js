@@ -17,10 +17,10 @@ const MODE_DESCRIPTIONS = {
   follow: 'Collected or hidden only during focus.',
 };
 
-const AppRuleSheet = ({ app, spanText, onClose }) => (
+const AppRuleSheet = ({ app, periodText, onClose }) => (
   <Sheet
     title={formatAppLabel(app)}
-    subtitle={`${formatCount(app.count, 'notification')} ${spanText}`}
+    subtitle={`${formatCount(app.count, 'notification')} ${periodText}`}
     leading={
       <AppIcon
         packageName={app.packageName}

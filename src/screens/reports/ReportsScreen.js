@@ -29,7 +29,7 @@ const ReportsScreen = () => {
       {report.total === 0 ? (
         <EmptyState
           icon={ChartColumn}
-          title={`No notifications ${period.spanText}`}
+          title={`No notifications ${period.periodText}`}
           message="This is where you see which apps send the most, and at what time."
         />
       ) : (
@@ -45,7 +45,7 @@ const ReportsScreen = () => {
           {suggestedApp && (
             <SuggestionCard
               app={suggestedApp}
-              spanText={period.spanText}
+              periodText={period.periodText}
               onAccept={actions.collectSuggestedApp}
             />
           )}
@@ -55,7 +55,7 @@ const ReportsScreen = () => {
       {selectedApp && (
         <AppRuleSheet
           app={selectedApp}
-          spanText={period.spanText}
+          periodText={period.periodText}
           onClose={() => actions.selectApp(null)}
         />
       )}

@@ -10,7 +10,7 @@ import { formatNumber } from '../../domain/formatCount';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 /** Suggests collecting `app`, or confirms it once its rule is Collect. */
-const SuggestionCard = ({ app, spanText, onAccept }) => {
+const SuggestionCard = ({ app, periodText, onAccept }) => {
   const styles = useStyles();
   const isAccepted = app.mode === 'collect';
   return (
@@ -26,7 +26,7 @@ const SuggestionCard = ({ app, spanText, onAccept }) => {
           ? 'now goes to your inbox'
           : `interrupted you ${formatNumber(
               app.interruptions,
-            )} times ${spanText}`}
+            )} times ${periodText}`}
       </AppText>
       {isAccepted ? (
         <Icon icon={Check} color="link" size={24} style={styles.check} />

@@ -2,7 +2,7 @@ const createPeriod = dayCount => ({
   value: dayCount,
   testID: `report-period-${dayCount}`,
   label: `${dayCount} days`,
-  spanText: `in ${dayCount} days`,
+  periodText: `in ${dayCount} days`,
   previousText: `vs previous ${dayCount} days`,
 });
 
@@ -10,7 +10,7 @@ export const PERIODS = [
   {
     ...createPeriod(1),
     label: 'Today',
-    spanText: 'today',
+    periodText: 'today',
     previousText: 'vs this time yesterday',
   },
   createPeriod(7),

@@ -19,12 +19,12 @@ export default function useReports() {
   );
   const findApp = id => report.apps.find(app => app.appId === id);
 
-  // At midnight the app can leave the report, which closes its sheet for good.
+  // Reset selectedAppId when the report no longer has that app, as at midnight.
   if (selectedAppId !== null && !findApp(selectedAppId)) {
     setSelectedAppId(null);
   }
 
-  // The accepted app keeps the card, so a double tap cannot collect the next one.
+  // The card keeps showing acceptedAppId, so a double tap cannot accept another app.
   const suggestedApp =
     findApp(acceptedAppId)?.mode === 'collect'
       ? findApp(acceptedAppId)

@@ -18,7 +18,7 @@ const RetentionRow = () => {
   const now = useNow();
   const retentionDays = useSelector(state => state.settings.retentionDays);
   const notifications = useSelector(state => state.notifications);
-  // Some records expire every day, so only a changed value shows the warning.
+  // Records expire every day, so the warning appears only after a change.
   const [isChanged, setIsChanged] = useState(false);
   const expiredCount = useMemo(
     () =>

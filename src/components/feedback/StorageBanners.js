@@ -1,4 +1,0 @@
-/** @deprecated `Screen` renders `StorageNotices`. */
-export default function StorageBanners() {
-  return null;
-}
