@@ -45,7 +45,7 @@ test('the digest fires at the chosen time and opens the Inbox', async ({
   await expect(rows).toBeVisible();
 });
 
-test('the digest stays off and says why when the permission is refused', async ({
+test('the digest says why it is off, and is on once the permission is granted', async ({
   app,
   simulator,
 }) => {
@@ -53,6 +53,38 @@ test('the digest stays off and says why when the permission is refused', async (
   await app.getByTestId('settings-digest').click();
   await expect(app.getByText('it cannot remind you')).toBeVisible();
   await expect(app.getByTestId('settings-digest')).not.toBeChecked();
+
+  await getButton(app, 'Allow notifications').click();
+  await simulator.setPermission('notifications', 'granted');
+  await expect(app.getByTestId('settings-digest')).toBeChecked();
+  await expect(app.getByText('it cannot remind you')).toBeHidden();
+});
+
+test('Keep off cancels a digest that waits for the permission', async ({
+  app,
+  simulator,
+}) => {
+  await simulator.setPermission('notifications', 'blocked');
+  await app.getByTestId('settings-digest').click();
+  await getButton(app, 'Keep off').click();
+  await simulator.setPermission('notifications', 'granted');
+  await expect(app.getByTestId('permission-notifications')).toContainText('On');
+  await expect(app.getByTestId('settings-digest')).not.toBeChecked();
+});
+
+test('Fix reconnects the listener, and names the likely cause if it cannot', async ({
+  app,
+  simulator,
+}) => {
+  await simulator.setFault('rebind', true);
+  await simulator.setFault('listenerDisconnected', true);
+  await getButton(app, 'Fix Notification access').click();
+  await expect(app.getByText('Autostart')).toBeVisible();
+
+  await simulator.setFault('rebind', false);
+  await getButton(app, 'Fix Notification access').click();
+  await expect(app.getByTestId('permission-access')).toContainText('On');
+  await expect(app.getByText('Autostart')).toBeHidden();
 });
 
 test('a permission shows its status and can be granted', async ({
@@ -61,13 +93,13 @@ test('a permission shows its status and can be granted', async ({
 }) => {
   const row = app.getByTestId('permission-contacts');
   await simulator.setPermission('contacts', 'denied');
-  await expect(row).toContainText('Not allowed');
+  await expect(row).toContainText('For sorting your texts');
   await getButton(row, 'Allow Contacts').click();
   expect(await simulator.getPhoneState()).toMatchObject({
     requestedPermission: 'contacts',
   });
   await simulator.setPermission('contacts', 'granted');
-  await expect(row).toContainText('ON');
+  await expect(row).toContainText('On');
 });
 
 test('Delete all data asks first, then returns to Onboarding', async ({

@@ -60,7 +60,7 @@ it.each([
   },
 );
 
-it('does not take an old message in a new install for history', async () => {
+it('does not compare with a period that holds only an old message', async () => {
   const app = await startApp();
   await app.post({
     messages: [
@@ -96,6 +96,9 @@ it('is empty without events', async () => {
 it.each([
   [88, 100, -12],
   [30, 20, 50],
+  [8, 2045, -99],
+  [0, 2045, -100],
+  [1000, 1001, 0],
   [5, 0, null],
   [5, null, null],
 ])(

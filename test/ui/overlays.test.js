@@ -1,0 +1,63 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressTestId, renderApp } from './support/renderApp';
+
+const pressButton = async name =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+// Each entry has the test id that opens the screen, and a function that opens the overlay.
+const OVERLAYS = [
+  ["Home's end time sheet", 'tab-home', () => pressTestId('focus-until')],
+  ["an app's menu", 'tab-inbox', () => pressButton('Actions for Test App')],
+  [
+    "a row's menu",
+    'tab-inbox',
+    () => fireEvent(screen.getByText('Lease'), 'longPress'),
+  ],
+  ["Reports' rule sheet", 'open-reports', () => pressTestId('report-app')],
+  ['the restroom sheet', 'tab-restrooms', () => pressTestId('restroom-row')],
+  [
+    'the deletion dialog',
+    'open-settings',
+    () => pressButton('Delete all data'),
+  ],
+  [
+    'the contact picker',
+    'open-rules',
+    async () => {
+      await pressTestId('open-allowlist');
+      await pressButton('Pick from contacts');
+    },
+  ],
+];
+
+const getOverlays = () =>
+  screen.container.queryAll(({ props }) => props.role === 'dialog');
+
+afterEach(() => jest.restoreAllMocks());
+
+describe.each(OVERLAYS)('%s', (_, screenTestId, openOverlay) => {
+  let app;
+  let screenTitle;
+
+  beforeEach(async () => {
+    app = await renderApp();
+    await pressTestId(screenTestId);
+    [screenTitle] = screen.getAllByRole('heading');
+    await openOverlay();
+    await waitFor(() => expect(getOverlays()).toHaveLength(1));
+  });
+
+  it('closes on Back, which stays on the screen', async () => {
+    await app.pressBack();
+    await waitFor(() => expect(getOverlays()).toHaveLength(0));
+    expect(screen.getAllByRole('heading')[0].children).toEqual(
+      screenTitle.children,
+    );
+  });
+
+  it('closes when a link opens the Inbox', async () => {
+    await act(() => app.simulator.openLink('afterbell://inbox'));
+    expect(getOverlays()).toHaveLength(0);
+    expect(screen.getByText('Draft attached')).toBeOnTheScreen();
+  });
+});

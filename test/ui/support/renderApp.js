@@ -1,0 +1,39 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import App from '../../../src/App';
+import { flushPromises, startApp } from '../../support/startApp';
+
+/** Returns `pressBack()`, which calls handlers as Android does: newest first, until one returns true. */
+function mockBackHandler() {
+  const handlers = new Set();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, handler) => {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    });
+  return () => act(() => [...handlers].reverse().some(handler => handler()));
+}
+
+/**
+ * Renders the Android app with React Native's own components and one collected
+ * row. `options` go to `startApp`; `app.onRender` is called for every commit.
+ */
+export async function renderApp(options) {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const app = await startApp(options);
+  app.pressBack = mockBackHandler();
+  app.onRender = jest.fn();
+  await app.post({ title: 'Lease', text: 'Draft attached' });
+  await render(
+    <Profiler id="app" onRender={app.onRender}>
+      <App runtime={app.runtime} />
+    </Profiler>,
+  );
+  await act(flushPromises);
+  return app;
+}
+
+export const pressTestId = async testId =>
+  fireEvent.press((await screen.findAllByTestId(testId))[0]);
