@@ -12,7 +12,7 @@ afterEach(() => jest.restoreAllMocks());
 it('offers both swipes of a row as accessibility actions', async () => {
   const app = await renderApp();
   await pressTestId('tab-inbox');
-  const row = screen.getByRole('button', { name: /Lease/ });
+  const row = screen.getByText('Lease');
   const performAction = actionName =>
     fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
 

@@ -4,7 +4,10 @@ import { BackHandler, Platform } from 'react-native';
 import App from '../../../src/App';
 import { flushPromises, startApp } from '../../support/startApp';
 
-/** Returns `pressBack()`, which calls handlers as Android does: newest first, until one returns true. */
+// Jest resolves `.ios.js` files, in which the Android picker is unimplemented.
+jest.mock('@react-native-picker/picker', () => ({ Picker: Object.assign(() => null, { Item: () => null }) }));
+
+/** Returns `pressBack()`, which calls the handlers newest first, as Android does. */
 function mockBackHandler() {
   const handlers = new Set();
   jest
