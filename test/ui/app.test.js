@@ -12,7 +12,7 @@ afterEach(() => jest.restoreAllMocks());
 it('offers both swipes of a row as accessibility actions', async () => {
   const app = await renderApp();
   await pressTestId('tab-inbox');
-  const row = screen.getByText('Lease');
+  const row = screen.getByHintText('Opens Test App');
   const performAction = actionName =>
     fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
 

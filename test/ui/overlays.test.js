@@ -1,4 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import DateTimeField from '../../src/adapters/DateTimeField';
+import restrooms from '../../src/assets/restrooms.json';
+import { createFakeRestroomSource } from '../fakes/restroomSource';
 import { pressTestId, renderApp } from './support/renderApp';
 
 const pressButton = async name =>
@@ -40,7 +43,14 @@ describe.each(OVERLAYS)('%s', (_, screenTestId, openOverlay) => {
   let screenTitle;
 
   beforeEach(async () => {
-    app = await renderApp();
+    app = await renderApp({
+      wrapServices: services => ({
+        ...services,
+        DateTimeField,
+        MapView: () => null,
+        restroomSource: createFakeRestroomSource({ restrooms }),
+      }),
+    });
     await pressTestId(screenTestId);
     [screenTitle] = screen.getAllByRole('heading');
     await openOverlay();
