@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../components/typography/AppText';
 import Icon from '../../components/typography/Icon';
-import { formatCount, formatNumber } from '../../domain/formatCount';
+import { formatCount } from '../../domain/formatCount';
 import { formatFocusSummary } from '../../domain/homeText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useEffectiveFocus from '../../hooks/useEffectiveFocus';
@@ -27,7 +27,7 @@ const UnreadSummary = ({ appCount }) => {
           variant="display"
           maxFontSizeMultiplier={1.2}
         >
-          {formatNumber(unreadCount)}
+          {unreadCount}
         </AppText>
       ) : (
         <Icon icon={CircleCheck} color="success" size={30} />
