@@ -168,7 +168,12 @@ it("opens a record's own post, not a later one on its key", async () => {
     await app.dispatch(openRecordSource(record));
   }
   expect(openSource.mock.calls).toEqual(
-    posts.map(({ packageName, key, postedAt }) => [packageName, key, postedAt]),
+    posts.map(({ packageName, key, postedAt }) => [
+      packageName,
+      key,
+      postedAt,
+      false,
+    ]),
   );
 });
 
