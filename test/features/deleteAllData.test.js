@@ -68,16 +68,23 @@ it('keeps the data and tells the user when storage fails', async () => {
   );
 });
 
-it('cancels no post that arrives at any point during the deletion', async () => {
+it('neither stores nor cancels posts that arrive during the deletion', async () => {
+  const keys = ['a', 'b', 'c', 'd'];
   for (let microtaskCount = 0; microtaskCount < 40; microtaskCount += 1) {
     const app = await startApp();
-    const deleted = app.dispatch(deleteAllData());
+    const operations = [app.dispatch(deleteAllData())];
     await waitForMicrotasks(microtaskCount);
-    await Promise.all([deleted, app.post({ key: 'a', text: 'One' })]);
-    expect([microtaskCount, app.getActiveKeys()]).toEqual([
+    // A later post's commit queues behind an earlier one, and can start after the clear.
+    for (const key of keys) {
+      operations.push(app.post({ key, text: key }));
+      await waitForMicrotasks(1);
+    }
+    await Promise.all(operations);
+    expect({
       microtaskCount,
-      ['a'],
-    ]);
+      activeKeys: app.getActiveKeys(),
+      stored: await app.readStorage(),
+    }).toEqual({ microtaskCount, activeKeys: keys, stored: {} });
   }
 });
 
