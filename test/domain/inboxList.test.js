@@ -1,73 +1,168 @@
-import { holdArrivals } from '../../src/domain/inbox/holdArrivals';
 import {
-  buildGroupItems,
-  buildRowItems,
+  createCatchUpSections,
+  createFilteredSections,
+} from '../../src/domain/inbox/inboxSections';
+import {
+  createListItems,
+  insertRemovedItems,
+  markCardBounds,
 } from '../../src/domain/inbox/listItems';
+import {
+  getAppGroupId,
+  getTextGroupId,
+} from '../../src/domain/inbox/rowGroups';
+import { createTextSections } from '../../src/domain/inbox/textSections';
+import { createList } from '../../src/store/chunkedList';
+import { appendRecords } from '../../src/store/notificationsSlice';
+import { createListGroupsSelector } from '../../src/store/selectors/listGroups';
+import { createArray, createRecord } from '../support/createItems';
 
-const createRow = (key, postedAt = 1, isUnread = false) => ({
-  key,
-  record: { postedAt },
-  isUnread,
-});
+const MAIL = { packageName: 'mail' };
+const CHAT = { packageName: 'chat', isMessage: true };
+const READ = { isRead: true };
 
-const createGroup = (packageName, keys) => ({
-  packageName,
-  rows: Array.from(keys, key => createRow(key)),
-});
+const createRecords = fieldsList =>
+  fieldsList.map((fields, index) =>
+    createRecord(index, { key: `${index}`, ...fields }),
+  );
 
-const getKeys = items => items.map(item => item.key).join(' ');
+function selectGroups(
+  records,
+  { deferredRecords = null, pinned = [], getGroupId = getAppGroupId } = {},
+) {
+  const notifications = appendRecords(createList(), records);
+  return createListGroupsSelector(getGroupId)(
+    { notifications, deferredRecords },
+    new Map(pinned.map(record => [record.key, [record]])),
+  );
+}
 
-const GROUPS = [createGroup('mail', 'abcde'), createGroup('chat', 'f')];
+const formatItems = (sections, maxRowCount = 40) =>
+  createListItems(sections, maxRowCount)
+    .items.map(
+      ({ key, type, row }) => row?.id ?? (type === 'more' ? type : key),
+    )
+    .join(' ');
 
-describe('list items', () => {
+describe('the catch-up list', () => {
+  const formatList = (records, options) =>
+    formatItems(
+      createCatchUpSections(selectGroups(records, options).groups, []),
+    );
+
   it.each([
     [
-      'preview',
-      40,
-      'header:mail row:a row:b row:c more:mail header:chat row:f',
+      'unread rows before a newer read row',
+      [MAIL, CHAT, { ...MAIL, ...READ }],
+      'app:chat 1 app:mail 0 earlierTitle earlierApp:mail',
     ],
-    ['preview', 2, 'header:mail row:a row:b row:c more:mail'],
-    ['collapsed', 1, 'header:mail header:chat'],
-    ['full', 4, 'header:mail row:a row:b row:c row:d'],
-  ])('lists the %s layout up to %i rows', (layout, maxRowCount, expected) => {
-    expect(getKeys(buildGroupItems(GROUPS, maxRowCount, () => layout))).toBe(
-      expected,
+    [
+      'six rows of an app',
+      createArray(7, () => MAIL),
+      'app:mail 6 5 4 3 2 1 more',
+    ],
+    [
+      '"All caught up" without unread rows',
+      [{ ...MAIL, ...READ }],
+      'caughtUp earlierTitle earlierApp:mail',
+    ],
+    [
+      'a work-profile app separately',
+      [MAIL, { ...MAIL, isWorkProfile: true }],
+      'app:mail:work 1 app:mail 0',
+    ],
+  ])('has %s', (_, fieldsList, expected) => {
+    expect(formatList(createRecords(fieldsList))).toBe(expected);
+  });
+
+  it('keeps a pinned row at its index, and not under Earlier', () => {
+    const records = createRecords([MAIL, { ...MAIL, ...READ }, MAIL]);
+    expect(formatList(records, { pinned: [records[1]] })).toBe(
+      'app:mail 2 1 0',
     );
   });
 
-  it('marks the ends of a page of rows', () => {
-    expect(buildRowItems([GROUPS[0]], 2)).toMatchObject([
-      { key: 'row:a', isFirst: true, isLast: false },
-      { key: 'row:b', isFirst: false, isLast: true },
-    ]);
+  it('has "All caught up" below the pinned rows', () => {
+    const records = createRecords([{ ...MAIL, ...READ }]);
+    expect(formatList(records, { pinned: records })).toBe(
+      'app:mail 0 caughtUp',
+    );
+  });
+
+  it('keeps the order of the cards after the newest row is deleted', () => {
+    const records = createRecords([MAIL, CHAT, MAIL]);
+    const deletedRow = selectGroups(records).groups[0].rows[0];
+    const { groups } = selectGroups(records.slice(0, 2));
+    expect(formatItems(createCatchUpSections(groups, [deletedRow]))).toBe(
+      'app:mail 0 app:chat 1',
+    );
   });
 });
 
-describe('holdArrivals', () => {
-  it('counts new rows and groups without showing them', () => {
-    const liveGroups = [
-      createGroup('bank', 'h'),
-      createGroup('chat', 'gf'),
-      GROUPS[0],
-    ];
-    expect(holdArrivals(GROUPS, liveGroups)).toEqual({
-      groups: GROUPS,
-      arrivalCount: 2,
+it('lists all rows of a filtered app, unread first', () => {
+  const { groups } = selectGroups(createRecords([MAIL, { ...MAIL, ...READ }]));
+  expect(formatItems(createFilteredSections(groups, []))).toBe('app:mail 0 1');
+});
+
+describe('deferred records', () => {
+  const records = createRecords([CHAT, { ...CHAT, key: '0' }, MAIL]);
+  const deferredRecords = records.slice(1);
+
+  it('are in no row or group', () => {
+    expect(selectGroups(records, { deferredRecords })).toMatchObject({
+      deferredRowCount: 2,
+      groups: [{ rows: [{ records: [records[0]], hasDeferredRecords: true }] }],
     });
   });
 
-  it('applies deletions and read marks', () => {
-    const groups = [{ packageName: 'mail', rows: [createRow('b', 1, true)] }];
-    expect(holdArrivals(GROUPS, groups)).toEqual({ groups, arrivalCount: 0 });
+  it('count in Texts only if they are messages', () => {
+    expect(
+      selectGroups(records, { deferredRecords, getGroupId: getTextGroupId })
+        .deferredRowCount,
+    ).toBe(1);
+  });
+});
+
+it.each([
+  ['unread', {}, '6 5 4 3 2 1 0 groupsTitle 7'],
+  ['read', READ, '6 5 4 3 2 1 more groupsTitle 7'],
+])(
+  'lists seven %s one-to-one chats before a newer group chat',
+  (_, fields, expected) => {
+    const records = createRecords([
+      ...createArray(7, () => ({ ...CHAT, ...fields })),
+      { ...CHAT, isGroupConversation: true },
+    ]);
+    const { groups } = selectGroups(records, { getGroupId: getTextGroupId });
+    expect(formatItems(createTextSections(groups))).toBe(expected);
+  },
+);
+
+describe('list items', () => {
+  const { groups } = selectGroups(createRecords([CHAT, MAIL, MAIL]));
+  const sections = createFilteredSections(groups, []);
+
+  it.each([
+    [1, 'app:mail 2', true],
+    [2, 'app:mail 2 1', true],
+    [3, 'app:mail 2 1 app:chat 0', false],
+  ])('stop after %i rows', (maxRowCount, expected, hasNextPage) => {
+    expect(formatItems(sections, maxRowCount)).toBe(expected);
+    expect(createListItems(sections, maxRowCount).hasNextPage).toBe(
+      hasNextPage,
+    );
   });
 
-  it('keeps the text of an updated row and marks the row', () => {
-    const { groups, arrivalCount } = holdArrivals(GROUPS, [
-      { packageName: 'chat', rows: [createRow('f', 2, true)] },
+  it('keep their index while they are being removed', () => {
+    const { items } = createListItems(sections, 40);
+    expect(
+      markCardBounds(insertRemovedItems(items, [items[0], items[2]])),
+    ).toMatchObject([
+      { key: 'app:mail', isFirst: true },
+      { row: { id: '2' }, isRemoved: true, isCardRemoved: false },
+      { row: { id: '1' }, isLast: true },
+      { key: 'app:chat', isFirst: true, isCardRemoved: true },
+      { row: { id: '0' }, isLast: true, isCardRemoved: true },
     ]);
-    expect(groups[0].rows).toEqual([
-      { ...createRow('f', 1, true), hasHeldArrival: true },
-    ]);
-    expect(arrivalCount).toBe(1);
   });
 });

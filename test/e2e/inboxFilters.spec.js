@@ -1,81 +1,86 @@
 import { APPS } from '../../dev/data/apps';
-import { SECOND_MS } from '../../src/domain/durations';
+import { DAY_MS } from '../../src/domain/durations';
 import {
+  createNumberedTexts,
   expect,
   expectTitles,
   getButton,
+  getUnreadMark,
+  postMessages,
+  postTitles,
   swipeRow,
   test,
 } from './support/notificationScreens';
 
+const getChip = (app, name) => app.getByRole('radio', { name });
+
 test.beforeEach(({ startCollecting }) => startCollecting('inbox'));
 
-test('a match in an earlier message is shown without expanding', async ({
+test('search takes words in any order, an app name and a spaced number', async ({
   app,
   rows,
   simulator,
 }) => {
-  const chat = { ...APPS.chatter, key: 'chat-7', title: 'Mira' };
-  const { messages } = await simulator.postNotification({
-    ...chat,
-    messages: [{ text: 'Gate changed to B4' }],
-  });
-  await simulator.advanceTime(40 * SECOND_MS);
+  await postMessages(simulator, 'Mira', ['Found your gloves in my bag']);
   await simulator.postNotification({
-    ...chat,
-    messages: [...messages, { text: 'See you' }],
+    title: 'Élodie',
+    text: '+358 40 555 0101',
   });
-  await expect(rows).toHaveText([/See you1 earlier$/]);
-
-  await app.getByTestId('inbox-search').fill('b4');
-  await expect(rows).toContainText('Gate changed to B4');
-  await expect(rows.getByTestId('search-match')).toHaveText('B4');
-});
-
-test('a long text expands, and a match past its second line is visible', async ({
-  app,
-  rows,
-  simulator,
-}) => {
-  const bigText = [
-    'The seminar on Thursday starts at ten as usual.',
-    'Bring the signed form and a printed draft.',
-    'We have moved to room 412.',
-  ].join('\n');
-  const isClipped = () =>
-    rows
-      .getByText(bigText)
-      .evaluate(element => element.scrollHeight > element.clientHeight);
-  await simulator.postNotification({
-    title: 'Dana',
-    text: 'Thursday',
-    bigText,
-  });
-  await expect.poll(isClipped).toBe(true);
-  await getButton(rows, 'Show all').click();
-  await expect.poll(isClipped).toBe(false);
-  await getButton(rows, 'Show less').click();
-
-  await app.getByTestId('inbox-search').fill('412');
-  await expect(rows.getByTestId('search-match')).toBeInViewport({ ratio: 1 });
-});
-
-test('search ignores case, accents and outer spaces, and is not a pattern', async ({
-  app,
-  rows,
-  simulator,
-}) => {
-  await simulator.postNotification({ title: 'Élodie', text: '50% paid' });
-  await simulator.postNotification({ title: 'Ben', text: '500 paid' });
-  for (const [query, expectedMatch] of [
-    ['élodie', 'Élodie'],
-    ['50%', '50%'],
-    [' ELODIE ', 'Élodie'],
+  for (const [query, expectedTitle, expectedMatches] of [
+    ['mira gloves', 'Mira', ['Mira', 'gloves']],
+    ['5550101', 'Élodie', ['555 0101']],
+    ['bag gloves', 'Mira', ['gloves', 'bag']],
+    [' ELODIE ', 'Élodie', ['Élodie']],
+    ['chatter', 'Mira', ['Chatter']],
   ]) {
     await app.getByTestId('inbox-search').fill(query);
-    await expect(rows.getByTestId('search-match')).toHaveText(expectedMatch);
-    await expectTitles(rows, ['Élodie']);
+    await expect(rows.getByTestId('search-match')).toHaveText(expectedMatches);
+    await expectTitles(rows, [expectedTitle]);
   }
+});
+
+test('every matching message shows with its date, and deleting spares the others', async ({
+  app,
+  checkScreen,
+  rows,
+  simulator,
+}) => {
+  const otherTexts = createNumberedTexts('Line', 24);
+  await postMessages(simulator, 'Mira', ['New address', ...otherTexts]);
+  await simulator.advanceTime(3 * DAY_MS);
+  for (let postIndex = 0; postIndex < 6; postIndex += 1) {
+    await postMessages(simulator, 'Mira', ['Hello', ...otherTexts]);
+  }
+  await postMessages(simulator, 'Mira', ['Which address?', ...otherTexts]);
+
+  await app.getByTestId('inbox-search').fill('address');
+  await expect(rows).toHaveText([
+    /Which address\?Today, 14:\d\dNew address7 Jan, 14:\d\d$/,
+  ]);
+  await expect(app.getByTestId('inbox-group')).toHaveText('Chatter2 matches');
+  await checkScreen('search');
+
+  await swipeRow(rows, 'left');
+  await expect(app.getByText('No matches')).toBeVisible();
+  await expect(
+    app.getByText('Only collected notifications are searched.'),
+  ).toBeVisible();
+  await checkScreen('no-matches');
+  await getButton(app, 'Clear filters').click();
+  await expect(getButton(rows, '198 new')).toBeVisible();
+});
+
+test('a match past the second line is visible', async ({
+  app,
+  rows,
+  simulator,
+}) => {
+  const bigText = `${'The seminar starts at ten as usual.\n'.repeat(
+    4,
+  )}Room 412`;
+  await simulator.postNotification({ title: 'Dana', bigText });
+  await app.getByTestId('inbox-search').fill('412');
+  await expect(rows.getByTestId('search-match')).toBeInViewport({ ratio: 1 });
 });
 
 test('the app, unread and text filters combine', async ({
@@ -83,22 +88,37 @@ test('the app, unread and text filters combine', async ({
   rows,
   simulator,
 }) => {
-  await simulator.postNotification({ ...APPS.parcel, title: 'Invoice 1' });
-  for (const title of ['Invoice 2', 'Invoice 3', 'Lunch', 'Invoice 4']) {
-    await simulator.postNotification({ ...APPS.postbox, title });
-  }
+  await postTitles(simulator, ['Invoice 2', 'Invoice 3', 'Lunch', 'Invoice 4']);
+  await postTitles(simulator, ['Invoice 1'], APPS.parcel);
   await rows.filter({ hasText: 'Invoice 4' }).click();
+  await expect(app.getByRole('radio')).toHaveText(['Postbox3', 'Parcel1']);
 
-  await app.getByRole('radio', { name: 'Postbox' }).click();
-  await expectTitles(rows, ['Invoice 4', 'Lunch', 'Invoice 3', 'Invoice 2']);
+  await getChip(app, 'Postbox').click();
+  await expectTitles(rows, ['Lunch', 'Invoice 3', 'Invoice 2', 'Invoice 4']);
   await app.getByRole('checkbox', { name: 'Unread only' }).click();
   await app.getByTestId('inbox-search').fill('invoice');
   await expectTitles(rows, ['Invoice 3', 'Invoice 2']);
 
   await app.getByTestId('inbox-search').fill('invoice 1');
-  await expect(app.getByText('No matches')).toBeVisible();
   await getButton(app, 'Clear filters').click();
-  await expectTitles(rows, ['Invoice 4', 'Lunch', 'Invoice 3', 'Invoice 1']);
+  await expectTitles(rows, ['Invoice 1', 'Lunch', 'Invoice 3', 'Invoice 2']);
+});
+
+test('"Mark all read" covers only the filtered app, and Undo only what was unread', async ({
+  app,
+  rows,
+  simulator,
+}) => {
+  await postTitles(simulator, ['Delivered'], APPS.parcel);
+  await postTitles(simulator, ['Lease', 'Lunch']);
+  await rows.filter({ hasText: 'Lunch' }).click();
+  await getChip(app, 'Postbox').click();
+  await app.getByTestId('inbox-mark-all-read').click();
+  await expect(app.getByRole('radio')).toHaveText(['Postbox', 'Parcel1']);
+
+  await getButton(app, 'Undo').click();
+  await expect(getUnreadMark(rows)).toHaveCount(1);
+  await expect(getUnreadMark(rows.filter({ hasText: 'Lease' }))).toBeVisible();
 });
 
 test('deleting the last row of the filtered app returns to all apps', async ({
@@ -106,13 +126,33 @@ test('deleting the last row of the filtered app returns to all apps', async ({
   rows,
   simulator,
 }) => {
-  await simulator.postNotification({ ...APPS.parcel, title: 'Delivered' });
-  await simulator.postNotification({ ...APPS.postbox, title: 'Lease' });
-  await app.getByRole('radio', { name: 'Parcel' }).click();
+  await postTitles(simulator, ['Delivered'], APPS.parcel);
+  await postTitles(simulator, ['Lease']);
+  await getChip(app, 'Parcel').click();
   await expectTitles(rows, ['Delivered']);
 
   await swipeRow(rows, 'left');
   await expectTitles(rows, ['Lease']);
   await expect(rows).toBeInViewport({ ratio: 1 });
-  await expect(app.getByRole('radio', { name: 'All apps' })).toBeChecked();
+});
+
+test('entering from Home or a link clears the search and closes a menu', async ({
+  app,
+  rows,
+  simulator,
+}) => {
+  const searchField = app.getByTestId('inbox-search');
+  await postTitles(simulator, ['Lease', 'Lunch']);
+  await searchField.fill('nothing');
+  await app.getByTestId('tab-home').click();
+  await app.getByTestId('unread-count').click();
+  await expectTitles(rows, ['Lunch', 'Lease']);
+
+  await searchField.fill('lease');
+  await expectTitles(rows, ['Lease']);
+  await getButton(app, 'Menu for Lease').click();
+  await simulator.openLink('afterbell://inbox');
+  await expect(app.getByRole('dialog')).toHaveCount(0);
+  await expect(searchField).toHaveValue('');
+  await expectTitles(rows, ['Lunch', 'Lease']);
 });

@@ -1,8 +1,13 @@
 import { APPS } from '../../dev/data/apps';
 import {
+  createNumberedTexts,
   expect,
   expectTitles,
   getButton,
+  getUnreadMark,
+  postMessages,
+  scrollDownTo,
+  swipeRow,
   test,
 } from './support/notificationScreens';
 
@@ -22,30 +27,19 @@ const postNumberedRows = (page, rowCount) =>
     rowCount,
   );
 
-async function scrollToRow(row) {
-  const { mouse } = row.page();
-  await mouse.move(200, 500);
-  await expect(async () => {
-    await mouse.wheel(0, 400);
-    await expect(row).toBeInViewport({ timeout: 250 });
-  }).toPass({ intervals: [0] });
-  // Hovering waits until the row has stopped moving.
-  await row.hover();
-}
-
 test.use({ hasTouch: true });
 test.beforeEach(({ startCollecting }) => startCollecting('inbox'));
 
-test('arrivals do not move a scrolled list and are one tap away', async ({
+test('new records do not move a scrolled list and are one tap away', async ({
   app,
   page,
   rows,
   simulator,
 }) => {
   await postNumberedRows(page, 30);
-  await getButton(app, 'Show 27 more').click();
+  await getButton(app, 'Show 24 more').click();
   const row = rows.filter({ hasText: 'Row 12.' });
-  await scrollToRow(row);
+  await scrollDownTo(row);
   const expectedBox = await row.boundingBox();
 
   await simulator.postNotification({ title: 'Same app' });
@@ -65,7 +59,7 @@ test('arrivals do not move a scrolled list and are one tap away', async ({
   await expect(rows.filter({ hasText: 'A long reply.' })).toBeInViewport();
 });
 
-test('an arrival waits until the finger has left the list', async ({
+test('a new record is deferred until the touch ends', async ({
   app,
   page,
   rows,
@@ -93,9 +87,64 @@ test('a long result list reaches its end with few rows mounted', async ({
 }) => {
   await postNumberedRows(page, 100);
   await app.getByTestId('inbox-search').fill('row');
-  await scrollToRow(rows.filter({ hasText: 'Row 0.' }));
+  await scrollDownTo(rows.filter({ hasText: 'Row 0.' }));
   expect(await rows.count()).toBeLessThan(60);
 
   await app.getByTestId('inbox-search').fill('text');
   await expect(rows.filter({ hasText: 'Row 99.' })).toBeInViewport();
+});
+
+test.describe('with a deferred message for a visible chat', () => {
+  test.beforeEach(async ({ app, page, rows, simulator }) => {
+    await postNumberedRows(page, 9);
+    await postMessages(simulator, 'Mira', ['Drawn']);
+    await postMessages(simulator, 'Omar', ['One', 'Two', 'Three']);
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 60);
+    await expect(app.getByTestId('inbox-search')).not.toBeInViewport();
+    await rows.filter({ hasText: 'Mira' }).hover();
+    await postMessages(simulator, 'Mira', ['Deferred']);
+    await expect(getButton(app, '1 just arrived')).toBeVisible();
+  });
+
+  for (const direction of ['left', 'right']) {
+    test(`a swipe to the ${direction} leaves it unread`, async ({
+      app,
+      rows,
+    }) => {
+      const row = rows.filter({ hasText: 'Mira' });
+      await swipeRow(row, direction);
+      await expect(getUnreadMark(row)).toHaveCount(0);
+      await getButton(app, '1 just arrived').click();
+      await expect(row).toHaveText(/nowDeferred$/);
+      await expect(getUnreadMark(row)).toBeVisible();
+    });
+  }
+
+  test('"Mark all read" leaves it unread and shows it', async ({
+    app,
+    rows,
+  }) => {
+    await app.getByTestId('inbox-mark-all-read').click();
+    await expect(rows).toHaveText([/nowDeferred$/]);
+    await expect(app.getByTestId('inbox-caught-up')).toHaveCount(0);
+  });
+});
+
+test('collapsing a long chat from its end keeps its row in view', async ({
+  page,
+  rows,
+  simulator,
+}) => {
+  await postNumberedRows(page, 6);
+  for (const title of ['Ben', 'Omar', 'Aino', 'Sanna']) {
+    await postMessages(simulator, title, ['One', 'Two', 'Three']);
+  }
+  await postMessages(simulator, 'Mira', createNumberedTexts('Line', 45));
+  const row = rows.filter({ hasText: 'Mira' });
+  await getButton(row, '45 new').click();
+  await scrollDownTo(getButton(row, 'Show less'));
+  await getButton(row, 'Show less').click();
+  await expect(getButton(row, '45 new')).toBeVisible();
+  await expect(row).toBeInViewport({ ratio: 1 });
 });

@@ -1,8 +1,10 @@
 import { DEFAULT_SMS_APP } from '../../dev/data/apps';
 import {
   expect,
+  expectTitles,
   getButton,
   getUnreadMark,
+  postMessages,
   swipeRow,
   test,
 } from './support/notificationScreens';
@@ -144,4 +146,46 @@ test('the empty state sets the SMS app to Collect in one tap', async ({
 
   await receiveTexts(simulator);
   await expectCounts(app, 1, 1);
+});
+
+test('the empty state follows the focus mode', async ({
+  app,
+  startCollecting,
+}) => {
+  await startCollecting('texts');
+  await expect(app.getByText('Collect All is on, so new texts')).toBeVisible();
+  await expect(app.getByText('Turn on Collect All')).toHaveCount(0);
+});
+
+test('one-to-one chats come before group chats, and a stranger does not move a group', async ({
+  app,
+  checkScreen,
+  simulator,
+  startCollecting,
+}) => {
+  const rows = app.getByTestId('text-row');
+  await startCollecting('texts');
+  await simulator.setContacts([NOOR]);
+  await postMessages(simulator, 'Noor Haddad', ['School rang'], {
+    isWorkProfile: true,
+  });
+  for (const senderName of ['Noor Haddad', 'Stranger']) {
+    await simulator.postNotification({
+      key: 'parents',
+      conversationTitle: 'Parents',
+      messages: [{ senderName, text: 'Hello' }],
+    });
+  }
+
+  await expectCounts(app, 2, 0);
+  await expectTitles(
+    rows.or(app.getByRole('heading', { name: 'Group chats' })),
+    ['Noor Haddad', 'GROUP CHATS', 'Parents'],
+  );
+  await expect(rows.filter({ hasText: 'Parents' })).toContainText(
+    'Noor Haddad: HelloStranger: Hello',
+  );
+  await expect(getUnreadMark(app.getByTestId('texts-contacts'))).toBeVisible();
+  await expect(getUnreadMark(app.getByTestId('texts-unknown'))).toHaveCount(0);
+  await checkScreen('texts-groups');
 });

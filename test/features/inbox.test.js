@@ -1,24 +1,31 @@
-import { clearApp, deleteRow, openRow } from '../../src/application/inbox';
-import { undoLastAction } from '../../src/application/undoLastAction';
-import { foldQuery } from '../../src/domain/textSearch';
-import { rowsMarked } from '../../src/store/notificationsSlice';
+import {
+  allowSender,
+  deleteRecords,
+  markAllRead,
+  markRecords,
+  openRow,
+} from '../../src/application/inbox';
+import { undoDeletions, undoNotice } from '../../src/application/undo';
+import { parseQuery } from '../../src/domain/textSearch';
+import {
+  deferralEnded,
+  deferralStarted,
+} from '../../src/store/deferredRecordsSlice';
 import {
   selectInboxGroups,
+  selectUnreadApps,
   selectUnreadCount,
 } from '../../src/store/selectors/inbox';
-import {
-  filterGroups,
-  findMatchingRecord,
-} from '../../src/store/selectors/inboxSearch';
+import { filterGroups } from '../../src/store/selectors/inboxFilters';
+import { formatDeletions, snackbarShown } from '../../src/store/snackbarSlice';
 import { createMessage } from '../support/createItems';
 import { startApp } from '../support/startApp';
 
 const BANK = { packageName: 'example.bank', appLabel: 'Bank' };
-const CHAT = { packageName: 'example.chat', appLabel: 'Chat', key: 'chat' };
-const MESSAGES = [
-  createMessage('Gate changed to B4'),
-  createMessage('See you', 1),
-];
+const CHAT = { packageName: 'example.chat', appLabel: 'Chatter', key: 'chat' };
+const GLOVES = 'Found your gloves in my bag';
+const NUMBER = 'Call +358 40 555 0101';
+const MESSAGES = [createMessage(GLOVES), createMessage(NUMBER, 1)];
 
 let app;
 
@@ -29,59 +36,50 @@ beforeEach(async () => {
   await app.post({ ...BANK, key: 'ben', text: 'Ben: 500 paid' });
 });
 
-const findKeys = (query, filters) =>
-  filterGroups(selectInboxGroups(app.getState()), {
-    foldedQuery: foldQuery(query),
-    ...filters,
-  }).flatMap(group => group.rows.map(row => row.key));
+const getRow = id => app.getRows().find(row => row.id === id);
+const getTexts = records => records.map(record => record.text);
+const getUnreadTexts = () =>
+  getTexts(app.getRecords().filter(record => !record.isRead));
 
-it('groups rows by app, newest first, and counts unread rows', () => {
+const postReply = () =>
+  app.postAfterDelay(5000, {
+    ...CHAT,
+    messages: [...MESSAGES, createMessage('Here', 5000)],
+  });
+
+it('groups rows by app, newest first, and counts unread rows', async () => {
+  await postReply();
   expect(selectInboxGroups(app.getState())).toMatchObject([
-    {
-      appLabel: 'Bank',
-      unreadCount: 2,
-      rows: [{ key: 'ben' }, { key: 'elodie' }],
-    },
-    { appLabel: 'Chat', unreadCount: 1, rows: [{ key: 'chat' }] },
+    { id: CHAT.packageName, rows: [{ id: 'chat' }] },
+    { id: BANK.packageName, rows: [{ id: 'ben' }, { id: 'elodie' }] },
   ]);
   expect(selectUnreadCount(app.getState())).toBe(3);
+  expect(selectUnreadApps(app.getState())).toMatchObject([
+    { appLabel: 'Bank', unreadCount: 2 },
+    { appLabel: 'Chatter', unreadCount: 1 },
+  ]);
 });
 
 it.each([
-  ['élodie', ['elodie']],
-  ['ELODIE', ['elodie']],
-  ['50%', ['elodie']],
-  ['  500   paid ', ['ben']],
-  ['b4', ['chat']],
-  ['mira', ['chat']],
-  ['.*', []],
-])('searching %j finds %j', (query, expectedKeys) => {
-  expect(findKeys(query)).toEqual(expectedKeys);
+  ['mira gloves', [GLOVES]],
+  ['bag gloves', [GLOVES]],
+  ['chatter', [GLOVES, NUMBER]],
+  ['5550101', [NUMBER]],
+  ['ELODIE', ['Élodie: 50% paid']],
+  ['gloves call', []],
+])('searching %j gives rows with only %j', (query, expectedTexts) => {
+  const groups = filterGroups(selectInboxGroups(app.getState()), {
+    words: parseQuery(query),
+    pinnedRecordsById: new Map(),
+  });
+  const records = groups.flatMap(({ rows }) =>
+    rows.flatMap(row => row.records),
+  );
+  expect(getTexts(records)).toEqual(expectedTexts);
+  expect(groups[0]?.matchCount ?? 0).toBe(expectedTexts.length);
 });
 
-it('gives current results while a query grows, shrinks and a post arrives', async () => {
-  expect(['50', '500', '50', '50%'].map(query => findKeys(query))).toEqual([
-    ['ben', 'elodie'],
-    ['ben'],
-    ['ben', 'elodie'],
-    ['elodie'],
-  ]);
-  await app.post({ ...BANK, key: 'new', text: '50% off' });
-  expect(findKeys('50%')).toEqual(['new', 'elodie']);
-});
-
-it('combines the app, unread and text filters', async () => {
-  await app.dispatch(rowsMarked({ keys: ['ben'], isRead: true }));
-  expect(findKeys('e', { ...BANK, isUnreadOnly: true })).toEqual(['elodie']);
-});
-
-it('finds the earlier message that matches', () => {
-  const row = app.getRows().find(({ key }) => key === 'chat');
-  expect(findMatchingRecord(row, 'b4').text).toBe('Gate changed to B4');
-  expect(findMatchingRecord(row, 'mira').text).toBe('See you');
-});
-
-it('opens the thread, then the app after a restart, then nothing', async () => {
+it('opens the thread, then the app after a restart, then reports a failure', async () => {
   const [row] = app.getRows();
   expect(await app.dispatch(openRow(row))).toBe('thread');
   expect(selectUnreadCount(app.getState())).toBe(2);
@@ -89,34 +87,72 @@ it('opens the thread, then the app after a restart, then nothing', async () => {
   expect(await app.dispatch(openRow(row))).toBe('app');
   await app.simulator.uninstallApp(BANK.packageName);
   expect(await app.dispatch(openRow(row))).toBe('unavailable');
+  expect(app.getState().snackbar.notice.message).toBe(
+    'Bank could not be opened',
+  );
 });
 
-it('restores a deleted conversation around a later arrival', async () => {
-  await app.dispatch(deleteRow('chat'));
-  await app.advanceTime(5000);
-  await app.post({
-    ...CHAT,
-    messages: [...MESSAGES, createMessage('Here', 5000)],
+it.each([
+  ['opening', openRow],
+  ['deleting', row => deleteRecords(row.records)],
+])(
+  'leaves a later message unread when %s a drawn row',
+  async (_, createAction) => {
+    const drawnRow = getRow('chat');
+    await postReply();
+    await app.dispatch(createAction(drawnRow));
+    expect(getTexts(getRow('chat').unreadRecords)).toEqual(['Here']);
+  },
+);
+
+it('stores a deferred record at once, and lists it until the deferral ends', async () => {
+  await app.dispatch(deferralStarted());
+  await postReply();
+  expect(getTexts(app.getState().deferredRecords)).toEqual(['Here']);
+  expect(JSON.stringify(await app.readStorage())).toContain('Here');
+  await app.dispatch(deferralEnded());
+  expect(app.getState().deferredRecords).toBeNull();
+});
+
+describe('Undo', () => {
+  it('restores a deleted conversation around a later message', async () => {
+    await app.dispatch(deleteRecords(getRow('chat').records));
+    await postReply();
+    await app.dispatch(undoDeletions());
+    await app.restart();
+    expect(getTexts(getRow('chat').records)).toEqual([GLOVES, NUMBER, 'Here']);
   });
-  await app.dispatch(undoLastAction());
-  await app.restart();
-  expect(app.getRows()[0].records.map(record => record.text)).toEqual([
-    'Gate changed to B4',
-    'See you',
-    'Here',
-  ]);
-});
 
-it('keeps a later update of a deleted row on Undo', async () => {
-  await app.dispatch(deleteRow('ben'));
-  await app.post({ ...BANK, key: 'ben', text: 'Ben: 600 paid' });
-  await app.dispatch(undoLastAction());
-  expect(app.getRows()[0].records).toMatchObject([{ text: 'Ben: 600 paid' }]);
-});
+  it('restores consecutive deletions, whatever other messages were shown', async () => {
+    await app.dispatch(deleteRecords(getRow('chat').records));
+    await app.dispatch(snackbarShown({ message: 'Text copied' }));
+    await app.dispatch(deleteRecords(getRow('ben').records));
+    await app.dispatch(markAllRead(getRow('elodie').records));
+    expect(formatDeletions(app.getState().snackbar.deletions)).toBe(
+      '2 messages and 1 notification deleted',
+    );
 
-it('clears one app, with Undo', async () => {
-  await app.dispatch(clearApp(BANK.packageName));
-  expect(findKeys('')).toEqual(['chat']);
-  await app.dispatch(undoLastAction());
-  expect(findKeys('')).toEqual(['ben', 'elodie', 'chat']);
+    await app.dispatch(undoDeletions());
+    expect(getUnreadTexts().sort()).toEqual(['Ben: 500 paid', NUMBER, GLOVES]);
+    expect(app.getState().snackbar.deletions).toEqual([]);
+  });
+
+  it('restores only the records that were unread before "Mark all read"', async () => {
+    await app.dispatch(markRecords([getRow('chat').records[0]], true));
+    const expectedTexts = getUnreadTexts();
+    await app.dispatch(markAllRead(getRow('chat').unreadRecords));
+    expect(app.getState().snackbar.notice.message).toBe(
+      '1 message marked read',
+    );
+    await app.dispatch(undoNotice());
+    expect(getUnreadTexts()).toEqual(expectedTexts);
+  });
+
+  it('removes a sender who was allowed from a row', async () => {
+    await app.dispatch(allowSender({ displayName: 'Mira', phoneNumbers: [] }));
+    await postReply();
+    expect(app.getActiveKeys()).toEqual(['chat']);
+    await app.dispatch(undoNotice());
+    expect(app.getState().allowlist.people).toEqual([]);
+  });
 });

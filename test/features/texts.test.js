@@ -1,5 +1,11 @@
+import { DEFAULT_SMS_APP } from '../../dev/data/apps';
 import { requestPermissionOrOpenSettings } from '../../src/application/permissions';
-import { selectTexts } from '../../src/store/selectors/texts';
+import { describeTextCollection } from '../../src/domain/inbox/describeTextCollection';
+import { getSegmentGroups } from '../../src/domain/inbox/textSections';
+import {
+  selectTextGroups,
+  selectUnreadContactNames,
+} from '../../src/store/selectors/inbox';
 import { createMessage } from '../support/createItems';
 import { recordWarnings } from '../support/recordWarnings';
 import { flushPromises, startApp } from '../support/startApp';
@@ -7,6 +13,7 @@ import { flushPromises, startApp } from '../support/startApp';
 const CONTACTS = [
   { displayName: 'Олена Бойко', phoneNumbers: [] },
   { displayName: 'Zoé', phoneNumbers: ['040 123 4567', '16100'] },
+  { displayName: 'Jón', phoneNumbers: ['555 0123'] },
   { displayName: null, phoneNumbers: [''] },
 ];
 
@@ -23,9 +30,15 @@ const postText = sender =>
   app.post({ messages: [createMessage('Hi', 0, sender)] });
 
 function getCounts() {
-  const { contactRows, unknownRows } = selectTexts(app.getState());
-  return { contacts: contactRows.length, unknown: unknownRows.length };
+  const countRows = segment =>
+    getSegmentGroups(selectTextGroups(app.getState()), segment).flatMap(
+      group => group.rows,
+    ).length;
+  return { contacts: countRows('contacts'), unknown: countRows('unknown') };
 }
+
+const getGroupIds = () =>
+  selectTextGroups(app.getState()).map(group => group.id);
 
 it.each([
   [{ senderName: '\u2068Олена Бойко\u2069' }, 'contact'],
@@ -35,7 +48,8 @@ it.each([
   [{ senderName: '٠٤٠١٢٣٤٥٦٧' }, 'contact'],
   [{ senderName: 'Z', senderUri: 'tel:%2B358%2040%201234567' }, 'contact'],
   [{ senderName: '16100' }, 'contact'],
-  [{ senderName: '1234567' }, 'unknown'],
+  [{ senderName: '+354 555 0123' }, 'contact'],
+  [{ senderName: '234567' }, 'unknown'],
   [{ senderName: '040 001 6100' }, 'unknown'],
   [{ senderName: 'Олена' }, 'unknown'],
   [{ senderName: 'Order 0401234567' }, 'unknown'],
@@ -106,3 +120,71 @@ it('keeps the order of simultaneous messages when one sender is saved', async ()
   await app.simulator.setContacts([{ displayName: 'Mira', phoneNumbers: [] }]);
   expect(app.getRows()).toMatchObject([{ record: { text: 'Second' } }]);
 });
+
+it('keeps a group under Contacts when a stranger writes after a contact', async () => {
+  for (const [index, senderName] of ['Zoé', 'Stranger'].entries()) {
+    await app.post({
+      key: 'choir',
+      conversationTitle: 'Choir',
+      messages: [createMessage('Hi', index, { senderName })],
+    });
+  }
+  expect(getGroupIds()).toEqual(['contacts:groups']);
+});
+
+it('separates a contact and a stranger whom the SMS app posts on one key', async () => {
+  for (const title of ['Zoé', '+358 50 765 4321']) {
+    await app.post({ ...DEFAULT_SMS_APP, key: 'sms', title, text: 'Hi' });
+  }
+  expect(getGroupIds()).toEqual(['unknown:direct', 'contacts:direct']);
+});
+
+it.each([
+  ['a second sender under one title as a group', 'Ben, Omar', 'unknown:groups'],
+  ['a renamed sender as one-to-one', null, 'unknown:direct'],
+])('lists %s', async (_, conversationTitle, expectedId) => {
+  for (const [index, senderName] of ['Ben', 'Omar'].entries()) {
+    await app.post({
+      key: 'chat',
+      conversationTitle,
+      messages: [createMessage('Hi', index, { senderName })],
+    });
+  }
+  expect(getGroupIds()).toEqual([expectedId]);
+});
+
+it('names each contact who has an unread message once, newest first', async () => {
+  await postText({ senderName: 'Jón' });
+  await app.markRecordsRead();
+  for (const senderName of ['Zoé', 'Олена Бойко', 'Stranger', 'Zoé']) {
+    await postText({ senderName });
+  }
+  expect(selectUnreadContactNames(app.getState())).toEqual([
+    'Zoé',
+    'Олена Бойко',
+  ]);
+});
+
+it.each([
+  ['connected', 'off', 'follow', 'Turn on Collect All', true],
+  ['connected', 'collect_all', 'follow', 'Collect All is on', false],
+  ['connected', 'collect_all', 'allow', 'stay in the status bar', true],
+  ['connected', 'hide_all', 'follow', 'are not kept', true],
+  ['connected', 'hide_all', 'collect', 'is set to Collect', false],
+  ['denied', 'collect_all', 'collect', 'Nothing is being collected', false],
+])(
+  'describes access %s, focus %s and the rule %s',
+  (accessStatus, focusMode, ruleMode, expectedText, canSetRule) => {
+    expect(
+      describeTextCollection({
+        accessStatus,
+        focusMode,
+        ruleMode,
+        appLabel: 'Messages',
+      }),
+    ).toEqual({
+      message: expect.stringContaining(expectedText),
+      canSetRule,
+    });
+  },
+);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatElapsedTime } from '../../domain/formatTime';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import AppText from '../typography/AppText';
+import HighlightedText from './HighlightedText';
 import RowText from './RowText';
 
 /** A row's app, time and unread dot, and its `title`, which is a `PreviewText`. */
@@ -27,7 +28,7 @@ const RowHeader = ({ row, title, now, words }) => {
           numberOfLines={1}
           style={styles.appLabel}
         >
-          {record.appLabel}
+          <HighlightedText text={record.appLabel} words={words} />
         </AppText>
         <AppText variant="caption" color="muted">
           {` · ${formatElapsedTime(record.postedAt, now)}`}

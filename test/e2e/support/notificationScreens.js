@@ -1,3 +1,5 @@
+import { APPS } from '../../../dev/data/apps';
+import { MINUTE_MS } from '../../../src/domain/durations';
 import { expect, getButton, test as base } from './index';
 
 export { expect, getButton };
@@ -19,7 +21,7 @@ export const test = base.extend({
 export const getUnreadMark = scope =>
   scope.getByRole('img', { name: 'Unread' });
 
-/** Returns the first line of each match from top to bottom; recycling shuffles the DOM order. */
+/** Returns the first line of each match from top to bottom; recycling changes the DOM order. */
 const getTitles = locator =>
   locator.evaluateAll(elements =>
     elements
@@ -42,4 +44,42 @@ export async function swipeRow(row, direction) {
     { steps: 8 },
   );
   await mouse.up();
+}
+
+export async function postTitles(simulator, titles, fields = APPS.postbox) {
+  for (const title of titles) {
+    await simulator.postNotification({ text: 'Text', ...fields, title });
+  }
+}
+
+/** Posts `texts` as new messages of the Chatter conversation `title`. */
+export async function postMessages(simulator, title, texts, fields) {
+  await simulator.advanceTime(MINUTE_MS);
+  const now = await simulator.getTime();
+  await simulator.postNotification({
+    ...APPS.chatter,
+    key: `chat|${title}`,
+    title,
+    messages: texts.map((text, index) => ({
+      text,
+      sentAt: now - texts.length + index,
+    })),
+    ...fields,
+  });
+}
+
+/** Returns "`prefix` 0.", "`prefix` 1." and so on. */
+export const createNumberedTexts = (prefix, length) =>
+  Array.from({ length }, (_, index) => `${prefix} ${index}.`);
+
+/** Scrolls the list down with the mouse wheel until `locator` is in view. */
+export async function scrollDownTo(locator) {
+  const { mouse } = locator.page();
+  await mouse.move(200, 500);
+  await expect(async () => {
+    await mouse.wheel(0, 300);
+    await expect(locator).toBeInViewport({ timeout: 250 });
+  }).toPass({ intervals: [0] });
+  // Hovering waits until the element has stopped moving.
+  await locator.hover();
 }
