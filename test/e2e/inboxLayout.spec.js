@@ -75,11 +75,15 @@ for (const [reducedMotion, isAnimated] of [
     isAnimated ? 'animate' : 'do not animate'
   } with reduced motion "${reducedMotion}"`, async ({
     app,
+    expectWarning,
     page,
     rows,
     simulator,
     startCollecting,
   }) => {
+    if (!isAnimated) {
+      expectWarning('Reduced motion setting is enabled');
+    }
     await page.emulateMedia({ reducedMotion });
     await page.clock.install();
     await startCollecting('inbox');

@@ -15,8 +15,8 @@ const ExpandButton = ({ label, isUnread, onPress }) => {
   return (
     <Touchable
       component={Pressable}
-      aria-label={label ?? 'Show all'}
-      aria-expanded={false}
+      accessibilityLabel={label ?? 'Show all'}
+      accessibilityState={{ expanded: false }}
       onPress={onPress}
       style={styles.target}
     >

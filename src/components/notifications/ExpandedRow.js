@@ -44,7 +44,7 @@ const ExpandedRow = ({ row, expansion, actions, now, words }) => {
         <RowLink
           label="Show less"
           icon={ChevronUp}
-          aria-expanded
+          accessibilityState={{ expanded: true }}
           onPress={() => actions.collapseRow(row)}
           style={styles.collapseLink}
         />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useNow from '../../hooks/useNow';
 import ArrivalsButton from './ArrivalsButton';
+import CellContainer from './CellContainer';
 import ListCell from './ListCell';
 import NotificationRow from './NotificationRow';
 import RowMenu from './RowMenu';
@@ -71,6 +72,7 @@ const NotificationList = ({
         keyExtractor={getItemKey}
         getItemType={getItemType}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        CellRendererComponent={CellContainer}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         ListFooterComponent={items.length > 0 && !hasNextPage ? footer : null}

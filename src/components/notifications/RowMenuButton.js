@@ -12,7 +12,7 @@ import { ROW_PADDING, TEXT_INSET } from './rowMetrics';
 const RowMenuButton = ({ row, showsSender, onPress }) => (
   <Touchable
     component={Pressable}
-    aria-label={`Menu for ${getRecordTitle(row.record)}`}
+    accessibilityLabel={`Menu for ${getRecordTitle(row.record)}`}
     testID="row-menu-button"
     onPress={() => onPress(row)}
     style={useStyles().button}
