@@ -1,16 +1,19 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { describeArea } from './places/describeArea.mjs';
 import { extractLandmarks } from './places/extractLandmarks.mjs';
 import { extractRestrooms } from './places/extractRestrooms.mjs';
-import { readFeatures } from './places/readFeatures.mjs';
+import { normalizeLine, readFeatures } from './places/readFeatures.mjs';
 import { runCommand } from './places/runCommand.mjs';
 
-const USAGE = `Usage: npm run import:places -- FILE... [--output-directory DIR]
+const USAGE = `Usage: npm run import:places -- FILE... [--area-name NAME] [--output-directory DIR]
 FILE is an OpenStreetMap export: .osm.pbf, Overpass .json or .geojson.
+NAME completes "Afterbell lists restrooms in …", and defaults to the data's city.
 DIR defaults to src/assets.`;
 
 const OPTIONS = {
+  'area-name': { type: 'string' },
   'output-directory': {
     type: 'string',
     default: join(import.meta.dirname, '../src/assets'),
@@ -18,14 +21,12 @@ const OPTIONS = {
   help: { type: 'boolean', short: 'h' },
 };
 
-/** Reads every file. An object that several files hold is returned once. */
-async function readUniqueFeatures(paths) {
+/** Returns each object once, although several files can hold it. */
+function deduplicateFeatures(features) {
   const featuresById = new Map();
-  for (const path of paths) {
-    for (const feature of await readFeatures(path)) {
-      if (feature.positions.length > 0 || !featuresById.has(feature.id)) {
-        featuresById.set(feature.id, feature);
-      }
+  for (const feature of features) {
+    if (feature.positions.length > 0 || !featuresById.has(feature.id)) {
+      featuresById.set(feature.id, feature);
     }
   }
   return [...featuresById.values()];
@@ -47,8 +48,13 @@ await runCommand(async () => {
   if (paths.length === 0) {
     throw new Error(USAGE);
   }
+  const areaName = values['area-name'] && normalizeLine(values['area-name']);
+  if (areaName === '') {
+    throw new Error('--area-name must not be empty');
+  }
 
-  const features = await readUniqueFeatures(paths);
+  const featureLists = await Promise.all(paths.map(readFeatures));
+  const features = deduplicateFeatures(featureLists.flat());
   const { restrooms, skipCounts } = extractRestrooms(features);
   const landmarks = extractLandmarks(features);
   console.log(`Tagged objects read: ${features.length}`);
@@ -59,17 +65,21 @@ await runCommand(async () => {
   console.log(`Landmarks kept: ${landmarks.length}`);
   if (restrooms.length === 0) {
     throw new Error(
-      `No public amenity=toilets object with coordinates in ${paths.join(
-        ', ',
-      )}`,
+      `No public restroom with coordinates in ${paths.join(', ')}`,
     );
   }
+  const area = describeArea({ areaName, featureLists, restrooms, landmarks });
+  console.log(`Area name: ${area.name}`);
 
+  const outputs = {
+    'restrooms.json': serializeRecords(restrooms),
+    'landmarks.json': serializeRecords(landmarks),
+    'area.json': `${JSON.stringify(area, null, 2)}\n`,
+  };
   const outputDirectory = values['output-directory'];
   await mkdir(outputDirectory, { recursive: true });
-  for (const [name, records] of Object.entries({ restrooms, landmarks })) {
-    const outputPath = join(outputDirectory, `${name}.json`);
-    await writeFile(outputPath, serializeRecords(records));
+  for (const [fileName, content] of Object.entries(outputs)) {
+    await writeFile(join(outputDirectory, fileName), content);
   }
-  console.log(`Wrote restrooms.json and landmarks.json to ${outputDirectory}`);
+  console.log(`Wrote ${Object.keys(outputs).join(', ')} to ${outputDirectory}`);
 });

@@ -27,7 +27,7 @@ function assertPosition([lon, lat]) {
   }
 }
 
-const normalizeLine = text =>
+export const normalizeLine = text =>
   text
     .normalize()
     .replace(/[\s\p{Cc}]+/gu, ' ')

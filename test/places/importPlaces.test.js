@@ -1,15 +1,7 @@
-import { spawnSync } from 'node:child_process';
-import {
-  existsSync,
-  mkdtempSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setUpImporter } from './importerSupport';
 
-const SCRIPT_PATH = join(__dirname, '../../scripts/importPlaces.mjs');
 const FIXTURE_NAMES = ['overpass.json', 'turbo.geojson', 'extract.osm.pbf'];
 const getFixturePath = name => join(__dirname, '../fixtures/places', name);
 
@@ -27,20 +19,7 @@ const EXPECTED_RESTROOMS = [
   { placeId: 'way/3', name: null, lat: 10.003, lon: 20.003 },
 ];
 
-let directory;
-beforeEach(() => {
-  directory = mkdtempSync(join(tmpdir(), 'places-'));
-});
-afterEach(() => rmSync(directory, { recursive: true }));
-
-const runImporter = (...paths) =>
-  spawnSync(
-    process.execPath,
-    [SCRIPT_PATH, ...paths, '--output-directory', join(directory, 'output')],
-    { encoding: 'utf8' },
-  );
-const readOutput = name =>
-  JSON.parse(readFileSync(join(directory, 'output', name), 'utf8'));
+const { getPath, runImporter, readOutput } = setUpImporter();
 
 it.each([...FIXTURE_NAMES.map(name => [[name]]), [FIXTURE_NAMES]])(
   'imports each restroom once from %j',
@@ -64,7 +43,7 @@ Restrooms skipped (access=customers): 1
 Landmarks kept: 2`);
 });
 
-it('merges nearby sameNameLandmarks into the most prominent landmark', () => {
+it('merges nearby landmarks of one name into the most prominent', () => {
   runImporter(getFixturePath('overpass.json'));
   expect(readOutput('landmarks.json')).toMatchObject([
     { name: 'Museo', kind: 'Museum', aliases: ['The Museum'], lat: 10.0021 },
@@ -101,7 +80,7 @@ it.each([
     readFileSync(getFixturePath('extract.osm.pbf')).subarray(0, -10),
   ],
 ])('names the cause for %s and writes nothing', (name, cause, content) => {
-  const path = join(directory, name);
+  const path = getPath(name);
   if (content !== null) {
     writeFileSync(path, content);
   }
@@ -109,13 +88,13 @@ it.each([
   expect(status).toBe(1);
   expect(stderr).toContain(name);
   expect(stderr).toMatch(cause);
-  expect(existsSync(join(directory, 'output'))).toBe(false);
+  expect(existsSync(getPath('output'))).toBe(false);
 });
 
 it('keeps the earlier output when an export has no restroom', () => {
-  const path = join(directory, 'none.json');
+  const path = getPath('none.json');
   writeFileSync(path, '{"elements": []}');
   runImporter(getFixturePath('overpass.json'));
-  expect(runImporter(path).stderr).toContain('No public amenity=toilets');
+  expect(runImporter(path).stderr).toContain('No public restroom');
   expect(readOutput('restrooms.json')).toEqual(EXPECTED_RESTROOMS);
 });
