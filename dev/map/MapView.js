@@ -3,8 +3,13 @@ import 'leaflet/dist/leaflet.css';
 import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useTheme from '../../src/hooks/useTheme';
-import { MAP_COLORS, createBasemapLayer } from './createBasemapLayer';
+import {
+  MAP_COLORS,
+  createBasemapLayer,
+  getBasemapBounds,
+} from './createBasemapLayer';
 import MapMarker from './MapMarker';
+import NoBasemapNotice from './NoBasemapNotice';
 
 const MAP_OPTIONS = {
   attributionControl: false,
@@ -14,11 +19,17 @@ const MAP_OPTIONS = {
   zoomAnimation: false,
   trackResize: false,
   zoomSnap: 0.25,
-  minZoom: 12,
+  minZoom: 13,
   maxZoom: 19,
 };
 
-const CONTAINER_STYLE = { height: '100%', background: 'none' };
+const createGridBackground = color =>
+  [0, 90]
+    .map(
+      angle =>
+        `linear-gradient(${angle}deg, ${color} 1px, transparent 0) center / 28px 28px`,
+    )
+    .join();
 
 /** The preview's `MapView`: Leaflet over a bundled basemap, with no network. */
 const MapView = ({
@@ -33,6 +44,7 @@ const MapView = ({
   const fittedRadiusRef = useRef(null);
   const [map, setMap] = useState(null);
   const [width, setWidth] = useState(0);
+  const [isOffBasemap, setIsOffBasemap] = useState(false);
 
   const pickPoint = useEffectEvent(({ latlng }) =>
     onPress?.({ lat: latlng.lat, lon: latlng.wrap().lng }),
@@ -41,11 +53,14 @@ const MapView = ({
   useEffect(() => {
     const leafletMap = L.map(containerRef.current, MAP_OPTIONS);
     leafletMap.on('click', event => pickPoint(event));
+    leafletMap.on('moveend', () =>
+      setIsOffBasemap(!getBasemapBounds().contains(leafletMap.getCenter())),
+    );
     setMap(leafletMap);
     return () => leafletMap.remove();
   }, []);
 
-  // A screen that is not in front has no width, so its map waits.
+  // An unfocused screen has a width of 0, for which Leaflet cannot fit bounds.
   useEffect(() => {
     if (!map || width === 0) {
       return;
@@ -64,12 +79,17 @@ const MapView = ({
     return () => layer?.remove();
   }, [colors, map]);
 
+  const containerStyle = {
+    height: '100%',
+    background: createGridBackground(colors.buildings),
+  };
   return (
     <View
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.ground }]}
     >
-      <div ref={containerRef} style={CONTAINER_STYLE} />
+      <div ref={containerRef} style={containerStyle} />
+      {isOffBasemap && <NoBasemapNotice />}
       {map &&
         pins.map(pin => (
           <MapMarker key={pin.id} map={map} pin={pin} onPress={onPinPress} />

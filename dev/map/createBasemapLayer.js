@@ -1,4 +1,5 @@
 import L from 'leaflet';
+import { memoizeByReference } from '../../src/domain/memoizeByReference';
 import basemap from './basemap.json';
 
 export const MAP_COLORS = {
@@ -43,11 +44,22 @@ function createShape(paths, color, weight = 0) {
     : L.polygon(paths, { ...options, fillOpacity: 1 });
 }
 
+const computeBounds = memoizeByReference(layers =>
+  L.latLngBounds(Object.values(layers).flat(2).flatMap(decodePath)),
+);
+
+export const getBasemapBounds = () => computeBounds(basemap.layers);
+
 export const createBasemapLayer = colors =>
-  L.layerGroup(
-    Object.entries(basemap.layers).flatMap(([name, shapes]) =>
+  L.layerGroup([
+    L.rectangle(getBasemapBounds(), {
+      color: colors.ground,
+      fillOpacity: 1,
+      interactive: false,
+    }),
+    ...Object.entries(basemap.layers).flatMap(([name, shapes]) =>
       shapes.map(paths =>
         createShape(paths.map(decodePath), colors[name], LINE_WIDTHS[name]),
       ),
     ),
-  );
+  ]);

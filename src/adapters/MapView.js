@@ -3,7 +3,6 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMap, { Marker } from 'react-native-maps';
 import MapPin from '../components/places/MapPin';
-import PinPlot from '../components/places/PinPlot';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -71,8 +70,5 @@ const MapView = ({ center, radiusM, pins, onPinPress, onPress }) => {
     </NativeMap>
   );
 };
-
-export const createMapView = ({ hasMapsKey }) =>
-  hasMapsKey ? memo(MapView) : PinPlot;
 
 export default memo(MapView);

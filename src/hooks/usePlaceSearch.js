@@ -1,26 +1,38 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { findPlaces } from '../application/places/findPlaces';
-import { foldQuery } from '../domain/textSearch';
+import { parsePlaceQuery } from '../domain/places/parsePlaceQuery';
 
-const NO_SEARCH = { places: null, error: null };
+const NO_MATCHES = { places: [], error: null };
 
-/** Returns `{places, error}`. `places` is null until a query has an answer. */
+/**
+ * Returns `{namedPlace, places, error, isPending}` for the text of a search
+ * field. `namedPlace` is the typed name as a place with no coordinates, or null.
+ * While `isPending`, `places` are the matches of the previous name.
+ */
 export default function usePlaceSearch(query) {
   const dispatch = useDispatch();
-  const [result, setResult] = useState(NO_SEARCH);
+  const { place, name, error } = useMemo(() => parsePlaceQuery(query), [query]);
+  const [matches, setMatches] = useState(NO_MATCHES);
 
   useEffect(() => {
     let isCurrent = true;
-    if (foldQuery(query) === '') {
-      setResult(NO_SEARCH);
+    if (name) {
+      dispatch(findPlaces(name)).then(
+        result => isCurrent && setMatches({ ...result, name }),
+      );
     } else {
-      dispatch(findPlaces(query)).then(reply => isCurrent && setResult(reply));
+      setMatches(NO_MATCHES);
     }
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, query]);
+  }, [dispatch, name]);
 
-  return result;
+  return {
+    namedPlace: name ? { name, lat: null, lon: null } : null,
+    places: place ? [place] : matches.places,
+    error: error ?? matches.error,
+    isPending: matches.name !== name,
+  };
 }

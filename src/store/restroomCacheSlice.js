@@ -4,7 +4,7 @@ const slice = createSlice({
   name: 'restroomCache',
   initialState: null,
   reducers: {
-    /** `{id, centerLat, centerLon, landmarkName, fetchedAt, items}` */
+    /** The payload is a `RestroomCache`. */
     restroomsCached: (cache, { payload }) => payload,
   },
 });

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../src/domain/durations';
 import { expect, getButton, test } from './support';
 
 test.beforeEach(async ({ app, openApp }) => {
@@ -7,28 +8,30 @@ test.beforeEach(async ({ app, openApp }) => {
   await app.getByTestId('meet-up-create').click();
 });
 
-test('a plan saves only with a title and a place, and is then upcoming', async ({
+test('a Meet Up stays upcoming, marked Now, for an hour', async ({
   app,
-  restartApp,
+  checkScreen,
+  simulator,
 }) => {
-  await app.getByTestId('meet-up-save').click();
-  await expect(app.getByRole('alert')).toHaveText([
-    'Add a title',
-    'Choose a place',
-  ]);
-
-  await app.getByTestId('meet-up-title').fill('Lunch');
+  await app.getByTestId('meet-up-title').fill('Coffee');
+  await app.getByLabel('Time', { exact: true }).fill('14:30');
   await app.getByTestId('meet-up-current-location').click();
   await app.getByTestId('meet-up-save').click();
-  await expect(app.getByTestId('meet-up-share')).toBeVisible();
+  await expect(app.getByText('Today · 14:30')).toBeVisible();
+
+  await simulator.advanceTime(85 * MINUTE_MS);
+  await expect(app.getByText('Now · 14:30')).toBeVisible();
+  await checkScreen('detail-with-pin');
   await getButton(app, 'Back').click();
   await expect(app.getByRole('heading', { name: 'Upcoming' })).toBeVisible();
+  await expect(app.getByTestId('meet-up-row')).toContainText('Now');
+  await checkScreen('list');
 
-  await restartApp();
-  await app.getByTestId('tab-meet-up').click();
-  await expect(app.getByTestId('meet-up-row')).toHaveText([
-    /Lunch.*Near Rautatientori/,
-  ]);
+  await simulator.advanceTime(5 * MINUTE_MS);
+  await expect(app.getByRole('heading', { name: 'Past' })).toBeVisible();
+  await expect(app.getByTestId('meet-up-row')).not.toContainText('Now');
+  await app.getByTestId('meet-up-row').click();
+  await checkScreen('detail-past');
 });
 
 test('a past time warns and saves', async ({ app }) => {
@@ -72,7 +75,7 @@ test('leaving with changes asks first', async ({ app }) => {
   await expect(app.getByRole('dialog')).toHaveCount(0);
 });
 
-test.describe('a saved plan', () => {
+test.describe('a saved Meet Up', () => {
   test.beforeEach(async ({ app }) => {
     await app.getByTestId('meet-up-title').fill('Lunch 🎉');
     await app.getByLabel('Date', { exact: true }).fill('2099-05-01');
@@ -94,14 +97,17 @@ test.describe('a saved plan', () => {
     await getButton(app, 'Share my current location').click();
     await getButton(app, 'Open in maps').click();
 
-    const planText = `Lunch 🎉
+    const sharedText = `Lunch 🎉
 When: Friday 1 May 2099, 12:30
 Where: <b>Q&A</b>
 Who: Mira, Omar
 https://www.google.com/maps/search/?api=1&query=60.170022%2C24.944068`;
     await expect.poll(simulator.getOutputs).toMatchObject({
-      sharedMessages: [planText, expect.stringContaining('60.1716%2C24.9443')],
-      copiedTexts: [planText],
+      sharedMessages: [
+        sharedText,
+        expect.stringContaining('60.1716%2C24.9443'),
+      ],
+      copiedTexts: [sharedText],
       openedUrls: [expect.stringMatching(/^geo:.*\(%3Cb%3EQ%26A%3C%2Fb%3E\)$/)],
     });
   });

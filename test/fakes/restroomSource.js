@@ -2,10 +2,15 @@ import { createRestroomSource } from '../../src/application/places/createRestroo
 
 /**
  * A source over the given lists. Each `find` reads `behavior` when it starts:
- * it replies after `delayMs`, with an error if `shouldFail` is set.
+ * it settles after `delayMs`, with an error if `shouldFail` is set.
  */
-export function createFakeRestroomSource({ restrooms = [], landmarks = [] }) {
+export function createFakeRestroomSource({
+  area,
+  restrooms = [],
+  landmarks = [],
+}) {
   const source = createRestroomSource({
+    area,
     loadRestrooms: async () => restrooms,
     loadLandmarks: async () => landmarks,
   });

@@ -1,8 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { createSimulator } from '../../dev/simulator/createSimulator';
 import DateTimeField from '../../src/adapters/DateTimeField';
-import { createMapView } from '../../src/adapters/MapView';
+import MapView from '../../src/adapters/MapView';
+import PlaceMap from '../../src/components/places/PlaceMap';
+import { ServicesContext } from '../../src/hooks/useServices';
 import { CENTER, movePoint } from './support';
 
 const mockCamera = { animateCamera: jest.fn(), animateToRegion: jest.fn() };
@@ -24,9 +27,15 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('MapView', () => {
-  async function renderMap(hasMapsKey) {
-    const MapView = createMapView({ hasMapsKey });
+const renderWithServices = (element, services) =>
+  render(element, {
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>{children}</ServicesContext>
+    ),
+  });
+
+describe('PlaceMap', () => {
+  async function renderMap(hasMaps) {
     const props = {
       center: CENTER,
       radiusM: 500,
@@ -34,22 +43,25 @@ describe('MapView', () => {
       onPinPress: jest.fn(),
       onPress: jest.fn(),
     };
-    await render(<MapView {...props} />);
-    await fireEvent(screen.root, 'layout', {
+    await renderWithServices(<PlaceMap label="Map" {...props} />, {
+      MapView,
+      appInfo: { hasMaps },
+    });
+    await fireEvent(screen.getByLabelText('Map').children[0], 'layout', {
       nativeEvent: { layout: { width: 300, height: 200 } },
     });
     const changeProps = changes =>
-      screen.rerender(<MapView {...props} {...changes} />);
+      screen.rerender(<PlaceMap {...props} {...changes} />);
     return { ...props, changeProps };
   }
 
   it.each([true, false])(
     'mounts the native map only with a key, and reports a pressed pin (key: %s)',
-    async hasMapsKey => {
-      const { onPinPress } = await renderMap(hasMapsKey);
+    async hasMaps => {
+      const { onPinPress } = await renderMap(hasMaps);
       await fireEvent.press(screen.getByLabelText('Town Hall WC'));
       expect(onPinPress).toHaveBeenCalledWith('r-1');
-      expect(screen.queryByTestId('native-map') !== null).toBe(hasMapsKey);
+      expect(screen.queryByTestId('native-map') !== null).toBe(hasMaps);
     },
   );
 
@@ -91,8 +103,9 @@ describe('DateTimeField', () => {
   async function renderField(platform) {
     jest.replaceProperty(Platform, 'OS', platform);
     const onChange = jest.fn();
-    await render(
+    await renderWithServices(
       <DateTimeField mode="time" label="Time" value={0} onChange={onChange} />,
+      createSimulator().createServices(),
     );
     return onChange;
   }

@@ -1,13 +1,16 @@
-import { groupMeetUps } from '../../src/domain/meetUp/groupMeetUps';
+import { HOUR_MS } from '../../src/domain/durations';
 import {
-  applyPlace,
-  applyPoint,
+  getMeetUpStatus,
+  groupMeetUps,
+} from '../../src/domain/meetUp/groupMeetUps';
+import {
   createDraft,
   getMeetUpFields,
   isDraftChanged,
   validateDraft,
 } from '../../src/domain/meetUp/meetUpDraft';
-import { CENTER, movePoint } from './support';
+import { applyPlace } from '../../src/domain/meetUp/meetUpPlace';
+import { CENTER } from './support';
 
 const EMPTY_DRAFT = createDraft(undefined, 0);
 const DRAFT = applyPlace(
@@ -25,6 +28,7 @@ describe('validateDraft', () => {
 
   it.each([
     ['60 emoji as the title', { title: '🎉'.repeat(60) }],
+    ['a place with no pin', { lat: null, lon: null }],
     ['latitude and longitude 0', { lat: 0, lon: 0 }],
     ['the ends of both ranges', { lat: -90, lon: 180 }],
     ['20 names of 40 characters', { friends: Array(20).fill('a'.repeat(40)) }],
@@ -39,8 +43,10 @@ describe('validateDraft', () => {
     ['place', /Latitude/, { lat: 90.01 }],
     ['place', /Latitude/, { lat: NaN }],
     ['place', /Longitude/, { lon: -180.01 }],
-    ['place', /from the results/, { placeQuery: 'Museum' }],
-    ['placeName', /Add a name/, { placeName: ' ' }],
+    ['place', /clear the search/, { placeQuery: 'Museum' }],
+    ['place', /Longitude/, { lon: null }],
+    ['place', /Add a name/, { placeName: ' ' }],
+    ['place', /200 characters/, { placeName: 'a'.repeat(201) }],
     [
       'friends',
       /20 friends/,
@@ -76,28 +82,41 @@ it.each([
 });
 
 it.each([
-  [500, false, 'Near Park'],
-  [20, false, 'Cafe'],
-  [500, true, 'Cafe'],
+  [' Blue  Door ', { placeName: 'Blue Door', lat: null, lon: null }],
+  ['51.5, -0.1', { placeName: 'Dropped pin', lat: 51.5, lon: -0.1 }],
+  ['geo:0,0?q=51.5,-0.1(Pier)', { placeName: 'Pier', lat: 51.5, lon: -0.1 }],
 ])(
-  'names a pin moved %i m, with isPlaceNameTyped %s, %j',
-  (distanceM, isPlaceNameTyped, placeName) => {
-    const point = movePoint(distanceM);
-    expect(
-      applyPoint(
-        { ...DRAFT, isPlaceNameTyped },
-        { name: 'Near Park', ...point },
-      ),
-    ).toMatchObject({ ...point, placeName });
+  'saves the search text %j when no place is chosen',
+  (placeQuery, expected) => {
+    const draft = { ...EMPTY_DRAFT, title: 'Lunch', placeQuery };
+    expect(validateDraft(draft)).toEqual({});
+    expect(getMeetUpFields(draft)).toMatchObject(expected);
   },
 );
 
-it('groups plans around the current minute, nearest first', () => {
-  const createPlans = times => times.map(startsAt => ({ startsAt }));
-  expect(groupMeetUps(createPlans([180000, 0, 120000, 60000]), 150000)).toEqual(
-    {
-      upcoming: createPlans([120000, 180000]),
-      past: createPlans([60000, 0]),
-    },
-  );
+it.each(['https://maps.app.goo.gl/abc', '91, 0'])(
+  'does not save the search text %j as a name',
+  placeQuery => {
+    expect(
+      validateDraft({ ...EMPTY_DRAFT, title: 'Lunch', placeQuery }),
+    ).toHaveProperty('place');
+  },
+);
+
+it.each([
+  [-1, 'upcoming'],
+  [0, 'now'],
+  [HOUR_MS - 1, 'now'],
+  [HOUR_MS, 'past'],
+])('%i ms after its start, a Meet Up has the status %s', (now, expected) => {
+  expect(getMeetUpStatus({ startsAt: 0 }, now)).toBe(expected);
+});
+
+it('groups a Meet Up in progress as upcoming, and sorts the nearest first', () => {
+  const createMeetUps = hours =>
+    hours.map(hour => ({ startsAt: hour * HOUR_MS }));
+  expect(groupMeetUps(createMeetUps([3, 0, 2, 1]), 2.5 * HOUR_MS)).toEqual({
+    upcoming: createMeetUps([2, 3]),
+    past: createMeetUps([1, 0]),
+  });
 });

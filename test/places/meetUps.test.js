@@ -2,13 +2,15 @@ import {
   deleteMeetUp,
   saveMeetUp,
 } from '../../src/application/meetUp/changeMeetUps';
-import { sharePlan } from '../../src/application/meetUp/shareMeetUp';
+import { shareMeetUp } from '../../src/application/meetUp/shareMeetUp';
+import { findPlaces } from '../../src/application/places/findPlaces';
 import { openInMaps } from '../../src/application/places/openMaps';
 import { undoDeletions } from '../../src/application/undo';
 import { HOUR_MS } from '../../src/domain/durations';
+import { findLastPin } from '../../src/domain/meetUp/earlierPlaces';
 import { selectMeetUps } from '../../src/store/meetUpsSlice';
 import { recordWarnings } from '../support/recordWarnings';
-import { CENTER, startPlacesApp } from './support';
+import { CENTER, movePoint, startPlacesApp } from './support';
 
 const FIELDS = {
   title: 'Lunch',
@@ -25,7 +27,12 @@ const getMeetUps = () => selectMeetUps(app.getState());
 
 recordWarnings();
 beforeEach(async () => {
-  app = await startPlacesApp();
+  app = await startPlacesApp({
+    landmarks: [
+      { name: 'Cafe', kind: 'Cafe', ...CENTER },
+      { name: 'Bench', ...CENTER },
+    ],
+  });
   await app.dispatch(saveMeetUp(FIELDS));
   [meetUp] = getMeetUps();
 });
@@ -56,7 +63,7 @@ it.each([
   expect(getMeetUps()).toEqual([meetUp]);
 });
 
-it('restores a deleted plan on Undo', async () => {
+it('restores a deleted Meet Up on Undo', async () => {
   await app.dispatch(deleteMeetUp(meetUp));
   expect(getMeetUps()).toEqual([]);
   await app.dispatch(undoDeletions());
@@ -64,20 +71,25 @@ it('restores a deleted plan on Undo', async () => {
 });
 
 it('shares the title, time, place and a map link', async () => {
-  await app.dispatch(sharePlan(meetUp));
+  await app.dispatch(shareMeetUp(meetUp));
   expect(app.simulator.getOutputs().sharedMessages).toEqual([
     `Lunch
 When: Friday 8 January 2027, 12:30
 Where: Cafe
 Who: Mira, Omar
-By the window.
+Note: By the window.
 https://www.google.com/maps/search/?api=1&query=52.52%2C13.405`,
   ]);
 });
 
 it.each([
-  ['share', 'shareText', () => sharePlan(meetUp), /share sheet/],
-  ['linking', 'openUrl', () => openInMaps(meetUp, 'Cafe'), /maps app/],
+  ['share', 'shareText', () => shareMeetUp(meetUp), /share sheet/],
+  [
+    'linking',
+    'openUrl',
+    () => openInMaps({ name: 'Cafe', ...CENTER }),
+    /maps app/,
+  ],
 ])(
   'tells the user when %s.%s fails',
   async (service, method, createThunk, pattern) => {
@@ -88,3 +100,54 @@ it.each([
     expect(app.getState().snackbar.notice.message).toMatch(pattern);
   },
 );
+
+it('keeps a Meet Up with no pin across a restart', async () => {
+  const fields = { ...FIELDS, lat: null, lon: null };
+  await app.dispatch(saveMeetUp(fields, meetUp.id));
+  await app.restart();
+  expect(getMeetUps()).toMatchObject([fields]);
+});
+
+describe('earlier places', () => {
+  const bench = { name: 'Our bench', ...movePoint(5000) };
+  const findMatches = async name =>
+    (await app.dispatch(findPlaces(name))).places;
+
+  beforeEach(async () => {
+    for (const { name, lat, lon } of [
+      { name: 'Dropped pin', ...CENTER },
+      bench,
+      bench,
+      { name: 'Blue Door', lat: null, lon: null },
+    ]) {
+      await app.dispatch(saveMeetUp({ ...FIELDS, placeName: name, lat, lon }));
+    }
+  });
+
+  it.each([
+    ['our', [{ ...bench, isEarlier: true }]],
+    ['blue door, Berlin', [{ name: 'Blue Door', lat: null }]],
+    ['cafe', [{ name: 'Cafe', isEarlier: true }]],
+    ['bench', [{ name: 'Bench' }, bench]],
+    ['dropped', []],
+  ])(
+    'are listed once, and ranked with the landmarks, for %j',
+    async (name, expected) => {
+      expect(await findMatches(name)).toMatchObject(expected);
+    },
+  );
+
+  it('are found when the landmarks fail to load', async () => {
+    jest
+      .spyOn(app.runtime.services.restroomSource, 'searchPlaces')
+      .mockRejectedValue(new Error());
+    expect(await app.dispatch(findPlaces('bench'))).toMatchObject({
+      places: [bench],
+      error: 'Couldn’t load the list of places.',
+    });
+  });
+
+  it('give the map the most recently saved pin', () => {
+    expect(findLastPin(getMeetUps())).toEqual(bench);
+  });
+});

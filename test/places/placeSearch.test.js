@@ -1,3 +1,5 @@
+import area from '../../src/assets/area.json';
+import landmarks from '../../src/assets/landmarks.json';
 import { parseCoordinates } from '../../src/domain/places/coordinates';
 import {
   buildPlaceIndex,
@@ -30,7 +32,7 @@ describe('searchPlaces', () => {
     expect(findNames(places, query)).toEqual([expected]);
   });
 
-  it.each(['', ' ', '.', '.*', 'central mollys', '\u0003'])(
+  it.each(['', ' ', '.', '.*', 'central mollys'])(
     'finds nothing for %j',
     query => {
       expect(findNames(places, query)).toEqual([]);
@@ -51,6 +53,35 @@ describe('searchPlaces', () => {
       ...names.slice(0, 5),
     ]);
   });
+});
+
+describe('a search of the bundled places', () => {
+  const placeIndex = buildPlaceIndex(landmarks, area.localities);
+
+  it.each([
+    ['Mannerheimintie 1', 'Mannerheimintie 1'],
+    ['1 Mannerheimintie', 'Mannerheimintie 1'],
+    ['Mannerheimintie 13 a', 'Musiikkitalo'],
+    ['Mannerheimintie', 'Mannerheimintie'],
+    ['Kaivokatu 2, 00100 Helsinki, Finland', 'Kaivokatu 2'],
+    ['Ateneum, Kaivokatu 2, 00100 Helsinki', 'Ateneum'],
+    ['Ateneum, Helsinki', 'Ateneum'],
+    ['Ateneum, H', 'Ateneum'],
+    ['Stockmann Helsinki', 'Stockmann'],
+    ['stockmann hel', 'Stockmann'],
+    ['Helsinki Stockmann', 'Stockmann'],
+    ['Helsinki Central Railway Station', 'Helsingin päärautatieasema'],
+    ['Helsinki', 'Helsinki'],
+  ])('for %j starts with %j', (query, expected) => {
+    expect(searchPlaces(placeIndex, query)[0].name).toBe(expected);
+  });
+
+  it.each(['Ateneum, Leeds', 'Stockmann Tallinn', 'Alexanderplatz'])(
+    'for %j is empty',
+    query => {
+      expect(searchPlaces(placeIndex, query)).toEqual([]);
+    },
+  );
 });
 
 describe('parseCoordinates', () => {

@@ -33,7 +33,7 @@ async function renderLookup(behavior) {
 }
 
 it.each([
-  ['reply', { delayMs: 5000 }],
+  ['result', { delayMs: 5000 }],
   ['failure', { delayMs: 5000, shouldFail: true }],
   ['timeout', { delayMs: 9000 }],
 ])('an earlier %s never replaces a later result', async (_, behavior) => {

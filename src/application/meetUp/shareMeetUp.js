@@ -1,6 +1,6 @@
 import {
   formatLocationText,
-  formatPlanText,
+  formatMeetUpText,
 } from '../../domain/meetUp/formatMeetUp';
 import { snackbarShown } from '../../store/snackbarSlice';
 import { logFailure } from '../logFailure';
@@ -16,15 +16,19 @@ const shareText =
     }
   };
 
-export const sharePlan = meetUp =>
-  shareText(meetUp.title, formatPlanText(meetUp));
+export const shareMeetUp =
+  meetUp =>
+  (dispatch, getState, { clock }) =>
+    dispatch(
+      shareText(meetUp.title, formatMeetUpText(meetUp, clock.is24Hour())),
+    );
 
 export const shareLocation = point =>
   shareText('My location', formatLocationText(point));
 
-export const copyPlan =
+export const copyMeetUp =
   meetUp =>
-  (dispatch, getState, { clipboard }) => {
-    clipboard.copyText(formatPlanText(meetUp));
+  (dispatch, getState, { clipboard, clock }) => {
+    clipboard.copyText(formatMeetUpText(meetUp, clock.is24Hour()));
     dispatch(snackbarShown({ message: 'Plan copied' }));
   };

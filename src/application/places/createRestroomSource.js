@@ -1,18 +1,23 @@
+import { memoizeByReference } from '../../domain/memoizeByReference';
 import {
   LANDMARK_RADIUS_M,
   filterByBounds,
   findNearbyLandmark,
-  findNearbyRestrooms,
+  findRestroomCandidates,
 } from '../../domain/places/findNearby';
 import { buildPlaceIndex, searchPlaces } from '../../domain/places/placeSearch';
 
 /** Builds the `restroomSource` service. Each loader resolves to a list. */
-export function createRestroomSource({ loadRestrooms, loadLandmarks }) {
-  let placeIndex;
+export function createRestroomSource({ area, loadRestrooms, loadLandmarks }) {
+  const getPlaceIndex = memoizeByReference(landmarks =>
+    buildPlaceIndex(landmarks, area.localities),
+  );
   return {
+    area,
+
     async find(lat, lon) {
       const center = { lat, lon };
-      const restrooms = findNearbyRestrooms(await loadRestrooms(), center);
+      const restrooms = findRestroomCandidates(await loadRestrooms(), center);
       const landmarks = filterByBounds(
         await loadLandmarks(),
         center,
@@ -30,16 +35,7 @@ export function createRestroomSource({ loadRestrooms, loadLandmarks }) {
     findLandmark: async (lat, lon) =>
       findNearbyLandmark(await loadLandmarks(), { lat, lon }),
 
-    async searchPlaces(query) {
-      const landmarks = await loadLandmarks();
-      placeIndex ??= buildPlaceIndex(landmarks);
-      return searchPlaces(placeIndex, query);
-    },
-
-    async getDefaultCenter() {
-      const { lat, lon } =
-        (await loadLandmarks())[0] ?? (await loadRestrooms())[0];
-      return { lat, lon };
-    },
+    searchPlaces: async query =>
+      searchPlaces(getPlaceIndex(await loadLandmarks()), query),
   };
 }

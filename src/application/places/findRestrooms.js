@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../../domain/durations';
+import { REUSE_RADIUS_M } from '../../domain/places/findNearby';
 import { isCacheReusable } from '../../domain/places/restroomCache';
 import { restroomsCached } from '../../store/restroomCacheSlice';
 import { logFailure } from '../logFailure';
@@ -22,8 +23,8 @@ function querySource(restroomSource, { lat, lon }) {
 
 /**
  * Fills the cache for `place`, or for the user's location without one. Resolves
- * to the `{point}` that the cache now serves, or to a `{failure}`: one of
- * `locateUser`'s, timeout, source_failed or aborted. A failure keeps the cache.
+ * to `{point, failure}`. `failure` is absent, one of `locateUser`'s, `timeout`,
+ * `source_failed` or `aborted`. A failure keeps the cache.
  */
 export const findRestrooms =
   ({ place, shouldPrompt = false, ignoresCache = false, signal } = {}) =>
@@ -42,21 +43,21 @@ export const findRestrooms =
       return { point };
     }
 
-    let reply;
+    let response;
     try {
-      reply = await querySource(restroomSource, point);
+      response = await querySource(restroomSource, point);
     } catch (error) {
       logFailure('findRestrooms', error);
-      return { failure: 'source_failed' };
+      return { point, failure: 'source_failed' };
     }
-    if (reply === null) {
-      return { failure: 'timeout' };
+    if (response === null) {
+      return { point, failure: 'timeout' };
     }
     if (signal?.aborted) {
       return { failure: 'aborted' };
     }
 
-    const [items, landmark] = reply;
+    const [items, landmark] = response;
     dispatch(
       restroomsCached({
         id: 'latest',
@@ -65,6 +66,7 @@ export const findRestrooms =
         landmarkName: landmark?.name ?? null,
         fetchedAt: clock.getTime(),
         items,
+        reuseRadiusM: REUSE_RADIUS_M,
       }),
     );
     return { point };

@@ -1,20 +1,22 @@
-import { buildPlaceUrl, buildSearchUrl } from '../../domain/places/mapLinks';
+import {
+  buildPlaceUrl,
+  buildRestroomSearchUrl,
+} from '../../domain/places/mapLinks';
 import { snackbarShown } from '../../store/snackbarSlice';
 import { logFailure } from '../logFailure';
 
 const openMapsUrl =
-  (buildUrl, point, text) =>
+  (buildUrl, place) =>
   async (dispatch, getState, { appInfo, linking }) => {
     try {
-      await linking.openUrl(buildUrl(appInfo.platform, point, text));
+      await linking.openUrl(buildUrl(appInfo.platform, place));
     } catch (error) {
       logFailure('openUrl', error);
       dispatch(snackbarShown({ message: 'Couldn’t open a maps app' }));
     }
   };
 
-export const openInMaps = (point, label) =>
-  openMapsUrl(buildPlaceUrl, point, label);
+export const openInMaps = place => openMapsUrl(buildPlaceUrl, place);
 
-export const searchMapsForRestrooms = point =>
-  openMapsUrl(buildSearchUrl, point, 'public restroom');
+export const searchMapsForRestrooms = place =>
+  openMapsUrl(buildRestroomSearchUrl, place);

@@ -4,13 +4,13 @@ import createThemedStyles from '../../hooks/createThemedStyles';
 import AppText from '../typography/AppText';
 import Icon from '../typography/Icon';
 
-/** Renders nothing without `text`. */
-const DetailLine = ({ icon, text }) => {
+/** Renders nothing without `text`. `color` applies to the icon and the text. */
+const DetailLine = ({ icon, text, color }) => {
   const styles = useStyles();
   return text ? (
     <View style={styles.line}>
-      <Icon icon={icon} color="link" />
-      <AppText variant="label" style={styles.text}>
+      <Icon icon={icon} color={color ?? 'link'} />
+      <AppText variant="label" color={color} style={styles.text}>
         {text}
       </AppText>
     </View>

@@ -1,40 +1,23 @@
-import { memo, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import {
-  projectPoint,
-  unprojectOffset,
-} from '../../domain/places/plotProjection';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { projectPoint } from '../../domain/places/projectPoint';
 import Touchable from '../controls/Touchable';
 import DistanceRings from './DistanceRings';
 import MapPin, { PIN_SIZE } from './MapPin';
 
-/** A `MapView` that needs no map provider: pins on distance rings, north up. */
-const PinPlot = ({ center, radiusM, pins, onPinPress, onPress }) => {
-  const plotRef = useRef(null);
+/** Replaces `MapView` where there is no map provider: pins on distance rings, north up. */
+const PinPlot = ({ center, radiusM, pins, onPinPress }) => {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const dpPerM = Math.min(width, height) / (2 * radiusM);
 
-  const pickPoint = ({ nativeEvent: { pageX, pageY } }) =>
-    plotRef.current.measure((_x, _y, pageWidth, pageHeight, left, top) => {
-      const x = pageX - left - pageWidth / 2;
-      const y = pageY - top - pageHeight / 2;
-      onPress(unprojectOffset({ x, y }, center, dpPerM));
-    });
-
   return (
     <View
-      ref={plotRef}
       onLayout={event => setSize(event.nativeEvent.layout)}
       style={styles.plot}
     >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={onPress && pickPoint}
-        style={StyleSheet.absoluteFill}
-      >
+      <View style={StyleSheet.absoluteFill}>
         <DistanceRings {...{ width, height, radiusM, dpPerM }} />
-      </Pressable>
+      </View>
       {pins.map(pin => {
         const { x, y } = projectPoint(pin, center, dpPerM);
         if (2 * Math.abs(x) >= width || 2 * Math.abs(y) >= height) {

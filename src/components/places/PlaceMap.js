@@ -3,24 +3,28 @@ import { View, useWindowDimensions } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useServices from '../../hooks/useServices';
 import AppText from '../typography/AppText';
+import PinPlot from './PinPlot';
 
-// Leaves room for the content below the map on a small phone.
-const MAX_WINDOW_SHARE = 0.32;
+// Keeps the content below the map visible on a small phone.
+const MAX_WINDOW_HEIGHT_RATIO = 0.32;
 
-/** Frames the `MapView` service, and credits the place data. */
+/** Renders the `MapView` service, or `PinPlot` without maps, with the attribution. */
 const PlaceMap = ({ label, height, ...mapProps }) => {
-  const { MapView } = useServices();
+  const { MapView, appInfo } = useServices();
+  const MapComponent = appInfo.hasMaps ? MapView : PinPlot;
   const styles = useStyles();
-  const maxHeight = Math.round(MAX_WINDOW_SHARE * useWindowDimensions().height);
+  const maxHeight = Math.round(
+    MAX_WINDOW_HEIGHT_RATIO * useWindowDimensions().height,
+  );
   return (
     <View
       role="group"
       aria-label={label}
       style={[styles.frame, { height, maxHeight }]}
     >
-      <MapView {...mapProps} />
-      <View style={styles.credit}>
-        <AppText color="muted" style={styles.creditText}>
+      <MapComponent {...mapProps} />
+      <View style={styles.attribution}>
+        <AppText color="muted" style={styles.attributionText}>
           © OpenStreetMap contributors
         </AppText>
       </View>
@@ -37,7 +41,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.card,
   },
   // The bottom corners hold the map provider's own logo and legal link.
-  credit: {
+  attribution: {
     position: 'absolute',
     top: 0,
     end: 0,
@@ -46,7 +50,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.card,
     pointerEvents: 'none',
   },
-  creditText: { fontSize: 10, lineHeight: 17 },
+  attributionText: { fontSize: 10, lineHeight: 17 },
 }));
 
 export default memo(PlaceMap);

@@ -1,49 +1,59 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
-import { formatClockTime } from '../formatTime';
+import { startOfDay } from 'date-fns/startOfDay';
+import { formatClockTime, formatLongDate } from '../formatTime';
+import { joinParts } from '../places/formatPlace';
 import { buildSharedMapUrl } from '../places/mapLinks';
+import { getMeetUpStatus } from './groupMeetUps';
+import { getPlace } from './meetUpPlace';
 
-const FULL_PATTERN = 'EEEE d MMMM yyyy, HH:mm';
-const RELATIVE_DAYS = { '-1': 'Yesterday, ', 0: 'Today, ', 1: 'Tomorrow, ' };
+const RELATIVE_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-export function formatStart(startsAt, now) {
-  const prefix = RELATIVE_DAYS[differenceInCalendarDays(startsAt, now)] ?? '';
-  const pattern = isSameYear(startsAt, now)
-    ? 'EEEE d MMMM, HH:mm'
-    : FULL_PATTERN;
-  return prefix + format(startsAt, pattern);
+const formatDateWithYear = time => format(time, 'EEEE d MMMM yyyy');
+
+/** Returns "Now", "Tomorrow", "in 9 days" or "2 months ago". */
+export const formatRelativeDay = (meetUp, now) =>
+  getMeetUpStatus(meetUp, now) === 'now'
+    ? 'Now'
+    : RELATIVE_DAYS[differenceInCalendarDays(meetUp.startsAt, now)] ??
+      formatDistanceStrict(startOfDay(meetUp.startsAt), startOfDay(now), {
+        addSuffix: true,
+      });
+
+export const formatStartDate = (startsAt, now) =>
+  isSameYear(startsAt, now)
+    ? formatLongDate(startsAt)
+    : formatDateWithYear(startsAt);
+
+/** The time, with the month and the year where they differ from those of `now`. */
+export function formatShortStart(startsAt, now, is24Hour) {
+  const time = formatClockTime(startsAt, is24Hour);
+  const pattern = isSameYear(startsAt, now) ? 'd MMM' : 'd MMM yyyy';
+  return isSameMonth(startsAt, now)
+    ? time
+    : `${format(startsAt, pattern)}, ${time}`;
 }
 
-/** Adds to the time what a weekday and a day of the month leave open. */
-export function formatShortStart(startsAt, now) {
-  if (isSameMonth(startsAt, now)) {
-    return formatClockTime(startsAt);
-  }
-  return format(
-    startsAt,
-    isSameYear(startsAt, now) ? 'd MMM, HH:mm' : 'd MMM yyyy, HH:mm',
-  );
+/**
+ * The date is absolute, because the recipient may read it on another day.
+ * `parsePlaceQuery` relies on the labels to read the place back.
+ */
+export function formatMeetUpText(meetUp, is24Hour) {
+  const { title, startsAt, placeName, friends, note } = meetUp;
+  const time = formatClockTime(startsAt, is24Hour);
+  const lines = [
+    title,
+    `When: ${formatDateWithYear(startsAt)}, ${time}`,
+    `Where: ${placeName}`,
+    friends.length > 0 && `Who: ${friends.join(', ')}`,
+    note && `Note: ${note}`,
+    buildSharedMapUrl(getPlace(meetUp)),
+  ];
+  return joinParts(lines, '\n');
 }
-
-export const summarizeFriends = friends =>
-  friends.length > 2
-    ? `${friends[0]}, ${friends[1]} and ${friends.length - 2} more`
-    : friends.join(' and ');
-
-/** The date is absolute, because the recipient may read it on another day. */
-export const formatPlanText = meetUp =>
-  [
-    meetUp.title,
-    `When: ${format(meetUp.startsAt, FULL_PATTERN)}`,
-    `Where: ${meetUp.placeName}`,
-    meetUp.friends.length > 0 && `Who: ${meetUp.friends.join(', ')}`,
-    meetUp.note,
-    buildSharedMapUrl(meetUp),
-  ]
-    .filter(Boolean)
-    .join('\n');
 
 export const formatLocationText = point =>
   `I am here now:\n${buildSharedMapUrl(point)}`;

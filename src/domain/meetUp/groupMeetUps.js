@@ -1,15 +1,21 @@
-import { MINUTE_MS } from '../durations';
+import { HOUR_MS } from '../durations';
 
-/** A start time has minute precision, so it is past once its minute is over. */
-export const isPast = (startsAt, now) => startsAt + MINUTE_MS <= now;
+/** Returns `upcoming`, `now` for an hour from `startsAt`, and then `past`. */
+export function getMeetUpStatus({ startsAt }, now) {
+  if (now < startsAt) {
+    return 'upcoming';
+  }
+  return now < startsAt + HOUR_MS ? 'now' : 'past';
+}
 
-/** Both groups begin with the plan nearest to `now`. */
+/** `upcoming` is in ascending order of `startsAt`, and `past` in descending. */
 export function groupMeetUps(meetUps, now) {
   const sorted = [...meetUps].sort(
     (first, second) => first.startsAt - second.startsAt,
   );
+  const isPast = meetUp => getMeetUpStatus(meetUp, now) === 'past';
   return {
-    upcoming: sorted.filter(({ startsAt }) => !isPast(startsAt, now)),
-    past: sorted.filter(({ startsAt }) => isPast(startsAt, now)).reverse(),
+    upcoming: sorted.filter(meetUp => !isPast(meetUp)),
+    past: sorted.filter(isPast).reverse(),
   };
 }

@@ -1,10 +1,11 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { getDistance } from 'geolib';
-import { isBlank, validateMeetUp } from './validateMeetUp';
-
-// A pin that moves this little still marks the same place.
-const PIN_ADJUSTMENT_M = 50;
+import { MINUTE_MS } from '../durations';
+import { hasCoordinates } from '../places/coordinates';
+import { isBlank, normalizeLine } from '../places/inputText';
+import { parsePlaceQuery } from '../places/parsePlaceQuery';
+import { applyName, applyPin, applyPlace } from './meetUpPlace';
+import { validateMeetUp } from './validateMeetUp';
 
 /**
  * A draft is the editor's state: a Meet Up's editable fields, and the text in
@@ -17,14 +18,21 @@ export function createDraft(meetUp, now) {
     placeName = '',
     lat = null,
     lon = null,
+    isPlaceNameTyped = placeName !== '',
+    chosenPlace = null,
     friends = [],
     note = '',
   } = meetUp ?? {};
-  const inputs = { placeQuery: '', friendInput: '', isPlaceNameTyped: false };
-  return { title, startsAt, placeName, lat, lon, friends, note, ...inputs };
+  const place = { placeName, lat, lon, isPlaceNameTyped, chosenPlace };
+  const inputs = { placeQuery: '', friendInput: '' };
+  return { title, startsAt, ...place, friends, note, ...inputs };
 }
 
-const normalizeLine = text => text.normalize().replace(/\s+/g, ' ').trim();
+export const hasPlace = draft =>
+  hasCoordinates(draft) || draft.isPlaceNameTyped;
+
+/** `startsAt` has minute precision, so it is past once its minute is over. */
+export const startsInPast = ({ startsAt }, now) => startsAt + MINUTE_MS <= now;
 
 /** Returns the draft's friends, with the names still in the input. */
 export const getFriends = ({ friends, friendInput }) => [
@@ -35,46 +43,56 @@ export const getFriends = ({ friends, friendInput }) => [
     .filter(name => !isBlank(name)),
 ];
 
-export const getMeetUpFields = draft => ({
-  title: normalizeLine(draft.title),
-  startsAt: draft.startsAt,
-  placeName: normalizeLine(draft.placeName),
-  lat: draft.lat,
-  lon: draft.lon,
-  friends: getFriends(draft),
-  note: draft.note.normalize().trim(),
-});
-
-/** An unfinished search is an error, since saving would keep the old place. */
-export function validateDraft(draft) {
-  const errors = validateMeetUp(getMeetUpFields(draft));
-  return isBlank(draft.placeQuery)
-    ? errors
-    : { ...errors, place: 'Choose a place from the results or on the map' };
+/** Ends the search. A typed name becomes the place, so that a pin can be added. */
+export function applyQueryAsName(draft) {
+  const { name } = parsePlaceQuery(draft.placeQuery);
+  return name ? applyName(draft, name) : { ...draft, placeQuery: '' };
 }
 
-export const applyPlace = (draft, { name, lat, lon }) => ({
-  ...draft,
-  lat,
-  lon,
-  placeName: name,
-  placeQuery: '',
-  isPlaceNameTyped: false,
-});
+/** In a draft with no other place, the text still in the search is the place. */
+function resolveQuery(draft) {
+  if (hasPlace(draft)) {
+    return draft;
+  }
+  const { place, error } = parsePlaceQuery(draft.placeQuery);
+  if (place) {
+    return place.name
+      ? applyPlace(draft, place)
+      : applyPin({ ...draft, placeQuery: '' }, place);
+  }
+  return error ? draft : applyQueryAsName(draft);
+}
 
-/** Moves the pin. `point.name` never replaces a name that the user typed. */
-export function applyPoint(draft, point) {
-  const { placeName, isPlaceNameTyped } = draft;
-  const keepsName =
-    !isBlank(placeName) &&
-    (isPlaceNameTyped || getDistance(draft, point) <= PIN_ADJUSTMENT_M);
+export function getMeetUpFields(draft) {
+  const { placeName, lat, lon, isPlaceNameTyped, chosenPlace } =
+    resolveQuery(draft);
   return {
-    ...applyPlace(draft, point),
-    ...(keepsName && { placeName, isPlaceNameTyped }),
+    title: normalizeLine(draft.title),
+    startsAt: draft.startsAt,
+    placeName: normalizeLine(placeName),
+    lat,
+    lon,
+    isPlaceNameTyped,
+    chosenPlace,
+    friends: getFriends(draft),
+    note: draft.note.normalize().trim(),
   };
+}
+
+/** Unresolved search text is an error, because saving would discard it. */
+export function validateDraft(draft) {
+  const errors = validateMeetUp(getMeetUpFields(draft));
+  return isBlank(resolveQuery(draft).placeQuery)
+    ? errors
+    : { ...errors, place: 'Choose a place below, or clear the search' };
+}
+
+function serializeVisibleFields(draft) {
+  const { title, startsAt, placeName, lat, lon, friends, note } =
+    getMeetUpFields(draft);
+  return JSON.stringify([title, startsAt, placeName, lat, lon, friends, note]);
 }
 
 export const isDraftChanged = (draft, initialDraft) =>
   !isBlank(draft.placeQuery) ||
-  JSON.stringify(getMeetUpFields(draft)) !==
-    JSON.stringify(getMeetUpFields(initialDraft));
+  serializeVisibleFields(draft) !== serializeVisibleFields(initialDraft);

@@ -1,13 +1,11 @@
 import { getCoordinateError } from '../places/coordinates';
-import { foldQuery } from '../textSearch';
+import { isBlank } from '../places/inputText';
 
 const MAX_TITLE_LENGTH = 60;
+const MAX_PLACE_NAME_LENGTH = 200;
 const MAX_FRIEND_COUNT = 20;
 const MAX_FRIEND_NAME_LENGTH = 40;
 const MAX_NOTE_LENGTH = 300;
-
-/** Whether `text` has only whitespace and invisible characters. */
-export const isBlank = text => foldQuery(text) === '';
 
 function getLengthError(subject, text, maxLength) {
   const excess = [...text].length - maxLength;
@@ -26,15 +24,24 @@ export function getFriendsError(friends) {
   return errors.find(Boolean) ?? null;
 }
 
+function getPlaceError(placeName, point) {
+  const hasPin = point.lat !== null || point.lon !== null;
+  if (isBlank(placeName)) {
+    return hasPin ? 'Add a name for the place' : 'Choose a place';
+  }
+  return (
+    (hasPin && getCoordinateError(point)) ||
+    getLengthError('the place name', placeName, MAX_PLACE_NAME_LENGTH)
+  );
+}
+
 /** Returns a message for each invalid field, in the order of the form. */
 export function validateMeetUp({ title, placeName, lat, lon, friends, note }) {
-  const hasPoint = lat !== null && lon !== null;
   const errors = {
     title: isBlank(title)
       ? 'Add a title'
       : getLengthError('the title', title, MAX_TITLE_LENGTH),
-    place: hasPoint ? getCoordinateError({ lat, lon }) : 'Choose a place',
-    placeName: hasPoint && isBlank(placeName) && 'Add a name for the place',
+    place: getPlaceError(placeName, { lat, lon }),
     friends: getFriendsError(friends),
     note: getLengthError('the note', note, MAX_NOTE_LENGTH),
   };

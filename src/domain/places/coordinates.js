@@ -33,6 +33,9 @@ export function parseCoordinates(text) {
     : null;
 }
 
+/** A place that is only a name has null coordinates. */
+export const hasCoordinates = ({ lat }) => lat !== null;
+
 /** Returns the message for a point that is out of range, or null. */
 export function getCoordinateError({ lat, lon }) {
   if (!isValidLatitude(lat)) {

@@ -1,11 +1,14 @@
-import { formatPastTime } from '../formatTime';
+import { getDistance } from 'geolib';
+import { formatPastTime, formatTimeOfDay } from '../formatTime';
 import { MAX_RESTROOM_COUNT, RESTROOM_RADIUS_M } from './findNearby';
-import { formatDistance } from './formatDistance';
+import { formatDistance, formatWalkingTime } from './formatDistance';
+import { formatVicinity, joinParts } from './formatPlace';
 
 const FEE_LABELS = new Map([
   ['yes', 'Paid'],
   ['no', 'Free'],
   ['donation', 'By donation'],
+  ['mixed', 'Free or paid'],
 ]);
 
 const WHEELCHAIR_LABELS = new Map([
@@ -14,6 +17,8 @@ const WHEELCHAIR_LABELS = new Map([
   ['limited', 'Limited wheelchair access'],
   ['no', 'No wheelchair access'],
 ]);
+
+const GENDER_LABELS = { male: 'Men only', female: 'Women only' };
 
 const HOURS_WORDS = {
   Mo: 'Mon',
@@ -31,11 +36,20 @@ const HOURS_WORD = new RegExp(
   `\\b(${Object.keys(HOURS_WORDS).join('|')})\\b`,
   'g',
 );
+const HOURS_TIME = /(\d\d?):(\d\d)/g;
+
+// An amount with a currency, such as "0.50 EUR" or "£1".
+const PRICE = /^(\d[\d.,]* ?[^\d\s.,]{1,3}|[^\d\s]{1,3} ?\d[\d.,]*)$/;
 
 export const formatRestroomName = ({ name }) => name ?? 'Public restroom';
 
-export const formatVicinity = landmarkName =>
-  landmarkName ? `Near ${landmarkName}` : null;
+/** Most restrooms have no name, so their landmark distinguishes the rows. */
+export const formatRestroomTitle = restroom =>
+  restroom.name ??
+  formatVicinity(restroom.landmarkName) ??
+  formatRestroomName(restroom);
+
+export const formatGender = gender => GENDER_LABELS[gender];
 
 export const formatFee = fee => fee && (FEE_LABELS.get(fee) ?? `Fee: ${fee}`);
 
@@ -43,27 +57,57 @@ export const formatWheelchair = access =>
   access && (WHEELCHAIR_LABELS.get(access) ?? `Wheelchair access: ${access}`);
 
 /** Spells out the abbreviations of an OpenStreetMap `opening_hours` value. */
-export const formatOpeningHours = openingHours =>
+export const formatOpeningHours = (openingHours, is24Hour) =>
   openingHours
     ?.replace(HOURS_WORD, word => HOURS_WORDS[word])
+    .replaceAll('Mon-Sun', 'Daily')
+    .replace(HOURS_TIME, (time, hours, minutes) =>
+      is24Hour ? time : formatTimeOfDay(hours % 24, minutes, false),
+    )
     .replaceAll('-', '–')
     .replace(/,\s*/g, ', ')
+    .replace(/\s*\|\|\s*/g, ' or ')
     .replace(/;\s*/g, '\n');
 
-/** The landmark, then a line of the facts that have a short standard form. */
-export function summarizeRestroom({ landmarkName, fee, wheelchair }) {
-  const facts = [FEE_LABELS.get(fee), WHEELCHAIR_LABELS.get(wheelchair)];
-  return [formatVicinity(landmarkName), facts.filter(Boolean).join(' · ')]
-    .filter(Boolean)
-    .join('\n');
+/** The subtitle of a row. It omits values that have no short standard form. */
+export function summarizeRestroom(restroom, is24Hour) {
+  const { name, landmarkName, openingHours, gender, fee, wheelchair } =
+    restroom;
+  const facilityLabels = [
+    formatGender(gender),
+    FEE_LABELS.get(fee) ?? (PRICE.test(fee) && fee),
+    WHEELCHAIR_LABELS.get(wheelchair),
+  ];
+  return joinParts(
+    [
+      name && formatVicinity(landmarkName),
+      formatOpeningHours(openingHours, is24Hour),
+      joinParts(facilityLabels),
+    ],
+    '\n',
+  );
 }
 
-export function formatResultSummary(count, fetchedAt, now) {
-  const time = `Updated ${formatPastTime(fetchedAt, now)}`;
-  if (count === 0) {
-    return time;
+/** The screen's subtitle, for the result of `getRestroomView`. */
+export function formatResultSummary({ status, results }, now, is24Hour) {
+  if (results === null) {
+    return 'Public restrooms nearby';
   }
-  return count === MAX_RESTROOM_COUNT
-    ? `Nearest ${count} · ${time}`
-    : `${count} within ${formatDistance(RESTROOM_RADIUS_M)} · ${time}`;
+  const { items, fetchedAt, isStale } = results;
+  const time = formatPastTime(fetchedAt, now, is24Hour);
+  if (isStale && status === 'loading') {
+    return `Updating your results from ${time}…`;
+  }
+  const count =
+    items.length === MAX_RESTROOM_COUNT
+      ? `Nearest ${items.length}`
+      : `${items.length} within ${formatDistance(RESTROOM_RADIUS_M)}`;
+  return `${count} · Updated ${time}`;
+}
+
+export function formatRestroomDistance(restroom, { center, isStale }) {
+  const distanceM = getDistance(center, restroom);
+  return isStale
+    ? `${formatDistance(distanceM)} from your earlier search`
+    : joinParts([formatDistance(distanceM), formatWalkingTime(distanceM)]);
 }

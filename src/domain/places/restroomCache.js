@@ -1,27 +1,38 @@
 import { getDistance } from 'geolib';
 import { MINUTE_MS } from '../durations';
-import { LANDMARK_RADIUS_M, findNearbyRestrooms } from './findNearby';
+import { findNearbyRestrooms } from './findNearby';
 
 const MAX_CACHE_AGE_MS = 10 * MINUTE_MS;
-const MAX_CACHE_DISTANCE_M = 200;
 
 const getCenter = cache => ({ lat: cache.centerLat, lon: cache.centerLon });
 
-const isNearCenter = (cache, point) =>
-  getDistance(getCenter(cache), point) <= MAX_CACHE_DISTANCE_M;
+const coversPoint = (cache, point) =>
+  getDistance(getCenter(cache), point) <= (cache.reuseRadiusM ?? 0);
 
 /** A `fetchedAt` in the future means that the clock moved, so it is not reused. */
 export const isCacheReusable = (cache, point, now) =>
   cache !== null &&
   now >= cache.fetchedAt &&
   now - cache.fetchedAt < MAX_CACHE_AGE_MS &&
-  isNearCenter(cache, point);
+  coversPoint(cache, point);
 
-/** Measures from `point` if the cache serves it, else from the cache's centre. */
-export function readCache(cache, point) {
-  const center = point && isNearCenter(cache, point) ? point : getCenter(cache);
+/**
+ * Returns the cached results that the screen can show for a lookup, or null.
+ * `isStale` results are measured from an earlier position; they are never shown
+ * for a chosen `place`, whose heading they would contradict.
+ */
+export function readCache(cache, { place, point, failure, isLoading }) {
+  if (cache === null || failure === 'denied' || failure === 'blocked') {
+    return null;
+  }
+  const origin = place ?? point;
+  const isCovered = Boolean(origin) && coversPoint(cache, origin);
+  const isStale = !isCovered || (!place && isLoading);
+  if (isStale && place) {
+    return null;
+  }
+  const center = isCovered ? origin : getCenter(cache);
   const items = findNearbyRestrooms(cache.items, center);
-  const isInBundledArea =
-    Boolean(cache.landmarkName) || items[0]?.distanceM <= LANDMARK_RADIUS_M;
-  return { ...cache, center, items, isInBundledArea };
+  const { landmarkName, fetchedAt } = cache;
+  return { center, items, landmarkName, fetchedAt, isStale };
 }

@@ -3,16 +3,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import IconButton from '../../components/controls/IconButton';
 import Screen from '../../components/layout/Screen';
+import MeetUpActions from './MeetUpActions';
+import MeetUpCard from './MeetUpCard';
 import MeetUpMap from './MeetUpMap';
-import PlanActions from './PlanActions';
-import PlanCard from './PlanCard';
 import useMeetUpDetail from './useMeetUpDetail';
 
 const MeetUpDetailScreen = ({ route }) => {
-  const { meetUp, editPlan, deletePlan, ...actions } = useMeetUpDetail(
-    route.params.meetUpId,
-  );
-  // The plan is gone while the screen closes after a deletion.
+  const { meetUp, ...detail } = useMeetUpDetail(route.params.meetUpId);
+  // `meetUp` is undefined during the closing transition after a deletion.
   if (!meetUp) {
     return <Screen hasBackButton title="Meet Up" />;
   }
@@ -21,23 +19,30 @@ const MeetUpDetailScreen = ({ route }) => {
       testID="meet-up-detail"
       hasBackButton
       isScrollable
+      scrollRef={detail.scrollRef}
       title="Meet Up"
       actions={
         <>
-          <IconButton icon={Pencil} label="Edit" onPress={editPlan} />
-          <IconButton icon={Trash} label="Delete" onPress={deletePlan} />
+          <IconButton
+            icon={Pencil}
+            color="text"
+            label="Edit"
+            onPress={detail.editMeetUp}
+          />
+          <IconButton
+            icon={Trash}
+            color="text"
+            label="Delete"
+            onPress={detail.deleteMeetUp}
+          />
         </>
       }
     >
-      <MeetUpMap
-        label={`Map of ${meetUp.placeName}`}
-        height={256}
-        radiusM={110}
-        lat={meetUp.lat}
-        lon={meetUp.lon}
-      />
-      <PlanCard meetUp={meetUp} />
-      <PlanActions {...actions} />
+      <MeetUpCard meetUp={meetUp} />
+      {detail.hasMap && (
+        <MeetUpMap label={`Map of ${meetUp.placeName}`} pin={meetUp} />
+      )}
+      <MeetUpActions detail={detail} />
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import { memo } from 'react';
+import DiscardGuard from '../../components/forms/DiscardGuard';
 import Screen from '../../components/layout/Screen';
-import Dialog from '../../components/overlays/Dialog';
 import FriendsCard from './FriendsCard';
 import PlaceCard from './PlaceCard';
 import SaveFooter from './SaveFooter';
@@ -19,7 +19,7 @@ const MeetUpEditorScreen = ({ route }) => {
       footer={
         <SaveFooter
           status={editor.status}
-          isLocating={editor.form.location.isLocating}
+          isLocating={editor.form.picker.location.isLocating}
           onSave={editor.saveDraft}
         />
       }
@@ -27,17 +27,7 @@ const MeetUpEditorScreen = ({ route }) => {
       <TitleCard form={editor.form} isInPast={editor.isInPast} />
       <PlaceCard form={editor.form} />
       <FriendsCard form={editor.form} />
-      {editor.isConfirmingLeave && (
-        <Dialog
-          title="Discard your changes?"
-          message="What you entered here hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={editor.confirmLeave}
-          onCancel={editor.cancelLeave}
-        />
-      )}
+      <DiscardGuard hasChanges={editor.hasUnsavedChanges} />
     </Screen>
   );
 };

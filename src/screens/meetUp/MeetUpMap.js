@@ -1,35 +1,27 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { memo, useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { logFailure } from '../../application/logFailure';
+import { memo } from 'react';
 import PlaceMap from '../../components/places/PlaceMap';
-import useServices from '../../hooks/useServices';
 
-/** Shows the pin, or the bundled area while `lat` and `lon` are null. */
-const MeetUpMap = ({ lat, lon, height, ...mapProps }) => {
-  const { restroomSource } = useServices();
-  const [defaultCenter, setDefaultCenter] = useState(null);
-  const hasPin = lat !== null;
+const createPin = ({ lat, lon }) => ({
+  id: 'place',
+  lat,
+  lon,
+  icon: MapPin,
+  isSelected: true,
+});
 
-  useEffect(() => {
-    if (!hasPin) {
-      restroomSource
-        .getDefaultCenter()
-        .then(setDefaultCenter, error => logFailure('getDefaultCenter', error));
-    }
-  }, [hasPin, restroomSource]);
-
-  const pin = { id: 'place', lat, lon, icon: MapPin, isSelected: true };
-  return hasPin || defaultCenter ? (
-    <PlaceMap
-      center={hasPin ? pin : defaultCenter}
-      pins={hasPin ? [pin] : []}
-      height={height}
-      {...mapProps}
-    />
-  ) : (
-    <View style={{ height }} />
-  );
-};
+/** Centres on `pin`, or on `center` without one. `position` is the user's. */
+const MeetUpMap = ({ pin, center, position, radiusM = 180, ...mapProps }) => (
+  <PlaceMap
+    center={pin ?? center}
+    pins={[
+      position && { id: 'origin', ...position },
+      pin && createPin(pin),
+    ].filter(Boolean)}
+    radiusM={radiusM}
+    height={184}
+    {...mapProps}
+  />
+);
 
 export default memo(MeetUpMap);

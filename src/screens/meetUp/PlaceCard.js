@@ -1,66 +1,60 @@
 import { memo } from 'react';
-import FormField from '../../components/forms/FormField';
-import TextField from '../../components/forms/TextField';
+import FieldError from '../../components/forms/FieldError';
+import SearchField from '../../components/forms/SearchField';
 import Card from '../../components/layout/Card';
-import PlaceSearch from '../../components/places/PlaceSearch';
-import AppText from '../../components/typography/AppText';
+import SearchHint from '../../components/places/SearchHint';
+import { hasPlace } from '../../domain/meetUp/meetUpDraft';
+import { isBlank } from '../../domain/places/inputText';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import LocationButton from './LocationButton';
 import MeetUpMap from './MeetUpMap';
+import PinStatus from './PinStatus';
+import PlaceNameField from './PlaceNameField';
+import PlaceOptions from './PlaceOptions';
+import usePlaceOptions from './usePlaceOptions';
 
 const PlaceCard = ({ form }) => {
   const styles = useStyles();
-  const { lat, lon } = form.draft;
-  const hasPin = lat !== null;
+  const search = usePlaceOptions(form);
+  const { draft, picker } = form;
+  const { error, ...inputProps } = form.getInputProps('place', 'placeQuery');
+  const isSearching = !isBlank(draft.placeQuery);
+  const isNameShown = !isSearching && hasPlace(draft);
+  const isMapShown = !isSearching && Boolean(picker.mapProps);
+  const searchError = isNameShown ? null : search.error ?? error;
   return (
-    <Card>
-      <FormField label="Place">
-        <PlaceSearch
-          onSelect={form.selectPlace}
-          style={styles.search}
-          {...form.getInputProps('place', 'placeQuery')}
-        />
-        <MeetUpMap
-          label="Map for choosing the place"
-          height={168}
-          radiusM={180}
-          lat={lat}
-          lon={lon}
-          onPress={form.pickPoint}
-        />
-        <AppText variant="caption" color="muted">
-          Tap the map to {hasPin ? 'move the' : 'drop a'} pin.
-        </AppText>
-      </FormField>
-      <LocationButton
-        testID="meet-up-current-location"
-        variant="link"
-        label="Use my current location"
-        location={form.location}
-        style={styles.locationButton}
+    <Card title="Place">
+      <SearchField
+        testID="meet-up-place-search"
+        placeholder={
+          hasPlace(draft) ? 'Search for another place' : 'Search for a place'
+        }
+        autoCapitalize="words"
+        isInvalid={Boolean(searchError)}
+        onSubmitEditing={search.submitSearch}
+        style={styles.search}
+        {...inputProps}
       />
-      {hasPin && (
-        <TextField
-          label="Place name"
-          placeholder="What your friends call it"
-          enterKeyHint="done"
-          {...form.getInputProps('placeName')}
-          onChangeText={placeName =>
-            form.changeDraft({ placeName, isPlaceNameTyped: true })
-          }
+      <FieldError message={searchError} />
+      {isNameShown && <PlaceNameField form={form} error={error} />}
+      <PlaceOptions form={form} search={search} isMapShown={isMapShown} />
+      {isMapShown && (
+        <MeetUpMap label="Map for choosing the place" {...picker.mapProps} />
+      )}
+      {isSearching ? (
+        <SearchHint />
+      ) : (
+        <PinStatus
+          draft={draft}
+          isMapShown={isMapShown}
+          onRemovePin={picker.removePin}
         />
       )}
     </Card>
   );
 };
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   search: { backgroundColor: colors.background },
-  locationButton: {
-    alignSelf: 'flex-start',
-    marginVertical: -spacing.sm,
-    paddingHorizontal: 0,
-  },
 }));
 
 export default memo(PlaceCard);

@@ -5,7 +5,7 @@ import { locateUser } from '../../application/places/locateUser';
 
 const IDLE = { isLocating: false, failure: null };
 
-/** `onPoint` gets the fix, unless the user has cancelled or left the screen. */
+/** Calls `onPoint` with the fix, unless it was cancelled or the screen lost focus. */
 export default function useCurrentLocation(onPoint) {
   const dispatch = useDispatch();
   const navigation = useNavigation();

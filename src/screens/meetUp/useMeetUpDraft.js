@@ -1,37 +1,32 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { namePoint } from '../../application/places/findPlaces';
-import {
-  applyPlace,
-  applyPoint,
-  createDraft,
-  isDraftChanged,
-} from '../../domain/meetUp/meetUpDraft';
-import useCurrentLocation from './useCurrentLocation';
+import { findNameSource } from '../../application/places/findPlaces';
+import { createDraft, isDraftChanged } from '../../domain/meetUp/meetUpDraft';
+import { hasCoordinates } from '../../domain/places/coordinates';
+import usePlacePicker from './usePlacePicker';
 
 export default function useMeetUpDraft(meetUp, now) {
   const dispatch = useDispatch();
   const [initialDraft] = useState(() => createDraft(meetUp, now));
   const [draft, setDraft] = useState(initialDraft);
-  const location = useCurrentLocation(pickPoint);
+  const [isNameSourceStored] = useState(meetUp?.isPlaceNameTyped !== undefined);
 
-  async function pickPoint(point) {
-    const namedPoint = await dispatch(namePoint(point));
-    location.cancelRequest();
-    setDraft(current => applyPoint(current, namedPoint));
-  }
-
-  function selectPlace(place) {
-    location.cancelRequest();
-    setDraft(current => applyPlace(current, place));
-  }
+  useEffect(() => {
+    if (hasCoordinates(initialDraft) && !isNameSourceStored) {
+      dispatch(findNameSource(initialDraft)).then(nameSource =>
+        setDraft(current =>
+          current.placeName === initialDraft.placeName
+            ? { ...current, ...nameSource }
+            : current,
+        ),
+      );
+    }
+  }, [dispatch, initialDraft, isNameSourceStored]);
 
   return {
     draft,
     hasChanges: isDraftChanged(draft, initialDraft),
-    location,
+    picker: usePlacePicker(draft, setDraft),
     changeDraft: changes => setDraft(current => ({ ...current, ...changes })),
-    pickPoint,
-    selectPlace,
   };
 }

@@ -1,17 +1,17 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { saveMeetUp } from '../../application/meetUp/changeMeetUps';
-import { isPast } from '../../domain/meetUp/groupMeetUps';
 import {
   getMeetUpFields,
+  startsInPast,
   validateDraft,
 } from '../../domain/meetUp/meetUpDraft';
 import useNow from '../../hooks/useNow';
 import { selectMeetUp } from '../../store/meetUpsSlice';
-import useFormScroll from './useFormScroll';
 import useMeetUpDraft from './useMeetUpDraft';
+import { useFormScroll } from './useScrollToView';
 
 /** Edits the Meet Up with `meetUpId`, or a new one if that is undefined. */
 export default function useMeetUpEditor(meetUpId) {
@@ -25,14 +25,9 @@ export default function useMeetUpEditor(meetUpId) {
   // `editing`, `invalid`, `saving` or `failed`
   const [status, setStatus] = useState('editing');
   const [savedId, setSavedId] = useState(null);
-  const [leaveAction, setLeaveAction] = useState(null);
   const errors = validateDraft(form.draft);
 
-  usePreventRemove(form.hasChanges && !savedId, ({ data }) =>
-    setLeaveAction(data.action),
-  );
-
-  // An effect, so that the guard above is lifted first.
+  // Navigates in an effect, so that `DiscardGuard` is already disabled.
   useEffect(() => {
     if (savedId) {
       navigation.popTo('MeetUpDetail', { meetUpId: savedId });
@@ -68,13 +63,11 @@ export default function useMeetUpEditor(meetUpId) {
   });
 
   return {
-    form: { ...form, getInputProps },
-    isInPast: isPast(form.draft.startsAt, now),
+    form: { ...form, getInputProps, scrollToView },
+    isInPast: startsInPast(form.draft, now),
     status,
     scrollRef,
     saveDraft,
-    isConfirmingLeave: leaveAction !== null,
-    confirmLeave: () => navigation.dispatch(leaveAction),
-    cancelLeave: () => setLeaveAction(null),
+    hasUnsavedChanges: form.hasChanges && !savedId,
   };
 }

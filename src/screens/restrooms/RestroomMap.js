@@ -2,30 +2,41 @@ import Toilet from 'lucide-react-native/icons/toilet';
 import { memo } from 'react';
 import PlaceMap from '../../components/places/PlaceMap';
 import { formatDistance } from '../../domain/places/formatDistance';
+import { formatVicinity, joinParts } from '../../domain/places/formatPlace';
 import { formatRestroomName } from '../../domain/places/formatRestroom';
 
-// The map opens on the nearest few, so that their pins do not overlap.
-const FRAMED_COUNT = 6;
-const FRAME_MARGIN = 1.25;
+// The viewport fits only the nearest restrooms, so that their pins do not overlap.
+const FITTED_RESTROOM_COUNT = 4;
+const RADIUS_SCALE = 1.25;
 const MIN_RADIUS_M = 150;
 
+const formatPinLabel = restroom =>
+  joinParts(
+    [
+      formatRestroomName(restroom),
+      formatDistance(restroom.distanceM),
+      formatVicinity(restroom.landmarkName),
+    ],
+    ', ',
+  );
+
 const RestroomMap = ({ results: { center, items }, openedId, onOpen }) => {
-  const { distanceM } = items.slice(0, FRAMED_COUNT).at(-1);
-  // A later pin lies on top, so the nearest comes last.
+  const { distanceM } = items.slice(0, FITTED_RESTROOM_COUNT).at(-1);
+  // Pins are drawn in order, so the nearest is last and has the highest z-order.
   const pins = [...items].reverse().map(item => ({
     id: item.placeId,
     lat: item.lat,
     lon: item.lon,
     icon: Toilet,
-    label: `${formatRestroomName(item)}, ${formatDistance(item.distanceM)}`,
+    label: formatPinLabel(item),
     isSelected: item.placeId === openedId,
   }));
   return (
     <PlaceMap
       label="Map of restrooms"
-      height={280}
+      height={240}
       center={center}
-      radiusM={Math.max(MIN_RADIUS_M, FRAME_MARGIN * distanceM)}
+      radiusM={Math.max(MIN_RADIUS_M, RADIUS_SCALE * distanceM)}
       pins={[{ id: 'origin', lat: center.lat, lon: center.lon }, ...pins]}
       onPinPress={id => onOpen(items.find(item => item.placeId === id))}
     />

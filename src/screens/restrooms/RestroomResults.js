@@ -1,31 +1,34 @@
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import Button from '../../components/controls/Button';
-import Card from '../../components/layout/Card';
-import Divider from '../../components/layout/Divider';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import { SEARCH_MAPS_ACTION } from './CoverageNotice';
+import RowGroup from '../../components/layout/RowGroup';
 import RestroomMap from './RestroomMap';
 import RestroomRow from './RestroomRow';
+import ResultsBanner from './ResultsBanner';
+import { getMapsSearchAction } from './statusContent';
 
-const RestroomResults = ({ results, openedId, onOpen, onSearchMaps }) => (
-  <>
-    <RestroomMap results={results} openedId={openedId} onOpen={onOpen} />
-    <Card style={useStyles().list}>
-      {results.items.map((restroom, index) => (
-        <Fragment key={restroom.placeId}>
-          {index > 0 && <Divider />}
-          <RestroomRow restroom={restroom} onOpen={onOpen} />
-        </Fragment>
-      ))}
-    </Card>
-    {results.isInBundledArea && (
-      <Button variant="link" {...SEARCH_MAPS_ACTION} onPress={onSearchMaps} />
-    )}
-  </>
-);
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  list: { gap: 0, paddingVertical: spacing.xs },
-}));
+const RestroomResults = ({ screen }) => {
+  const { results, openedRestroom, openSheet } = screen;
+  return (
+    <>
+      <ResultsBanner screen={screen} />
+      <RestroomMap
+        results={results}
+        openedId={openedRestroom?.placeId}
+        onOpen={openSheet}
+      />
+      <RowGroup>
+        {results.items.map(restroom => (
+          <RestroomRow
+            key={restroom.placeId}
+            restroom={restroom}
+            isStale={results.isStale}
+            onOpen={openSheet}
+          />
+        ))}
+      </RowGroup>
+      <Button variant="secondary" {...getMapsSearchAction(screen)} />
+    </>
+  );
+};
 
 export default memo(RestroomResults);

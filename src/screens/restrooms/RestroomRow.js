@@ -2,33 +2,34 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import ListRow from '../../components/layout/ListRow';
 import AppText from '../../components/typography/AppText';
+import Subtitle from '../../components/typography/Subtitle';
 import {
   formatDistance,
   formatWalkingTime,
 } from '../../domain/places/formatDistance';
 import {
-  formatRestroomName,
+  formatRestroomTitle,
   summarizeRestroom,
 } from '../../domain/places/formatRestroom';
 import createThemedStyles from '../../hooks/createThemedStyles';
+import useIs24Hour from '../../hooks/useIs24Hour';
 import RestroomIcon from './RestroomIcon';
 
-const RestroomRow = ({ restroom, onOpen }) => {
+const RestroomRow = ({ restroom, isStale, onOpen }) => {
   const styles = useStyles();
+  const { distanceM } = restroom;
   return (
     <ListRow
       testID="restroom-row"
-      leading={<RestroomIcon />}
-      title={formatRestroomName(restroom)}
-      subtitle={summarizeRestroom(restroom)}
+      leading={<RestroomIcon size={18} />}
+      title={formatRestroomTitle(restroom)}
+      subtitle={summarizeRestroom(restroom, useIs24Hour())}
       trailing={
         <View style={styles.distance}>
-          <AppText variant="strong">
-            {formatDistance(restroom.distanceM)}
+          <AppText variant="strong" color={isStale ? 'muted' : 'text'}>
+            {formatDistance(distanceM)}
           </AppText>
-          <AppText variant="caption" color="muted">
-            {formatWalkingTime(restroom.distanceM)}
-          </AppText>
+          <Subtitle text={isStale ? 'earlier' : formatWalkingTime(distanceM)} />
         </View>
       }
       onPress={() => onOpen(restroom)}
@@ -38,8 +39,9 @@ const RestroomRow = ({ restroom, onOpen }) => {
 };
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { paddingVertical: spacing.md },
-  distance: { alignItems: 'flex-end' },
+  row: { paddingVertical: spacing.xs },
+  // A minimum width keeps the title's line breaks when `isStale` changes.
+  distance: { alignItems: 'flex-end', minWidth: 72 },
 }));
 
 export default memo(RestroomRow);

@@ -1,75 +1,60 @@
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import Clock from 'lucide-react-native/icons/clock';
+import Coins from 'lucide-react-native/icons/coins';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { memo, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import User from 'lucide-react-native/icons/user';
+import { memo } from 'react';
+import { View } from 'react-native';
 import Button from '../../components/controls/Button';
-import { formatRestroomName } from '../../domain/places/formatRestroom';
+import Sheet from '../../components/overlays/Sheet';
+import DetailLine from '../../components/places/DetailLine';
+import { formatVicinity } from '../../domain/places/formatPlace';
+import {
+  formatFee,
+  formatGender,
+  formatOpeningHours,
+  formatRestroomDistance,
+  formatRestroomName,
+  formatWheelchair,
+} from '../../domain/places/formatRestroom';
 import createThemedStyles from '../../hooks/createThemedStyles';
-import useBackButton from '../../hooks/useBackButton';
-import useTheme from '../../hooks/useTheme';
-import RestroomDetails from './RestroomDetails';
+import useIs24Hour from '../../hooks/useIs24Hour';
+import RestroomIcon from './RestroomIcon';
 
-/** Opens when it mounts, and calls `onClose` once it has slid away. */
-const RestroomSheet = ({ restroom, onOpenMaps, onClose }) => {
-  const { colors } = useTheme();
+/** The distance follows `results`, which can change while the sheet is open. */
+const RestroomSheet = ({ restroom, results, onOpenMaps, onClose }) => {
   const styles = useStyles();
-  const sheetRef = useRef(null);
-  const hideSheet = () => sheetRef.current.hide();
-  useBackButton(hideSheet);
-  useEffect(() => {
-    Keyboard.dismiss();
-    sheetRef.current.show();
-  }, []);
-
-  function openMaps() {
-    onOpenMaps();
-    hideSheet();
-  }
-
+  const hoursText = formatOpeningHours(restroom.openingHours, useIs24Hour());
+  const distanceText = results && formatRestroomDistance(restroom, results);
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={formatRestroomName(restroom)}
-      onAccessibilityEscape={hideSheet}
-      style={[StyleSheet.absoluteFill, styles.dialog]}
+    <Sheet
+      title={formatRestroomName(restroom)}
+      subtitle={formatVicinity(restroom.landmarkName)}
+      leading={<RestroomIcon size={24} />}
+      onClose={onClose}
     >
-      <ActionSheet
-        ref={sheetRef}
-        isModal={false}
-        closeOnPressBack={false}
-        gestureEnabled
-        disableElevation
-        overlayColor={colors.scrim}
-        defaultOverlayOpacity={1}
-        backdropProps={{ role: 'button', 'aria-label': 'Close' }}
-        containerStyle={styles.sheet}
-        indicatorStyle={styles.handle}
-        onClose={onClose}
-      >
-        <ScrollView contentContainerStyle={styles.content}>
-          <RestroomDetails restroom={restroom} />
-          <Button icon={Navigation} label="Open in maps" onPress={openMaps} />
-        </ScrollView>
-      </ActionSheet>
-    </View>
+      <View style={styles.details}>
+        <DetailLine icon={Footprints} text={distanceText} />
+        <DetailLine icon={Clock} text={hoursText} />
+        <DetailLine icon={User} text={formatGender(restroom.gender)} />
+        <DetailLine icon={Coins} text={formatFee(restroom.fee)} />
+        <DetailLine
+          icon={Accessibility}
+          text={formatWheelchair(restroom.wheelchair)}
+        />
+      </View>
+      <Button icon={Navigation} label="Open in maps" onPress={onOpenMaps} />
+    </Sheet>
   );
 };
 
-const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  dialog: { overflow: 'hidden' },
-  sheet: {
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
-    backgroundColor: colors.card,
+const useStyles = createThemedStyles(({ spacing }) => ({
+  details: {
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
   },
-  handle: {
-    width: 40,
-    height: 4,
-    marginTop: spacing.sm,
-    backgroundColor: colors.border,
-  },
-  content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.md },
 }));
 
 export default memo(RestroomSheet);

@@ -3,10 +3,14 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Chip from '../../components/controls/Chip';
 import AppText from '../../components/typography/AppText';
-import { formatVicinity } from '../../domain/places/formatRestroom';
+import {
+  formatPlaceName,
+  formatVicinity,
+  stripVicinity,
+} from '../../domain/places/formatPlace';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
-const SearchOrigin = ({ name, onClear }) => {
+const SearchOrigin = ({ place, onClear }) => {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -17,7 +21,7 @@ const SearchOrigin = ({ name, onClear }) => {
         numberOfLines={2}
         style={styles.name}
       >
-        {formatVicinity(name)}
+        {formatVicinity(stripVicinity(formatPlaceName(place)))}
       </AppText>
       <Chip
         icon={LocateFixed}

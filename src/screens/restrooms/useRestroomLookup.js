@@ -5,14 +5,16 @@ import { findRestrooms } from '../../application/places/findRestrooms';
 import useServices from '../../hooks/useServices';
 
 /**
- * Looks up restrooms near `place`, or near the user if that is null, whenever
- * the screen comes to the front. Each lookup aborts the one before it.
+ * Looks up restrooms near `place`, or near the user if that is null, on each
+ * focus and foreground event. Each lookup aborts the previous one. Returns
+ * `{place, point, failure, isLoading, startLookup}`.
  */
 export default function useRestroomLookup(place) {
   const dispatch = useDispatch();
   const { appState } = useServices();
   const controllerRef = useRef(null);
-  const [lookup, setLookup] = useState({ isLoading: true });
+  const [isLoading, setIsLoading] = useState(true);
+  const [outcome, setOutcome] = useState({});
 
   const startLookup = useCallback(
     async options => {
@@ -20,12 +22,13 @@ export default function useRestroomLookup(place) {
       controllerRef.current?.abort();
       controllerRef.current = new AbortController();
       const { signal } = controllerRef.current;
-      setLookup(previous => ({ ...previous, isLoading: true }));
-      const outcome = await dispatch(
+      setIsLoading(true);
+      const result = await dispatch(
         findRestrooms({ place, shouldPrompt, signal, ...options }),
       );
       if (!signal.aborted) {
-        setLookup({ ...outcome, isLoading: false });
+        setOutcome({ ...result, place });
+        setIsLoading(false);
       }
     },
     [dispatch, place],
@@ -44,5 +47,7 @@ export default function useRestroomLookup(place) {
     }, [appState, startLookup]),
   );
 
-  return { ...lookup, startLookup };
+  return outcome.place === place
+    ? { ...outcome, isLoading, startLookup }
+    : { place, isLoading: true, startLookup };
 }

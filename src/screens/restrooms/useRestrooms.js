@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { requestPermissionOrOpenSettings } from '../../application/permissions';
 import {
@@ -9,50 +10,59 @@ import {
   formatRestroomName,
   formatResultSummary,
 } from '../../domain/places/formatRestroom';
-import { readCache } from '../../domain/places/restroomCache';
+import { getRestroomView } from '../../domain/places/getRestroomView';
+import { isBlank } from '../../domain/places/inputText';
+import useIs24Hour from '../../hooks/useIs24Hour';
 import useNow from '../../hooks/useNow';
+import useServices from '../../hooks/useServices';
 import useRestroomLookup from './useRestroomLookup';
 
 export default function useRestrooms() {
   const dispatch = useDispatch();
-  const now = useNow();
+  const { area } = useServices().restroomSource;
   const cache = useSelector(state => state.restroomCache);
   const [query, setQuery] = useState('');
   const [place, setPlace] = useState(null);
   const [openedRestroom, setOpenedRestroom] = useState(null);
-  const { point, failure, isLoading, startLookup } = useRestroomLookup(place);
-  const isDenied = failure === 'denied' || failure === 'blocked';
-
-  const results = useMemo(
-    () => (cache && !isDenied ? readCache(cache, point) : null),
-    [cache, isDenied, point],
+  const { startLookup, ...lookup } = useRestroomLookup(place);
+  const { status, searchOrigin, ...view } = getRestroomView(
+    cache,
+    area,
+    lookup,
   );
+  const isSearching = !isBlank(query);
+  const results = isSearching ? null : view.results;
 
   return {
+    area,
     query,
+    isSearching,
     place,
+    status,
     results,
-    failure,
-    isLoading,
     openedRestroom,
-    subtitle: results
-      ? formatResultSummary(results.items.length, results.fetchedAt, now)
-      : 'Public restrooms nearby',
+    subtitle: formatResultSummary({ status, results }, useNow(), useIs24Hour()),
     setQuery,
     selectPlace(selectedPlace) {
+      Keyboard.dismiss();
       setQuery('');
       setPlace(selectedPlace);
     },
     clearPlace: () => setPlace(null),
+    browseArea: () => setPlace(area.center),
     refreshResults: () => startLookup({ ignoresCache: true }),
     async allowLocation() {
       await dispatch(requestPermissionOrOpenSettings('location'));
       await startLookup();
     },
-    searchMaps: () => dispatch(searchMapsForRestrooms(results.center)),
+    searchMaps: () => dispatch(searchMapsForRestrooms(searchOrigin)),
+    searchMapsNear: origin => dispatch(searchMapsForRestrooms(origin)),
     openSheet: setOpenedRestroom,
     closeSheet: () => setOpenedRestroom(null),
-    openMaps: () =>
-      dispatch(openInMaps(openedRestroom, formatRestroomName(openedRestroom))),
+    openMaps() {
+      const name = formatRestroomName(openedRestroom);
+      dispatch(openInMaps({ ...openedRestroom, name }));
+      setOpenedRestroom(null);
+    },
   };
 }

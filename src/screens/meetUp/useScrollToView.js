@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 
-// Room for the label above an input.
+// Keeps the label above an input visible.
 const TOP_MARGIN = 44;
 
-/** Scrolls the focused input to the top of the form when the keyboard opens. */
-export default function useFormScroll() {
+/** `scrollToView(view)` moves `view` to the top of the `ScrollView` at `scrollRef`. */
+export default function useScrollToView() {
   const scrollRef = useRef(null);
 
   const scrollToView = useCallback(view => {
@@ -13,6 +13,13 @@ export default function useFormScroll() {
       scrollRef.current?.scrollTo({ y: Math.max(0, y - TOP_MARGIN) }),
     );
   }, []);
+
+  return { scrollRef, scrollToView };
+}
+
+/** Also scrolls to the focused input when the keyboard opens. */
+export function useFormScroll() {
+  const { scrollRef, scrollToView } = useScrollToView();
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>

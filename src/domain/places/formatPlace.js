@@ -1,0 +1,26 @@
+import { getDistance } from 'geolib';
+import { formatCoordinates, hasCoordinates } from './coordinates';
+import { isRemote } from './findNearby';
+import { formatDistance } from './formatDistance';
+
+/** The name of a pin that has no landmark nearby. */
+export const UNNAMED_PIN = 'Dropped pin';
+
+/** Joins the parts that are present. */
+export const joinParts = (parts, separator = ' · ') =>
+  parts.filter(Boolean).join(separator);
+
+export const formatPlaceName = place => place.name ?? formatCoordinates(place);
+
+export const summarizePlace = (place, origin) =>
+  joinParts([
+    place.isEarlier ? 'Earlier plan' : place.kind,
+    hasCoordinates(place) ? place.address : 'No pin',
+    isRemote(place, origin) &&
+      `${formatDistance(getDistance(origin, place))} away`,
+  ]);
+
+export const formatVicinity = name => (name ? `Near ${name}` : null);
+
+/** The inverse of `formatVicinity`. Other text is returned unchanged. */
+export const stripVicinity = text => text.replace(/^Near /, '');

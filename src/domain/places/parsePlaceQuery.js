@@ -1,0 +1,68 @@
+import {
+  getCoordinateError,
+  hasCoordinates,
+  parseCoordinates,
+} from './coordinates';
+import { isBlank, normalizeLine } from './inputText';
+import { parseMapUrl } from './parseMapUrl';
+
+const MAP_HOSTS =
+  '(?:www\\.)?(?:google\\.[a-z.]+/maps|maps\\.[a-z.]+[/?]|(?:osm|openstreetmap)\\.org/|waze\\.com/|osmand\\.net/|goo\\.gl/)';
+// A label in parentheses can contain unencoded spaces.
+const MAP_URL = new RegExp(
+  `(?:https?://|\\b)(?:geo:(?=[-+\\d])|${MAP_HOSTS})(?:\\([^()]*\\)|[^\\s<>)])*`,
+  'gi',
+);
+const ANY_URL = /https?:\/\/\S*/gi;
+const SHORT_URL =
+  /\b(?:goo\.gl|g\.co|g\.page|share\.google|maps\.apple|bit\.ly|tinyurl\.com)\//i;
+const TRAILING_PUNCTUATION = /[.,;!?"”]+$/;
+
+// The place in the text of `formatMeetUpText`. A single-line input replaces the
+// line breaks of pasted text with spaces.
+const SHARED_PLACE_NAME = /Where: (.+?)\s*(?:\n|Who: |Note: |https?:\/\/)/;
+
+const LINK_ERRORS = {
+  short:
+    'This short link has no coordinates. Open it in a browser and copy the full link, or type the name of the place.',
+  other: 'This link has no coordinates. Type the name of the place instead.',
+};
+
+function createResult(place, kind) {
+  const error = getCoordinateError(place);
+  return error ? { error } : { place: { ...place, kind } };
+}
+
+function parseLinkedText(text, mapUrls) {
+  const place = mapUrls
+    .map(url => parseMapUrl(url.replace(TRAILING_PUNCTUATION, '')))
+    .findLast(parsed => parsed.name || hasCoordinates(parsed));
+  if (!place) {
+    // A maps app shares the name of the place beside its short link.
+    const name = normalizeLine(text.replace(MAP_URL, '').replace(ANY_URL, ''));
+    const error = LINK_ERRORS[SHORT_URL.test(text) ? 'short' : 'other'];
+    return /[\p{L}\d]/u.test(name) ? { name, error } : { error };
+  }
+  if (!hasCoordinates(place)) {
+    return { name: normalizeLine(place.name) };
+  }
+  const name = place.name ?? SHARED_PLACE_NAME.exec(text)?.[1] ?? null;
+  return createResult({ ...place, name }, 'From the link');
+}
+
+/**
+ * Classifies the text of a search field. Returns `{place}` for coordinates or a
+ * link that holds them, `{name}` for text to search for, `{}` for blank text and
+ * otherwise `{error}`. Text beside an unreadable link gives `error` and `name`.
+ */
+export function parsePlaceQuery(text) {
+  const mapUrls = text.match(MAP_URL) ?? [];
+  if (mapUrls.length > 0 || text.search(ANY_URL) !== -1) {
+    return parseLinkedText(text, mapUrls);
+  }
+  const point = parseCoordinates(text);
+  if (point) {
+    return createResult({ name: null, ...point }, 'Coordinates');
+  }
+  return isBlank(text) ? {} : { name: normalizeLine(text) };
+}

@@ -1,0 +1,31 @@
+import { memo } from 'react';
+import Banner from '../../components/feedback/Banner';
+import { getStatusContent } from './statusContent';
+
+/** Explains rows that follow a failure, or whose origin is outside the area. */
+const ResultsBanner = ({ screen }) => {
+  const content = getStatusContent(screen);
+  if (!content) {
+    return null;
+  }
+  const { icon, title, recoveryAction } = content;
+  const { landmarkName } = screen.results;
+  const originText =
+    landmarkName && !screen.place ? `, from near ${landmarkName}` : '';
+  return recoveryAction ? (
+    <Banner
+      tone="warning"
+      icon={icon}
+      title={title}
+      message={`Showing your last results${originText}.`}
+      actions={[recoveryAction]}
+    />
+  ) : (
+    <Banner
+      icon={icon}
+      message={`Afterbell lists restrooms in ${screen.area.name} only. There may be closer ones.`}
+    />
+  );
+};
+
+export default memo(ResultsBanner);
