@@ -1,13 +1,17 @@
 import { HOURS_PER_DAY } from './eventTally';
-import { formatNumber } from './formatCount';
+import { formatCount, formatNumber } from './formatCount';
 import { formatTimeOfDay } from './formatTime';
 import { ACTIONS } from './reports';
 
-/** Returns "12 collected, 3 allowed", without the actions whose count is 0. */
-export const formatActionCounts = countsByAction =>
-  ACTIONS.filter(action => countsByAction[action] > 0)
-    .map(action => `${formatNumber(countsByAction[action])} ${action}`)
-    .join(', ');
+/** Returns "15 notifications: 12 collected, 3 allowed" for an app of a report. */
+export function formatAppCounts(app) {
+  const actionCounts = ACTIONS.filter(action => app[action] > 0).map(
+    action => `${formatNumber(app[action])} ${action}`,
+  );
+  return `${formatCount(app.count, 'notification')}: ${actionCounts.join(
+    ', ',
+  )}`;
+}
 
 /** Formats the result of `getChangePercent`. */
 export const formatChange = percent =>

@@ -61,7 +61,6 @@ it.each([
     const app = await renderApp();
     await pressTestId(testId);
     await act(() => app.simulator.setForeground(false));
-    await act(() => new Promise(resolve => setTimeout(resolve, 300)));
     app.onRender.mockClear();
 
     await act(() => app.post({ text: 'Second' }));

@@ -7,29 +7,26 @@ import { pressTestId, renderApp } from './support/renderApp';
 const pressButton = async name =>
   fireEvent.press(await screen.findByRole('button', { name }));
 
-// Each entry has the test id that opens the screen, and a function that opens the overlay.
+// Each entry has the test ids that open the screen, and a function that opens the overlay.
 const OVERLAYS = [
-  ["Home's end time sheet", 'tab-home', () => pressTestId('focus-until')],
-  ["an app's menu", 'tab-inbox', () => pressButton('Actions for Test App')],
+  ["Home's end time sheet", ['tab-home'], () => pressTestId('focus-until')],
+  ["an app's menu", ['tab-inbox'], () => pressButton('Actions for Test App')],
   [
     "a row's menu",
-    'tab-inbox',
+    ['tab-inbox'],
     () => fireEvent(screen.getByText('Lease'), 'longPress'),
   ],
-  ["Reports' rule sheet", 'open-reports', () => pressTestId('report-app')],
-  ['the restroom sheet', 'tab-restrooms', () => pressTestId('restroom-row')],
+  ["Reports' rule sheet", ['open-reports'], () => pressTestId('report-app')],
+  ['the restroom sheet', ['tab-restrooms'], () => pressTestId('restroom-row')],
   [
     'the deletion dialog',
-    'open-settings',
+    ['open-settings'],
     () => pressButton('Delete all data'),
   ],
   [
     'the contact picker',
-    'open-rules',
-    async () => {
-      await pressTestId('open-allowlist');
-      await pressButton('Pick from contacts');
-    },
+    ['open-rules', 'open-allowlist'],
+    () => pressButton('Pick from contacts'),
   ],
 ];
 
@@ -38,7 +35,7 @@ const getOverlays = () =>
 
 afterEach(() => jest.restoreAllMocks());
 
-describe.each(OVERLAYS)('%s', (_, screenTestId, openOverlay) => {
+describe.each(OVERLAYS)('%s', (_, screenTestIds, openOverlay) => {
   let app;
   let screenTitle;
 
@@ -51,7 +48,9 @@ describe.each(OVERLAYS)('%s', (_, screenTestId, openOverlay) => {
         restroomSource: createFakeRestroomSource({ restrooms }),
       }),
     });
-    await pressTestId(screenTestId);
+    for (const testId of screenTestIds) {
+      await pressTestId(testId);
+    }
     [screenTitle] = screen.getAllByRole('heading');
     await openOverlay();
     await waitFor(() => expect(getOverlays()).toHaveLength(1));

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatAppLabel } from '../../domain/apps';
-import { formatCount, formatNumber } from '../../domain/formatCount';
-import { formatActionCounts } from '../../domain/formatReport';
+import { formatNumber } from '../../domain/formatCount';
+import { formatAppCounts } from '../../domain/formatReport';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import Touchable from '../controls/Touchable';
 import AppText from '../typography/AppText';
@@ -11,35 +11,46 @@ import ActionBar from './ActionBar';
 import AppIcon from './AppIcon';
 
 const DIGIT_WIDTH = 9;
+const MIN_LABEL_WIDTH = 84;
+// Above this font scale, the bar is below the label instead of beside it.
+const MAX_INLINE_FONT_SCALE = 1.2;
 
 /** Takes the fields of an app of a report. With `onPress(appId)` it is a button. */
 const AppCountRow = ({ maxCount, subtitle, onPress, testID, ...app }) => {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const isInline = fontScale <= MAX_INLINE_FONT_SCALE;
   const Container = onPress ? Touchable : View;
   const label = formatAppLabel(app);
-  const counts = `${formatCount(
-    app.count,
-    'notification',
-  )}: ${formatActionCounts(app)}`;
   // The width depends on maxCount only, so that every row's bar has one scale.
   const countWidth = formatNumber(maxCount).length * DIGIT_WIDTH * fontScale;
   return (
     <Container
       accessible
       role={onPress ? 'button' : 'group'}
-      aria-label={[label, counts, subtitle].filter(Boolean).join(', ')}
+      aria-label={[label, formatAppCounts(app), subtitle]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress && (() => onPress(app.appId))}
       testID={testID}
       style={styles.row}
     >
       <AppIcon packageName={app.packageName} appLabel={label} size={28} />
-      <View style={styles.label}>
-        <AppText numberOfLines={2}>{label}</AppText>
-        <Subtitle text={subtitle} />
-      </View>
-      <View style={styles.track}>
-        <ActionBar app={app} maxCount={maxCount} />
+      <View style={isInline ? styles.inlineBody : styles.stackedBody}>
+        <View
+          style={
+            isInline && [
+              styles.label,
+              { minWidth: MIN_LABEL_WIDTH * fontScale },
+            ]
+          }
+        >
+          <AppText numberOfLines={2}>{label}</AppText>
+          <Subtitle text={subtitle} />
+        </View>
+        <View style={isInline && styles.track}>
+          <ActionBar app={app} maxCount={maxCount} />
+        </View>
       </View>
       <AppText
         variant="strong"
@@ -52,9 +63,16 @@ const AppCountRow = ({ maxCount, subtitle, onPress, testID, ...app }) => {
 };
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 3, minWidth: 84, marginStart: spacing.xs },
-  track: { flex: 4, marginEnd: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineBody: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  stackedBody: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },
+  label: { flex: 3 },
+  track: { flex: 4 },
   count: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));
 

@@ -4,8 +4,12 @@ import { BackHandler, Platform } from 'react-native';
 import App from '../../../src/App';
 import { flushPromises, startApp } from '../../support/startApp';
 
+const TRANSITION_MS = 250;
+
 // Jest resolves `.ios.js` files, in which the Android picker is unimplemented.
-jest.mock('@react-native-picker/picker', () => ({ Picker: Object.assign(() => null, { Item: () => null }) }));
+jest.mock('@react-native-picker/picker', () => ({
+  Picker: Object.assign(() => null, { Item: () => null }),
+}));
 
 /** Returns `pressBack()`, which calls the handlers newest first, as Android does. */
 function mockBackHandler() {
@@ -38,5 +42,8 @@ export async function renderApp(options) {
   return app;
 }
 
-export const pressTestId = async testId =>
-  fireEvent.press((await screen.findAllByTestId(testId))[0]);
+/** Presses the first match, and waits for the navigator's transition timers. */
+export async function pressTestId(testId) {
+  await fireEvent.press((await screen.findAllByTestId(testId))[0]);
+  await act(() => new Promise(resolve => setTimeout(resolve, TRANSITION_MS)));
+}
