@@ -48,7 +48,7 @@ const REPLACED_CHARACTERS = new RegExp(
 
 const OUTER_PUNCTUATION = /^["'(¿¡«.]+|["'),.:;!?»。、]+$/g;
 const TYPED_NUMBER = /^\+?\d[\d()-]*\d$/;
-const DIGIT_SEPARATOR = '[ ()-]{1,3}';
+const DIGIT_SEPARATOR = '[\\s()\\u2010-\\u2014-]{1,3}';
 // The lookbehind keeps the search linear in a long run of digits.
 const SEPARATED_NUMBER = new RegExp(
   `\\d(?<!\\d\\d)\\d*(?:${DIGIT_SEPARATOR}\\d+)+`,
@@ -127,15 +127,15 @@ export function parseQuery(query) {
   return Array.from(new Set(words)).sort((a, b) => b.length - a.length);
 }
 
-/**
- * Returns the string in which to look for the words from `parseQuery`: the
- * folded `text`, followed by the digits of each number that has separators.
- */
-export function buildSearchableText(text) {
-  const folded = foldTextAndDigits(text);
-  const numbers = folded.match(SEPARATED_NUMBER);
-  return numbers ? [folded, ...numbers.map(extractDigits)].join(' ') : folded;
+/** Returns the digits of each number in `text` that has spaces or dashes. */
+export function extractSeparatedNumbers(text) {
+  const converted = isPlainText(text) ? text : convertDigits(text);
+  return converted.match(SEPARATED_NUMBER)?.map(extractDigits) ?? [];
 }
+
+/** Returns the string in which to look for the words from `parseQuery`. */
+export const buildSearchableText = text =>
+  [foldTextAndDigits(text), ...extractSeparatedNumbers(text)].join(' ');
 
 const createWordPattern = word =>
   new RegExp(
@@ -164,9 +164,7 @@ function mergeRanges(ranges) {
  */
 export function findMatchRanges(text, words) {
   const searchableText = words.length > 0 ? buildSearchableText(text) : '';
-  const foundWords = Array.from(words).filter(word =>
-    searchableText.includes(word),
-  );
+  const foundWords = words.filter(word => searchableText.includes(word));
   if (foundWords.length === 0) {
     return [];
   }

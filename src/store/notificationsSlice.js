@@ -40,11 +40,6 @@ export const dropExpiredRecords = createExpiryFilter(
 const setRead = (record, isRead) =>
   record.isRead === isRead ? record : { ...record, isRead };
 
-/** `{keys, isRead}` */
-export const rowsMarked = createAction('notifications/rowsMarked');
-export const allRowsRead = createAction('notifications/allRowsRead');
-/** An array of keys. */
-export const rowsDeleted = createAction('notifications/rowsDeleted');
 /** `{ids, isRead}` */
 export const recordsMarked = createAction('notifications/recordsMarked');
 /** An array of record ids. */
@@ -54,13 +49,6 @@ export const recordsRestored = createAction('notifications/recordsRestored');
 
 export default createPlainReducer(createList, {
   [postCaptured.type]: (list, { records }) => appendRecords(list, records),
-
-  [rowsMarked.type]: (list, { keys, isRead }) => {
-    const keySet = new Set(keys);
-    return mapItems(list, record =>
-      keySet.has(record.key) ? setRead(record, isRead) : record,
-    );
-  },
 
   [recordsMarked.type]: (list, { ids, isRead }) => {
     const idSet = new Set(ids);
@@ -78,13 +66,6 @@ export default createPlainReducer(createList, {
       record => !idSet.has(record.id),
       findChunks(list, ids),
     );
-  },
-
-  [allRowsRead.type]: list => mapItems(list, record => setRead(record, true)),
-
-  [rowsDeleted.type]: (list, keys) => {
-    const keySet = new Set(keys);
-    return filterItems(list, record => !keySet.has(record.key));
   },
 
   [recordsRestored.type]: (list, records) =>

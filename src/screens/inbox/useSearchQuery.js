@@ -1,28 +1,30 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
+import { createRecordIndex } from '../../domain/search/createRecordIndex';
 import { parseQuery } from '../../domain/textSearch';
 import { selectInboxGroups } from '../../store/selectors/inbox';
-import { warmUpSearch } from '../../store/selectors/inboxSearch';
 
 const NO_WORDS = [];
 
 /**
- * Returns the `words` of the search field's `text`. The first search has to
- * fold the whole history, so that work runs in short tasks, and `words` is
+ * Returns the `Search` for the search field's `text`. The first search has to
+ * index the whole history, so that work runs in short tasks, and `words` is
  * empty until it ends. `startWarmUp()` begins it before anything is typed.
  */
 export default function useSearchQuery(text) {
   const store = useStore();
+  // The screen owns the index, so the process does not keep it with no UI.
+  const [recordIndex] = useState(createRecordIndex);
   const [isRequested, setIsRequested] = useState(false);
   const [isWarm, setIsWarm] = useState(false);
-  const words = useMemo(() => parseQuery(text), [text]);
-  const isWarmingUp = !isWarm && (isRequested || words.length > 0);
+  const typedWords = useMemo(() => parseQuery(text), [text]);
+  const isWarmingUp = !isWarm && (isRequested || typedWords.length > 0);
 
   useEffect(() => {
     if (!isWarmingUp) {
       return undefined;
     }
-    const steps = warmUpSearch(selectInboxGroups(store.getState()));
+    const steps = recordIndex.indexInSteps(selectInboxGroups(store.getState()));
     let timeoutId = setTimeout(function runStep() {
       if (steps.next().done) {
         setIsWarm(true);
@@ -31,10 +33,12 @@ export default function useSearchQuery(text) {
       }
     });
     return () => clearTimeout(timeoutId);
-  }, [isWarmingUp, store]);
+  }, [isWarmingUp, recordIndex, store]);
 
+  const words = isWarm && typedWords.length > 0 ? typedWords : NO_WORDS;
   return {
-    words: isWarm && words.length > 0 ? words : NO_WORDS,
+    words,
+    search: useMemo(() => ({ recordIndex, words }), [recordIndex, words]),
     startWarmUp: useCallback(() => setIsRequested(true), []),
   };
 }

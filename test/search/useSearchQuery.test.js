@@ -22,10 +22,10 @@ it('applies the latest text when the warm-up has ended', async () => {
   const { result, rerender } = await renderSearchQuery('Glo');
   await act(() => jest.runOnlyPendingTimers());
   await rerender('Gloves bag');
-  expect(result.current.words).toEqual([]);
+  expect(result.current.search.words).toEqual([]);
 
   await runTimers();
-  expect(result.current.words).toEqual(['gloves', 'bag']);
+  expect(result.current.search.words).toEqual(['gloves', 'bag']);
 });
 
 it('applies the first keystroke at once after an earlier warm-up', async () => {
@@ -34,5 +34,5 @@ it('applies the first keystroke at once after an earlier warm-up', async () => {
   await runTimers();
 
   await rerender('G');
-  expect(result.current.words).toEqual(['g']);
+  expect(result.current.search.words).toEqual(['g']);
 });
