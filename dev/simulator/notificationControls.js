@@ -74,5 +74,8 @@ export const createNotificationControls = phone => ({
     await phone.appProcess.deliverEvent('dismissed', id);
   },
 
-  pressTile: () => phone.appProcess.deliverEvent('tilePressed'),
+  pressTile: () =>
+    phone.appProcess.deliverEvent('tilePressed', {
+      isActive: phone.state.tile.isActive,
+    }),
 });

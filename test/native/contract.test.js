@@ -126,6 +126,18 @@ it('gives the Kotlin removal and the fake removal the same fields', async () => 
   expect(readMapKeys(source)).toEqual(getMemberNames(await removal));
 });
 
+it('gives the Kotlin tile press and the fake tile press the same fields', async () => {
+  const { simulator, createServices } = createSimulator();
+  const { tile } = createServices();
+  await tile.setState({ isActive: true, subtitle: 'On' });
+  const press = new Promise(tile.onPress);
+  await simulator.pressTile();
+  expect(await press).toEqual({ isActive: true });
+  expect(readMapKeys(readKotlinFile('tile/FocusTileService'))).toEqual([
+    'isActive',
+  ]);
+});
+
 it('returns the same results from the Kotlin and the fake', () => {
   const kotlinSource =
     readKotlinFile('listener/NotificationCanceller') +
