@@ -19,6 +19,7 @@ const ADAPTED_LIBRARIES = [
   'react-native-device-info',
   'react-native-geolocation-service',
   'react-native-haptic-feedback',
+  'react-native-localize',
   'react-native-maps',
   'react-native-notify-kit',
   'react-native-permissions',
