@@ -21,11 +21,7 @@ export function createRuntime(services) {
   const { alarm, appState, backgroundJob, listener, localNotifications, tile } =
     services;
   const { store, persistence } = createStore(
-    {
-      ...services,
-      contactReads: { latestId: 0 },
-      lastIndicator: { json: null },
-    },
+    { ...services, contactReads: { latestId: 0 } },
     logFailure,
   );
   let loading = null;

@@ -10,7 +10,10 @@ import {
 } from '../domain/focusNotifications';
 import { getLocalTime } from '../domain/localTime';
 import { endNotificationChanged } from '../store/focusSlice';
-import { selectCaptureError } from '../store/selectors/focus';
+import {
+  selectCaptureError,
+  selectEffectiveFocus,
+} from '../store/selectors/focus';
 import { selectUnreadApps, selectUnreadCount } from '../store/selectors/inbox';
 import { commitState } from './commitState';
 import { checkFocus } from './focus';
@@ -19,35 +22,8 @@ import { checkFocus } from './focus';
 // no end gets this timeout, and the daily job renews it.
 const NO_END_TIMEOUT_MS = 7 * DAY_MS;
 
-/** `syncAlarm` runs when the result of one of these changes. */
-export const ALARM_SELECTORS = [
-  state => state.focus.mode,
-  state => state.focus.endsAt,
-  state => state.focus.schedules,
-];
-
-/** The same for `syncTile`. */
-export const TILE_SELECTORS = [
-  ...ALARM_SELECTORS,
-  state => state.device.accessStatus,
-  state => state.settings.hasCompletedOnboarding,
-  selectCaptureError,
-];
-
-/** The same for `syncIndicator`. Android drops it without the permission. */
-export const INDICATOR_SELECTORS = [
-  ...TILE_SELECTORS,
-  state => state.device.permissions.notifications,
-];
-
 const selectEndStatus = state =>
   state.focus.summary?.notificationStatus ?? 'none';
-
-/** The same for `syncEndNotification`. None of them builds the inbox index. */
-export const END_NOTIFICATION_SELECTORS = [
-  state => state.focus.summary?.endedAt,
-  state => selectEndStatus(state) !== 'none' && state.notifications,
-];
 
 const readFocusStatus =
   () =>
@@ -58,9 +34,8 @@ const readFocusStatus =
       device.accessStatus ??
       (focus.mode === 'off' ? null : await listener.getAccessStatus());
     const now = clock.getTime();
-    dispatch(checkFocus());
     return {
-      focus: getState().focus,
+      focus: selectEffectiveFocus(getState(), now),
       hasCompletedOnboarding: getState().settings.hasCompletedOnboarding,
       captureError: selectCaptureError(getState(), accessStatus),
       now,
@@ -69,9 +44,9 @@ const readFocusStatus =
   };
 
 /** Skips an unchanged, displayed indicator: an update reorders the shade. */
-export const syncIndicator =
-  () =>
-  async (dispatch, getState, { lastIndicator, localNotifications }) => {
+const syncIndicator =
+  lastIndicator =>
+  async (dispatch, getState, { localNotifications }) => {
     const isDisplayed = await localNotifications.isDisplayed(INDICATOR_ID);
     const status = await dispatch(readFocusStatus());
     const { focus, now } = status;
@@ -93,12 +68,12 @@ export const syncIndicator =
     }
   };
 
-export const syncTile =
+const syncTile =
   () =>
   async (dispatch, getState, { tile }) =>
     tile.setState(buildTileState(await dispatch(readFocusStatus())));
 
-export const syncAlarm =
+const syncAlarm =
   () =>
   (dispatch, getState, { alarm, clock }) => {
     const now = clock.getTime();
@@ -112,7 +87,7 @@ export const syncAlarm =
  * displayed, its count is updated silently, and it is removed at 0 or when
  * focus goes on again.
  */
-export const syncEndNotification =
+const syncEndNotification =
   () =>
   async (dispatch, getState, { localNotifications }) => {
     const isDisplayed =
@@ -142,3 +117,53 @@ export const syncEndNotification =
       await dispatch(commitState());
     }
   };
+
+const ALARM_SELECTORS = [
+  state => state.focus.mode,
+  state => state.focus.endsAt,
+  state => state.focus.schedules,
+];
+
+const STATUS_SELECTORS = [
+  ...ALARM_SELECTORS,
+  state => state.device.accessStatus,
+  selectCaptureError,
+];
+
+/** @returns {import('./startEffects').SystemSync[]} */
+export function createFocusSyncs() {
+  const lastIndicator = { json: null };
+  return [
+    {
+      operation: 'syncAlarm',
+      createThunk: syncAlarm,
+      selectors: ALARM_SELECTORS,
+    },
+    {
+      operation: 'syncIndicator',
+      createThunk: () => syncIndicator(lastIndicator),
+      // Android drops a notification that is posted without the permission.
+      selectors: [
+        ...STATUS_SELECTORS,
+        state => state.device.permissions.notifications,
+      ],
+    },
+    {
+      operation: 'syncTile',
+      createThunk: syncTile,
+      selectors: [
+        ...STATUS_SELECTORS,
+        state => state.settings.hasCompletedOnboarding,
+      ],
+    },
+    {
+      operation: 'syncEndNotification',
+      createThunk: syncEndNotification,
+      // `selectUnreadCount` here would build the inbox index at every start.
+      selectors: [
+        state => state.focus.summary?.endedAt,
+        state => selectEndStatus(state) !== 'none' && state.notifications,
+      ],
+    },
+  ];
+}

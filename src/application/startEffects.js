@@ -2,25 +2,22 @@ import { coalesceCalls } from '../store/coalesceCalls';
 import { observeStore } from '../store/observeStore';
 import { backfillNotifications } from './capture/backfillNotifications';
 import { DIGEST_SELECTORS, syncDigest } from './digest';
-import {
-  ALARM_SELECTORS,
-  END_NOTIFICATION_SELECTORS,
-  INDICATOR_SELECTORS,
-  syncAlarm,
-  syncEndNotification,
-  syncIndicator,
-  syncTile,
-  TILE_SELECTORS,
-} from './focusEffects';
+import { createFocusSyncs } from './focusEffects';
 import { dispatchAndLogFailure } from './logFailure';
 
-const SYSTEM_SYNCS = [
-  ['syncDigest', syncDigest, DIGEST_SELECTORS],
-  ['syncAlarm', syncAlarm, ALARM_SELECTORS],
-  ['syncIndicator', syncIndicator, INDICATOR_SELECTORS],
-  ['syncTile', syncTile, TILE_SELECTORS],
-  ['syncEndNotification', syncEndNotification, END_NOTIFICATION_SELECTORS],
-];
+/**
+ * @typedef {object} SystemSync
+ * @property {string} operation The name under which a failure is logged.
+ * @property {() => Function} createThunk
+ * @property {Function[]} selectors The thunk runs when one's result changes.
+ */
+
+/** @type {SystemSync} */
+const DIGEST_SYNC = {
+  operation: 'syncDigest',
+  createThunk: syncDigest,
+  selectors: DIGEST_SELECTORS,
+};
 
 // A backfill starts when the result of one of these changes to a truthy value.
 const BACKFILL_SELECTORS = [
@@ -47,8 +44,8 @@ export function startEffects(store) {
     };
   };
 
-  const syncEffects = SYSTEM_SYNCS.map(
-    ([operation, createThunk, selectors]) => {
+  const syncEffects = [DIGEST_SYNC, ...createFocusSyncs()].map(
+    ({ operation, createThunk, selectors }) => {
       const startSync = createEffect(operation, createThunk);
       observeStore(store, selectors, startSync);
       return startSync;

@@ -1,15 +1,15 @@
 import { formatAppLabel } from './apps';
-import { getModeEndTime } from './focus';
+import { findFollowingPeriod, getModeEndTime } from './focus';
 import { formatNumber } from './formatCount';
 import { formatList } from './formatList';
 import {
   FOCUS_MODE_LABELS,
+  formatEnd,
   formatEndTime,
-  formatFollowingPeriod,
-  formatScheduleName,
-  formatUntil,
+  formatScheduleNames,
   NOT_COLLECTING_TITLE,
 } from './focusText';
+import { findPeriodAt } from './schedules';
 
 export const INDICATOR_ID = 'focus';
 export const END_NOTIFICATION_ID = 'focus-ended';
@@ -26,32 +26,35 @@ const CAPTURE_ERROR_MESSAGES = {
   inbox_full: 'Your inbox is full. Tap to make room.',
 };
 
-const MODE_DESCRIPTIONS = {
-  collect_all: 'Notifications wait in your inbox',
-  hide_all: 'Notifications are hidden and not saved',
-};
+/** Names whole periods, because the indicator is not updated within one. */
+function formatIndicatorTimes({ focus, now, is24Hour }) {
+  const formatPeriod = ({ names, endsAt }) =>
+    `${formatScheduleNames(names)} until ${formatEnd(endsAt, now, is24Hour)}`;
+  if (focus.isScheduled) {
+    return formatPeriod(findPeriodAt(focus.schedules, now));
+  }
+  const endText = `Until ${formatEnd(focus.endsAt, now, is24Hour)}`;
+  const period = findFollowingPeriod(focus);
+  return period ? `${endText}, then ${formatPeriod(period)}` : endText;
+}
 
-/** `focus` must be effective and on. */
-export function buildIndicator({ focus, captureError, now, is24Hour }) {
+/** `status.focus` must be effective at `status.now`, and on. */
+export function buildIndicator(status) {
+  const { focus, captureError } = status;
   const indicator = { id: INDICATOR_ID, url: 'afterbell://home' };
   if (captureError) {
     const body = CAPTURE_ERROR_MESSAGES[captureError];
     return { ...indicator, title: NOT_COLLECTING_TITLE, body };
   }
-  const scheduleName = formatScheduleName(focus, now);
-  const endText = [
-    formatUntil(focus.endsAt, now, is24Hour),
-    formatFollowingPeriod(focus, now, is24Hour),
-  ]
-    .filter(Boolean)
-    .join(', ');
-  const timeText = scheduleName
-    ? `${scheduleName} ${endText}`
-    : endText.replace('until', 'Until');
+  const timesText = formatIndicatorTimes(status);
   return {
     ...indicator,
     title: `${FOCUS_MODE_LABELS[focus.mode]} is on`,
-    body: `${timeText}. ${MODE_DESCRIPTIONS[focus.mode]}.`,
+    // A collapsed notification has one line, so the warning comes first.
+    body:
+      focus.mode === 'hide_all'
+        ? `Hidden, not saved. ${timesText}.`
+        : `${timesText}. Notifications wait in your inbox.`,
   };
 }
 

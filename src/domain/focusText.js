@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
-import { DAY_MS, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './durations';
-import { findFollowingPeriod } from './focus';
+import { DAY_MS, MINUTES_PER_HOUR } from './durations';
 import { formatList } from './formatList';
 import {
   formatClockTime,
@@ -8,7 +7,7 @@ import {
   formatTimeOfDay,
   formatUpcomingTime,
 } from './formatTime';
-import { findNextPeriod, findPeriodAt, isOvernight } from './schedules';
+import { findNextPeriod, getMinuteCount, isOvernight } from './schedules';
 
 export const FOCUS_MODE_LABELS = {
   off: 'Off',
@@ -20,7 +19,7 @@ export const NOT_COLLECTING_TITLE = 'Nothing is being collected';
 
 const MAX_SCHEDULE_NAME_COUNT = 2;
 
-const formatPeriodName = ({ names }) =>
+export const formatScheduleNames = names =>
   formatList(names, MAX_SCHEDULE_NAME_COUNT);
 
 /**
@@ -34,27 +33,9 @@ export function formatEndTime(endsAt, now, is24Hour) {
     : `${format(endsAt, 'EEEE')} ${clockTime}`;
 }
 
-/** Returns the names of the running schedules, or null if `focus` is manual. */
-export function formatScheduleName({ isScheduled, schedules }, now) {
-  const period = isScheduled && findPeriodAt(schedules, now);
-  return period ? formatPeriodName(period) : null;
-}
-
-/** Returns "until 15:00", or "until you stop it" for a null `endsAt`. */
-export const formatUntil = (endsAt, now, is24Hour) =>
-  endsAt === null
-    ? 'until you stop it'
-    : `until ${formatEndTime(endsAt, now, is24Hour)}`;
-
-/** Returns "then Work until 12:00", or null if `focus` ends in no schedule. */
-export function formatFollowingPeriod(focus, now, is24Hour) {
-  const period = findFollowingPeriod(focus);
-  if (!period) {
-    return null;
-  }
-  const untilText = formatUntil(period.endsAt, now, is24Hour);
-  return `then ${formatPeriodName(period)} ${untilText}`;
-}
+/** Returns the words that follow "until": "15:00" or "you stop it". */
+export const formatEnd = (endsAt, now, is24Hour) =>
+  endsAt === null ? 'you stop it' : formatEndTime(endsAt, now, is24Hour);
 
 /** Returns "Work starts tomorrow at 09:00", or null if no schedule will start. */
 export function formatNextSchedule(schedules, now, is24Hour) {
@@ -80,9 +61,6 @@ export function formatScheduleTimes(schedule, is24Hour) {
 
 /** Returns "Lasts 3 h" or "Lasts 8 h 30 min and ends the next day". */
 export function formatScheduleLength(schedule) {
-  const { startMinute, endMinute } = schedule;
-  const minuteCount =
-    (endMinute - startMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   const suffix = isOvernight(schedule) ? ' and ends the next day' : '';
-  return `Lasts ${formatMinutes(minuteCount)}${suffix}`;
+  return `Lasts ${formatMinutes(getMinuteCount(schedule))}${suffix}`;
 }

@@ -1,10 +1,9 @@
 import { DAY_MS, MINUTE_MS } from './durations';
+import { findFollowingPeriod } from './focus';
 import {
   FOCUS_MODE_LABELS,
-  formatFollowingPeriod,
-  formatNextSchedule,
-  formatScheduleName,
-  formatUntil,
+  formatEnd,
+  formatScheduleNames,
   NOT_COLLECTING_TITLE,
 } from './focusText';
 import { formatNumber } from './formatCount';
@@ -15,6 +14,7 @@ import {
   formatPastTime,
   formatUpcomingTime,
 } from './formatTime';
+import { listRunningSchedules } from './schedules';
 
 const MAX_CONTACT_NAME_COUNT = 3;
 const SUMMARY_LIFETIME_MS = DAY_MS / 2;
@@ -25,37 +25,53 @@ const formatHiddenCount = hiddenCount =>
   hiddenCount > 0 && `${formatNumber(hiddenCount)} not saved`;
 
 /** Rounds up, so that a running timer never reads "0 min". */
-const formatTimeLeft = (endsAt, now) =>
+export const formatTimeLeft = (endsAt, now) =>
   formatMinutes(Math.max(1, Math.ceil((endsAt - now) / MINUTE_MS)));
 
-const formatTimeSince = (since, now) =>
-  formatMinutes(Math.max(0, Math.floor((now - since) / MINUTE_MS)));
+function formatTimeSince(startTime, now) {
+  const minuteCount = Math.floor((now - startTime) / MINUTE_MS);
+  return minuteCount > 0 ? formatMinutes(minuteCount) : 'Just started';
+}
 
-/** Returns the focus card's `{overline, headline, detail}`; any can be null. */
+const formatRunningNames = (schedules, time) =>
+  formatScheduleNames(
+    listRunningSchedules(schedules, time).map(({ name }) => name),
+  );
+
+const formatOverline = ({ mode, hiddenCount, isScheduled, schedules }, now) =>
+  joinParts(
+    mode === 'hide_all'
+      ? ['Hiding', formatHiddenCount(hiddenCount)]
+      : ['Collecting', isScheduled && formatRunningNames(schedules, now)],
+  );
+
+/** Returns what follows the end of `focus`: ", then Collect All" or ", then Work". */
+function formatContinuation(focus) {
+  const { mode, endsAt, schedules } = focus;
+  if (!findFollowingPeriod(focus)) {
+    return '';
+  }
+  return mode === 'hide_all'
+    ? `, then ${FOCUS_MODE_LABELS.collect_all}`
+    : `, then ${formatRunningNames(schedules, endsAt)}`;
+}
+
+/** Returns the focus card's `{overline, headline, detail}` while `focus` is on. */
 export function describeFocus({ focus, captureError, now, is24Hour }) {
-  const { mode, endsAt, hiddenCount, schedules } = focus;
-  if (mode === 'off') {
-    const detail = formatNextSchedule(schedules, now, is24Hour);
-    return { overline: null, headline: 'Focus is off', detail };
-  }
-  const untilText = formatUntil(endsAt, now, is24Hour);
+  const { mode, endsAt, since, startedAt } = focus;
+  const endText = formatEnd(endsAt, now, is24Hour);
   if (captureError) {
-    const detail = `${FOCUS_MODE_LABELS[mode]} is set ${untilText}`;
-    return { overline: null, headline: NOT_COLLECTING_TITLE, detail };
+    const detail = `${FOCUS_MODE_LABELS[mode]} is set until ${endText}`;
+    return { headline: NOT_COLLECTING_TITLE, detail };
   }
-  const overline = joinParts([
-    mode === 'hide_all' ? 'Hiding' : 'Collecting',
-    mode === 'hide_all' && formatHiddenCount(hiddenCount),
-    formatScheduleName(focus, now),
-  ]);
+  const overline = formatOverline(focus, now);
   if (endsAt === null) {
-    const since = focus.since ?? now;
-    const detail = `so far, since ${formatPastTime(since, now, is24Hour)}`;
-    return { overline, headline: formatTimeSince(since, now), detail };
+    const startTime = (mode === 'hide_all' ? since : startedAt) ?? now;
+    const detail = `since ${formatPastTime(startTime, now, is24Hour)}`;
+    return { overline, headline: formatTimeSince(startTime, now), detail };
   }
-  const endText = formatFollowingPeriod(focus, now, is24Hour) ?? untilText;
-  const headline = formatTimeLeft(endsAt, now);
-  return { overline, headline, detail: `left, ${endText}` };
+  const detail = `left, until ${endText}${formatContinuation(focus)}`;
+  return { overline, headline: formatTimeLeft(endsAt, now), detail };
 }
 
 /** Returns "Ends tomorrow at 07:00, in 9 h". */

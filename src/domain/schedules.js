@@ -54,15 +54,18 @@ const WINDOW_DAY_COUNT = DAYS_PER_WEEK + 1;
 export const isOvernight = ({ startMinute, endMinute }) =>
   endMinute < startMinute;
 
+/** Returns the length in minutes on a day with no daylight saving change. */
+export const getMinuteCount = ({ startMinute, endMinute }) =>
+  (endMinute - startMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+
 /** Returns the occurrence of `schedule` that starts on the date of `day`. */
 function getOccurrence(schedule, day) {
-  const { name, startMinute, endMinute } = schedule;
-  const endOffset = isOvernight(schedule) ? MINUTES_PER_DAY : 0;
+  const { name, startMinute } = schedule;
   return {
     name,
     dayNumber: getDayNumber(day),
     startsAt: getLocalTime(day, startMinute),
-    endsAt: getLocalTime(day, endMinute + endOffset),
+    endsAt: getLocalTime(day, startMinute + getMinuteCount(schedule)),
   };
 }
 
@@ -130,6 +133,9 @@ const findOccurrenceAt = (schedule, time) =>
   listOccurrences(schedule, [addDays(time, -1), new Date(time)]).find(
     occurrence => containsTime(occurrence, time),
   );
+
+export const listRunningSchedules = (schedules, time) =>
+  schedules.filter(schedule => findOccurrenceAt(schedule, time));
 
 function suppressOccurrence(schedule, now) {
   const occurrence = findOccurrenceAt(schedule, now);

@@ -1,9 +1,12 @@
+import { setFocusDuration, setFocusMode } from '../../src/application/focus';
+import { addSchedule } from '../../src/application/schedules';
 import { formatNextSchedule } from '../../src/domain/focusText';
 import {
+  describeFocus,
   formatContactNames,
   formatFocusSummary,
 } from '../../src/domain/homeText';
-import { createDraft, parseTime } from './support';
+import { createDraft, parseTime, startFocusApp } from './support';
 
 it.each([
   [[4], '08:00', true, 'Work starts at 09:00'],
@@ -50,3 +53,37 @@ it.each([
     expect(formatFocusSummary(summary, parseTime(time), true)).toBe(expected);
   },
 );
+
+it.each([
+  [
+    '10:18',
+    [addSchedule(createDraft('Thesis', '11:00', '13:00'))],
+    ['Collecting · Work', '2 h 42 min', 'left, until 13:00'],
+  ],
+  [
+    '10:00',
+    [setFocusMode('hide_all')],
+    ['Hiding', '1 h', 'left, until 11:00, then Collect All'],
+  ],
+  [
+    '08:45',
+    [setFocusMode('collect_all'), setFocusDuration(25)],
+    ['Collecting', '25 min', 'left, until 09:10, then Work'],
+  ],
+  [
+    '14:00',
+    [setFocusMode('collect_all')],
+    ['Collecting', 'Just started', 'since 14:00'],
+  ],
+])('describes the focus card at %s', async (time, thunks, expectedLines) => {
+  const app = await startFocusApp(time, ['work']);
+  for (const thunk of thunks) {
+    await app.dispatch(thunk);
+  }
+  const status = {
+    focus: app.getFocus(),
+    now: parseTime(time),
+    is24Hour: true,
+  };
+  expect(Object.values(describeFocus(status))).toEqual(expectedLines);
+});

@@ -17,7 +17,7 @@ describe('the indicator', () => {
     const app = await startInMode('hide_all');
     expect(app.getIndicator()).toMatchObject({
       title: 'Hide All is on',
-      body: 'Until 15:00. Notifications are hidden and not saved.',
+      body: 'Hidden, not saved. Until 15:00.',
     });
     await app.simulator.setFault('alarm', true);
     await app.advanceTo('15:00');

@@ -38,7 +38,12 @@ const FocusOption = ({ mode, isSelected, color, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  option: { flex: 1, alignItems: 'center', paddingVertical: 8 },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+  },
   icon: { marginBottom: 1 },
   text: { textAlign: 'center' },
 });

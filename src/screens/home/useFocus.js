@@ -7,6 +7,7 @@ import { formatEndTime } from '../../domain/focusText';
 import { describeFocus } from '../../domain/homeText';
 import useEffectiveFocus from '../../hooks/useEffectiveFocus';
 import useIs24Hour from '../../hooks/useIs24Hour';
+import useNextScheduleText from '../../hooks/useNextScheduleText';
 import useServices from '../../hooks/useServices';
 import { selectCaptureError } from '../../store/selectors/focus';
 
@@ -23,6 +24,7 @@ export default function useFocus() {
   const { focus, now } = useEffectiveFocus(SECOND_MS);
   const captureError = useSelector(selectCaptureError);
   const is24Hour = useIs24Hour();
+  const nextScheduleText = useNextScheduleText();
 
   const selectMode = useCallback(
     mode => {
@@ -36,7 +38,10 @@ export default function useFocus() {
     focus,
     // With a capture error, notifications behave as if focus were off.
     activeMode: captureError ? 'off' : focus.mode,
-    description: describeFocus({ focus, captureError, now, is24Hour }),
+    description:
+      focus.mode === 'off'
+        ? { headline: 'Focus is off', detail: nextScheduleText }
+        : describeFocus({ focus, captureError, now, is24Hour }),
     percentLeft: captureError ? 0 : getPercentLeft(focus, now),
     endText: focus.endsAt && formatEndTime(focus.endsAt, now, is24Hour),
     selectMode,

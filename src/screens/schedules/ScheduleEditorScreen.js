@@ -8,7 +8,7 @@ import useScheduleEditor from './useScheduleEditor';
 
 const ScheduleEditorScreen = ({ route }) => {
   const scheduleId = route.params?.scheduleId;
-  const { draft, errors, hasChanges, changeDraft, saveDraft, deleteDraft } =
+  const { draft, errors, hasChanges, changeDraft, saveDraft, removeSchedule } =
     useScheduleEditor(scheduleId);
   return (
     <Screen
@@ -28,7 +28,7 @@ const ScheduleEditorScreen = ({ route }) => {
           icon={Trash}
           label="Delete schedule"
           testID="schedule-delete"
-          onPress={deleteDraft}
+          onPress={removeSchedule}
         />
       )}
       <DiscardGuard hasChanges={hasChanges} />

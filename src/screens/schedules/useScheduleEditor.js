@@ -57,7 +57,7 @@ export default function useScheduleEditor(scheduleId) {
 
   return {
     draft,
-    // An empty name is reported only after Save, because a new draft has one.
+    // A new draft's name is empty, so that error is shown only after Save.
     errors:
       status === 'invalid' || draft.name
         ? errors
@@ -67,6 +67,6 @@ export default function useScheduleEditor(scheduleId) {
       JSON.stringify(draft) !== JSON.stringify(initialDraft),
     changeDraft: changes => setDraft(current => ({ ...current, ...changes })),
     saveDraft,
-    deleteDraft: () => finishEditing(deleteSchedule(scheduleId)),
+    removeSchedule: () => finishEditing(deleteSchedule(scheduleId)),
   };
 }

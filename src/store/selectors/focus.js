@@ -9,6 +9,12 @@ export const selectSchedules = state => state.focus.schedules;
 export const selectEnabledScheduleCount = state =>
   selectSchedules(state).filter(schedule => schedule.isEnabled).length;
 
+// The status is null until the listener has answered.
+const isAccessError = status => status !== null && status !== 'connected';
+
+export const selectHasAccess = state =>
+  !isAccessError(state.device.accessStatus);
+
 /**
  * Returns why notifications stay in the status bar although focus is on, or
  * null: an `accessStatus` other than `connected`, `save_failed` or `inbox_full`.
@@ -21,7 +27,7 @@ export function selectCaptureError(
   if (mode === 'off') {
     return null;
   }
-  if (accessStatus !== null && accessStatus !== 'connected') {
+  if (isAccessError(accessStatus)) {
     return accessStatus;
   }
   const { hasSaveFailed, isSaveStalled } = state.storageStatus;
