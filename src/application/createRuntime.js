@@ -4,7 +4,7 @@ import { handleAccessChange } from './access';
 import { backfillNotifications } from './capture/backfillNotifications';
 import { cancelOrphanedSummary } from './capture/groupSummaries';
 import { handlePost } from './capture/handlePost';
-import { checkFocus, handleNotificationAction, toggleFocus } from './focus';
+import { checkFocus, handleNotificationAction, handleTilePress } from './focus';
 import { dispatchAndLogFailure, logFailure } from './logFailure';
 import { refreshDevice } from './refreshDevice';
 import { applyRetention } from './retention';
@@ -82,7 +82,7 @@ export function createRuntime(services) {
     );
     localNotifications.onDismissed(handleSync);
     alarm.onAlarm(handleSync);
-    tile.onPress(createHandler('toggleFocus', toggleFocus));
+    tile.onPress(createHandler('tilePress', handleTilePress));
     backgroundJob.onDailyJob(
       createHandler('applyRetention', appendSync(applyRetention)),
     );

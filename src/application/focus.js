@@ -69,13 +69,14 @@ export const checkFocus =
     }
   };
 
-/** Switches between Off and Collect All. Does nothing before Onboarding ends. */
-export const toggleFocus = () => async (dispatch, getState) => {
-  const { focus, settings } = getState();
-  if (settings.hasCompletedOnboarding) {
-    await dispatch(setFocusMode(focus.mode === 'off' ? 'collect_all' : 'off'));
-  }
-};
+/** `isActive` is what the tile displayed, which is stale if an alarm is late. */
+export const handleTilePress =
+  ({ isActive }) =>
+  async (dispatch, getState) => {
+    if (getState().settings.hasCompletedOnboarding) {
+      await dispatch(setFocusMode(isActive ? 'off' : 'collect_all'));
+    }
+  };
 
 export const handleNotificationAction = actionId => async dispatch => {
   if (actionId === STOP_FOCUS_ACTION.id) {

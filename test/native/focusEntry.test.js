@@ -99,7 +99,7 @@ it('starts and ends a schedule from posts when no alarm arrives', async () => {
 
 it('stores a tile tap before its task finishes, and requests no permission', async () => {
   startProcess('14:00', [createPost('waiting', '13:00')]);
-  await sendEvent('tilePressed');
+  await sendEvent('tilePressed', { isActive: false });
   expect(JSON.parse(storedValues.get('focus')).mode).toBe('collect_all');
   expect(getCancelledKeys()).toEqual(new Set(['waiting']));
   expect(getTileState()).toEqual([true, 'On']);
@@ -108,7 +108,7 @@ it('stores a tile tap before its task finishes, and requests no permission', asy
   ).not.toHaveBeenCalled();
 
   startProcess('14:30');
-  await sendEvent('tilePressed');
+  await sendEvent('tilePressed', { isActive: true });
   expect(JSON.parse(storedValues.get('focus')).mode).toBe('off');
   expect(getTileState()).toEqual([false, 'Off']);
 });
