@@ -15,7 +15,8 @@ export function findSuggestedApp(
   { dayCount, recentApps, uninstalledPackages },
 ) {
   const isDeferrable = app => {
-    const recentApp = recentApps.find(({ appId }) => appId === app.appId);
+    const recentApp =
+      recentApps.find(({ appId }) => appId === app.appId) ?? app;
     return (
       isMinority(app.timeSensitiveInterruptions, app.interruptions) &&
       isMinority(recentApp.timeSensitive, recentApp.count)
