@@ -29,4 +29,5 @@ export async function writeDataset(storage, dataset) {
     },
   });
   await engine.write();
+  await engine.removeUnusedKeys();
 }
