@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { getAppId } from './apps';
 import { DAY_MS, HOUR_MS } from './durations';
-import { memoizeByReference } from './memoizeByReference';
 
 export const HOURS_PER_DAY = 24;
 
@@ -18,9 +17,10 @@ export const HOURS_PER_DAY = 24;
  * @property {number} timeSensitiveInterruptions
  */
 
-const createTally = () => ({
+export const createTally = () => ({
   countsByHour: new Array(HOURS_PER_DAY).fill(0),
   talliesByAppId: new Map(),
+  getHour: createHourReader(),
 });
 
 /** Returns the `AppTally` of `app` in `tally`, adding it if it is missing. */
@@ -61,68 +61,17 @@ function createHourReader() {
   };
 }
 
-const tallyEvents = memoizeByReference(events => {
-  const tally = createTally();
-  const getHour = createHourReader();
+/** Adds `events` to `tally`, or subtracts them if `increment` is -1. */
+export function updateTally(tally, events, increment) {
   for (const event of events) {
     const appTally = getAppTally(tally, event);
-    const timeSensitiveCount = event.kind === undefined ? 0 : 1;
-    tally.countsByHour[getHour(event.postedAt)] += 1;
-    appTally[event.action] += 1;
-    appTally.timeSensitive += timeSensitiveCount;
+    const timeSensitiveIncrement = event.kind === undefined ? 0 : increment;
+    tally.countsByHour[tally.getHour(event.postedAt)] += increment;
+    appTally[event.action] += increment;
+    appTally.timeSensitive += timeSensitiveIncrement;
     if (event.reason === 'focus_off') {
-      appTally.interruptions += 1;
-      appTally.timeSensitiveInterruptions += timeSensitiveCount;
+      appTally.interruptions += increment;
+      appTally.timeSensitiveInterruptions += timeSensitiveIncrement;
     }
   }
-  return tally;
-});
-
-function addTally(sum, tally) {
-  for (let hour = 0; hour < HOURS_PER_DAY; hour += 1) {
-    sum.countsByHour[hour] += tally.countsByHour[hour];
-  }
-  tally.talliesByAppId.forEach(appTally => {
-    const appSum = getAppTally(sum, appTally);
-    appSum.collected += appTally.collected;
-    appSum.hidden += appTally.hidden;
-    appSum.allowed += appTally.allowed;
-    appSum.timeSensitive += appTally.timeSensitive;
-    appSum.interruptions += appTally.interruptions;
-    appSum.timeSensitiveInterruptions += appTally.timeSensitiveInterruptions;
-  });
-}
-
-export const getTimeRange = memoizeByReference(events => {
-  const times = events.map(event => event.postedAt);
-  return { min: Math.min(...times), max: Math.max(...times) };
-});
-
-/** Returns the chunks, or their parts, from `start` until before `end`. */
-function sliceChunks(eventChunks, { start, end }) {
-  const isInRange = ({ postedAt }) => postedAt >= start && postedAt < end;
-  const slices = [];
-  for (const events of eventChunks) {
-    const { min, max } = getTimeRange(events);
-    if (max >= start && min < end) {
-      slices.push(
-        min >= start && max < end ? events : events.filter(isInRange),
-      );
-    }
-  }
-  return slices;
-}
-
-export const countEvents = (eventChunks, range) =>
-  sliceChunks(eventChunks, range).reduce(
-    (count, events) => count + events.length,
-    0,
-  );
-
-export function tallyChunks(eventChunks, range) {
-  const sum = createTally();
-  sliceChunks(eventChunks, range).forEach(events =>
-    addTally(sum, tallyEvents(events)),
-  );
-  return sum;
 }

@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { countEvents, getTimeRange, tallyChunks } from './eventTally';
 
 /** Returns the last `dayCount` local calendar days; `end` is exclusive. */
 export const getReportRange = (dayCount, now) => ({
@@ -19,41 +18,27 @@ const rankApps = talliesByAppId =>
     ...tally,
     appId,
     count: tally.collected + tally.hidden + tally.allowed,
-  })).sort((a, b) => b.count - a.count || (a.appId < b.appId ? -1 : 1));
+  }))
+    .filter(app => app.count > 0)
+    .sort((a, b) => b.count - a.count || (a.appId < b.appId ? -1 : 1));
 
-/**
- * Counts the events of the period `dayCount` days earlier, up to the same time of
- * day. Returns null if the event history starts after that period does.
- */
-function countPreviousPeriod(eventChunks, historyStartedAt, dayCount, now) {
+/** Returns the period `dayCount` days earlier, up to the same time of day. */
+export function getPreviousRange(dayCount, now) {
   const previousNow = addDays(now, -dayCount).getTime();
-  const { start } = getReportRange(dayCount, previousNow);
-  const oldestEventAt = getTimeRange(eventChunks[0]).min;
-  return Math.max(historyStartedAt ?? Infinity, oldestEventAt) <= start
-    ? countEvents(eventChunks, { start, end: previousNow + 1 })
-    : null;
+  return { ...getReportRange(dayCount, previousNow), end: previousNow + 1 };
 }
 
-/** `eventChunks` is a non-empty array of immutable arrays of events. */
-export function buildReport(eventChunks, historyStartedAt, dayCount, now) {
-  const { countsByHour, talliesByAppId } = tallyChunks(
-    eventChunks,
-    getReportRange(dayCount, now),
-  );
+/** `previousTotal` is null if the history starts after the previous period does. */
+export function buildReport({ countsByHour, talliesByAppId }, previousTotal) {
   const apps = rankApps(talliesByAppId);
   const total = sumField(apps, 'count');
   return {
     total,
-    previousTotal: countPreviousPeriod(
-      eventChunks,
-      historyStartedAt,
-      dayCount,
-      now,
-    ),
+    previousTotal,
     countsByAction: Object.fromEntries(
       ACTIONS.map(action => [action, sumField(apps, action)]),
     ),
-    countsByHour,
+    countsByHour: [...countsByHour],
     busiestHour:
       total === 0 ? null : countsByHour.indexOf(Math.max(...countsByHour)),
     apps,

@@ -15,8 +15,7 @@ export function findSuggestedApp(
   { dayCount, recentApps, uninstalledPackages },
 ) {
   const isDeferrable = app => {
-    const recentApp =
-      recentApps.find(({ appId }) => appId === app.appId) ?? app;
+    const recentApp = recentApps.find(({ appId }) => appId === app.appId);
     return (
       isMinority(app.timeSensitiveInterruptions, app.interruptions) &&
       isMinority(recentApp.timeSensitive, recentApp.count)

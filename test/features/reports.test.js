@@ -1,3 +1,4 @@
+import { setFocusMode } from '../../src/application/focus';
 import { DAY_MS, HOUR_MS } from '../../src/domain/durations';
 import { getChangePercent, getReportRange } from '../../src/domain/reports';
 import { selectReport } from '../../src/store/selectors/events';
@@ -82,6 +83,28 @@ it('covers 25 hours on the day that the clocks go back', async () => {
   expect(report.countsByHour).toEqual(
     createArray(24, hour => (hour === 2 ? 2 : 1)),
   );
+});
+
+it('updates a selected report to the same result as a new process computes', async () => {
+  const app = await startApp({ focusMode: null });
+  const selectMonth = () =>
+    selectReport(app.getState(), 30, app.simulator.getTime());
+  for (const [applyChange, expectedCounts] of [
+    [() => app.post({ text: 'Text' }), { allowed: 1, collected: 0 }],
+    [
+      () => app.dispatch(setFocusMode('collect_all')),
+      { allowed: 0, collected: 1 },
+    ],
+    [() => app.deleteRecords(), { allowed: 0, collected: 1 }],
+    [() => app.advanceTime(31 * DAY_MS), { allowed: 0, collected: 0 }],
+  ]) {
+    selectMonth();
+    await applyChange();
+    const report = selectMonth();
+    expect(report.countsByAction).toMatchObject(expectedCounts);
+    await app.restart();
+    expect(selectMonth()).toEqual(report);
+  }
 });
 
 it('is empty without events', async () => {

@@ -7,7 +7,7 @@ import FieldError from './FieldError';
 /** Shows `label` above a control and `error` below it. */
 const FormField = ({ label, error, style, children, ...viewProps }) => (
   <View style={[useStyles().field, style]} {...viewProps}>
-    <AppText variant="captionStrong" color="secondary">
+    <AppText variant="overline" color="muted">
       {label}
     </AppText>
     {children}

@@ -1,24 +1,19 @@
 import { useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { acceptSuggestion } from '../../application/acceptSuggestion';
 import { findSuggestedApp, KIND_WINDOW_DAYS } from '../../domain/suggestion';
 import useNow from '../../hooks/useNow';
 import useReport from '../../hooks/useReport';
-import { selectReport } from '../../store/selectors/events';
 import { PERIODS } from './periods';
 
 export default function useReports() {
   const dispatch = useDispatch();
-  const store = useStore();
   const now = useNow();
   const [dayCount, setDayCount] = useState(1);
   const [selectedAppId, setSelectedAppId] = useState(null);
   const [acceptedAppId, setAcceptedAppId] = useState(null);
   const report = useReport(dayCount, now);
-  // Read once per visit, because one more event hardly changes a 30-day ratio.
-  const [recentApps] = useState(
-    () => selectReport(store.getState(), KIND_WINDOW_DAYS, now).apps,
-  );
+  const recentApps = useReport(KIND_WINDOW_DAYS, now).apps;
   const uninstalledPackages = useSelector(
     state => state.device.uninstalledPackages,
   );

@@ -1,11 +1,31 @@
-import { memoizeByReference } from '../../domain/memoizeByReference';
-import { buildReport } from '../../domain/reports';
-import { getChunks } from '../chunkedList';
+import { createTally, updateTally } from '../../domain/eventTally';
+import {
+  buildReport,
+  getPreviousRange,
+  getReportRange,
+} from '../../domain/reports';
+import { createRangeIndex, getOldestTime } from './createRangeIndex';
 import { selectAppLabel, selectRuleMode } from './rules';
 
-const getEventChunks = memoizeByReference(events =>
-  getChunks(events).map(chunk => chunk.items),
+const getTally = createRangeIndex(createTally, updateTally);
+
+const getCounter = createRangeIndex(
+  () => ({ count: 0 }),
+  (counter, events, increment) => {
+    counter.count += increment * events.length;
+  },
 );
+
+function selectPreviousTotal({ events, metadata }, dayCount, now) {
+  const range = getPreviousRange(dayCount, now);
+  const historyStart = Math.max(
+    metadata.startedAt ?? Infinity,
+    getOldestTime(events),
+  );
+  return historyStart <= range.start
+    ? getCounter(events, dayCount, range).count
+    : null;
+}
 
 /**
  * Returns `buildReport` for the last `dayCount` days, with each app's
@@ -14,10 +34,8 @@ const getEventChunks = memoizeByReference(events =>
  */
 export function selectReport(state, dayCount, now) {
   const report = buildReport(
-    getEventChunks(state.events),
-    state.metadata.startedAt,
-    dayCount,
-    now,
+    getTally(state.events, dayCount, getReportRange(dayCount, now)),
+    selectPreviousTotal(state, dayCount, now),
   );
   const apps = report.apps.map(app => ({
     ...app,
