@@ -23,15 +23,18 @@ const CollapsedRow = ({ row, actions, now, words }) => {
     <>
       <RowPressable row={row} actions={actions}>
         <RowHeader row={row} title={title} now={now} words={words} />
-        {texts.map(({ key, postedAt, ...text }, index) => (
+        {texts.map(({ key, isRecordStart, postedAt, ...text }, index) => (
           <Fragment key={key}>
             <RowText
               {...text}
               words={words}
-              style={index === texts.length - 1 && !postedAt && toggleInset}
+              style={[
+                index > 0 && isRecordStart && styles.nextRecord,
+                index === texts.length - 1 && !postedAt && toggleInset,
+              ]}
             />
             {postedAt !== undefined && (
-              <AppText variant="caption" color="muted" style={styles.date}>
+              <AppText variant="caption" color="muted">
                 {formatDayAndTime(postedAt, now, is24Hour)}
               </AppText>
             )}
@@ -51,7 +54,7 @@ const CollapsedRow = ({ row, actions, now, words }) => {
 };
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  date: { marginBottom: spacing.xs },
+  nextRecord: { marginTop: spacing.xs },
 }));
 
 export default memo(CollapsedRow);

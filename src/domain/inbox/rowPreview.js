@@ -20,6 +20,7 @@ import { getNewRecords } from './rows';
  * @property {string} text
  * @property {number} [lineLimit] Absent on an excerpt, whose match must show.
  * @property {boolean} isShortened `text` is not the whole text.
+ * @property {boolean} [isRecordStart]
  * @property {number} [postedAt] A time to show below the text.
  */
 
@@ -70,6 +71,7 @@ function createRecordTexts(record, row, words, isDated) {
     .map((text, index, texts) => ({
       ...text,
       key: `${record.id}:${text.kind}`,
+      isRecordStart: index === 0,
       ...(isDated &&
         index === texts.length - 1 && { postedAt: record.postedAt }),
     }));
