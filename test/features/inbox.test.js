@@ -6,6 +6,9 @@ import {
   openRow,
 } from '../../src/application/inbox';
 import { undoDeletions, undoNotice } from '../../src/application/undo';
+import { filterGroups } from '../../src/domain/inbox/filterGroups';
+import { getAppGroupId } from '../../src/domain/inbox/rowGroups';
+import { createRecordIndex } from '../../src/domain/search/createRecordIndex';
 import { parseQuery } from '../../src/domain/textSearch';
 import {
   deferralEnded,
@@ -16,7 +19,7 @@ import {
   selectUnreadApps,
   selectUnreadCount,
 } from '../../src/store/selectors/inbox';
-import { filterGroups } from '../../src/store/selectors/inboxFilters';
+import { createListGroupsSelector } from '../../src/store/selectors/listGroups';
 import { formatDeletions, snackbarShown } from '../../src/store/snackbarSlice';
 import { createMessage } from '../support/createItems';
 import { startApp } from '../support/startApp';
@@ -68,9 +71,12 @@ it.each([
   ['ELODIE', ['Élodie: 50% paid']],
   ['gloves call', []],
 ])('searching %j gives rows with only %j', (query, expectedTexts) => {
-  const groups = filterGroups(selectInboxGroups(app.getState()), {
-    words: parseQuery(query),
-    pinnedRecordsById: new Map(),
+  const pinnedRecordsById = new Map();
+  const selectListGroups = createListGroupsSelector(getAppGroupId);
+  const list = selectListGroups(app.getState(), pinnedRecordsById);
+  const groups = filterGroups(list.groups, {
+    search: { recordIndex: createRecordIndex(), words: parseQuery(query) },
+    pinnedRecordsById,
   });
   const records = groups.flatMap(({ rows }) =>
     rows.flatMap(row => row.records),

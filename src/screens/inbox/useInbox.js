@@ -4,6 +4,7 @@ import useListActions from '../../components/notifications/useListActions';
 import useListState from '../../components/notifications/useListState';
 import { formatAppLabel } from '../../domain/apps';
 import { formatNumber } from '../../domain/formatCount';
+import { filterGroups } from '../../domain/inbox/filterGroups';
 import {
   createCatchUpSections,
   createFilteredSections,
@@ -12,7 +13,6 @@ import { sumCounts } from '../../domain/inbox/listGroups';
 import { formatMatchCount } from '../../domain/inbox/recordCounts';
 import { getAppGroupId, getGroupApp } from '../../domain/inbox/rowGroups';
 import { selectUnreadCount } from '../../store/selectors/inbox';
-import { filterGroups } from '../../store/selectors/inboxFilters';
 import useInboxFilters from './useInboxFilters';
 import useSearchQuery from './useSearchQuery';
 
@@ -28,8 +28,8 @@ function formatSubtitle({ groups, isSearch, selectedGroup, unreadCount }) {
 export default function useInbox() {
   const { filters, changeFilters, clearFilters } = useInboxFilters();
   const { appId, isUnreadOnly } = filters;
-  const { words, startWarmUp } = useSearchQuery(filters.query);
-  const isSearch = words.length > 0;
+  const { search, startWarmUp } = useSearchQuery(filters.query);
+  const isSearch = search.words.length > 0;
   const list = useListState(getAppGroupId, filters);
   const actions = useListActions(list, isSearch);
   const unreadCount = useSelector(selectUnreadCount);
@@ -43,8 +43,9 @@ export default function useInbox() {
   }
 
   const matchingGroups = useMemo(
-    () => filterGroups(list.groups, { words, isUnreadOnly, pinnedRecordsById }),
-    [isUnreadOnly, list.groups, pinnedRecordsById, words],
+    () =>
+      filterGroups(list.groups, { search, isUnreadOnly, pinnedRecordsById }),
+    [isUnreadOnly, list.groups, pinnedRecordsById, search],
   );
   const groups = useMemo(
     () => matchingGroups.filter(group => appId === null || group.id === appId),
@@ -64,7 +65,7 @@ export default function useInbox() {
     subtitle: formatSubtitle({ groups, isSearch, selectedGroup, unreadCount }),
     hasUnreadRows: groups.some(group => group.unreadCount > 0),
     hasNewRows: list.groups.some(group => group.newRows.length > 0),
-    listProps: { list, actions, sections, words },
+    listProps: { list, actions, sections, words: search.words },
     filterProps: {
       filters,
       groups: matchingGroups,
