@@ -123,7 +123,7 @@ https://www.google.com/maps/search/?api=1&query=60.170022%2C24.944068`;
     await app.getByLabel('Friends').fill('Ines');
     await simulator.setFault('storageWrite', true);
     await app.getByTestId('meet-up-save').click();
-    await expect(app.getByRole('alert')).toContainText('Couldn’t save');
+    await expect(app.getByText('Couldn’t save this plan')).toBeVisible();
 
     await simulator.setFault('storageWrite', false);
     await app.getByTestId('meet-up-save').click();

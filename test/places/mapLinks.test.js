@@ -87,6 +87,8 @@ describe('reading a link', () => {
     ],
     [`${APPLE}/?saddr=40.1,2.1&daddr=51.5,-0.25`, null],
     [`${OSM}/?mlat=51.5&mlon=-0.25#map=17/51.4/-0.3`, null],
+    [`${OSM}/search?lat=51.5&lon=-0.25#map=16/51.4/-0.3`, null],
+    [`${OSM}/search?query=Pier#map=19/51.5/-0.25`, 'Pier'],
     [`${OSM}/node/1#map=19/51.5/-0.25&layers=N`, null],
     [`${OSM}/directions?route=40.1%2C2.1%3B51.5%2C-0.25#map=5/45/1`, null],
     ['https://waze.com/ul?ll=51.5%2C-0.25&navigate=yes', null],

@@ -67,6 +67,7 @@ describe('a search of the bundled places', () => {
     ['Ateneum, Kaivokatu 2, 00100 Helsinki', 'Ateneum'],
     ['Ateneum, Helsinki', 'Ateneum'],
     ['Ateneum, H', 'Ateneum'],
+    ['Ateneum Helsinki Finland', 'Ateneum'],
     ['Stockmann Helsinki', 'Stockmann'],
     ['stockmann hel', 'Stockmann'],
     ['Helsinki Stockmann', 'Stockmann'],
@@ -76,12 +77,14 @@ describe('a search of the bundled places', () => {
     expect(searchPlaces(placeIndex, query)[0].name).toBe(expected);
   });
 
-  it.each(['Ateneum, Leeds', 'Stockmann Tallinn', 'Alexanderplatz'])(
-    'for %j is empty',
-    query => {
-      expect(searchPlaces(placeIndex, query)).toEqual([]);
-    },
-  );
+  it.each([
+    'Ateneum, Leeds',
+    'Stockmann Tallinn',
+    'Alexanderplatz',
+    'Pub City',
+  ])('for %j is empty', query => {
+    expect(searchPlaces(placeIndex, query)).toEqual([]);
+  });
 });
 
 describe('parseCoordinates', () => {
@@ -99,7 +102,7 @@ describe('parseCoordinates', () => {
     expect(parseCoordinates(text)).toEqual({ lat, lon });
   });
 
-  it.each(['60.17', '60,17', 'Pier 39, 40', '1, 2, 3', ''])(
+  it.each(['60.17', '60,17', '7 11', 'Pier 39, 40', '1, 2, 3', ''])(
     'returns null for %j',
     text => {
       expect(parseCoordinates(text)).toBeNull();

@@ -25,9 +25,9 @@ function parseAngle([sign, degrees, minutes, seconds, hemisphere = '']) {
 /** Reads "latitude, longitude" without a range check; null for other text. */
 export function parseCoordinates(text) {
   const compactText = text.trim().replace(/\s+/g, ' ');
-  // "60,17" is one number with a decimal comma.
+  // "60,17" is one number with a decimal comma, and "7 11" is a name.
   const match =
-    !/^\D?\d+,\d+$/.test(compactText) && COORDINATES.exec(compactText);
+    !/^\D?\d+[, ]\d+$/.test(compactText) && COORDINATES.exec(compactText);
   return match
     ? { lat: parseAngle(match.slice(1, 6)), lon: parseAngle(match.slice(6)) }
     : null;

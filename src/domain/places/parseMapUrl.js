@@ -56,7 +56,7 @@ const readPoint = (url, parameterNames) =>
 
 const readSplitPoint = (url, latName, lonName) =>
   parseCoordinates(
-    `${readParameter(url, latName)} ${readParameter(url, lonName)}`,
+    `${readParameter(url, latName)}, ${readParameter(url, lonName)}`,
   );
 
 /** Returns `{name, point}` for each text that can name or locate the place. */
@@ -114,15 +114,17 @@ export function parseMapUrl(url) {
     readGoogleDestination(url) ??
     readPoint(url, POINT_PARAMETERS) ??
     readSplitPoint(url, 'mlat', 'mlon') ??
-    readGeoPoint(url);
-  const viewportCenter =
-    matchPoint(GOOGLE_VIEWPORT, url) ??
-    matchPoint(OSM_VIEWPORT, url) ??
-    readPoint(url, VIEWPORT_PARAMETERS) ??
     readSplitPoint(url, 'lat', 'lon') ??
-    readOsmShortCode(url);
-  // The viewport of a search or a route is not centred on the place it names.
+    readGeoPoint(url);
+  // The viewport of a Google or Apple search or route is not centred on the
+  // place that it names. OpenStreetMap centres on its first result.
   const isViewportOnPlace = !name || GOOGLE_PATH.exec(url)?.[1] === 'place';
-  const point = marker ?? (isViewportOnPlace ? viewportCenter : null);
+  const point =
+    marker ??
+    matchPoint(OSM_VIEWPORT, url) ??
+    readOsmShortCode(url) ??
+    (isViewportOnPlace
+      ? matchPoint(GOOGLE_VIEWPORT, url) ?? readPoint(url, VIEWPORT_PARAMETERS)
+      : null);
   return { name, lat: null, lon: null, ...point };
 }

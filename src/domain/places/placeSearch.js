@@ -2,9 +2,6 @@ import { foldText } from '../textSearch';
 
 const MAX_RESULT_COUNT = 6;
 
-// Without a comma before it, a shorter prefix is not read as a locality.
-const MIN_PREFIX_LENGTH = 3;
-
 const OMITTED_PUNCTUATION = /['.]/g;
 const WORD_SEPARATORS = /[-,/&()" ]+/g;
 const TRAILING_POSTCODE = / \d{4,}$/;
@@ -30,27 +27,19 @@ export const buildPlaceIndex = (places, localities = []) => ({
 });
 
 /**
- * Returns the normalized `query` without a trailing locality, which can be
- * incomplete, and without the postcode before it or the country after it.
+ * Returns the normalized `query` up to the first words, ending at a comma or at
+ * its end, that satisfy `isLocality`. A postcode before them is removed too.
  */
-function removeTrailingLocality(query, localities) {
-  const segments = query.split(',').map(normalizeText).filter(Boolean);
+function removeTrailingLocality(query, isLocality) {
   const keptWords = [];
-  for (const [segmentIndex, segment] of segments.entries()) {
-    const words = segment.split(' ');
-    const isLastSegment = segmentIndex === segments.length - 1;
-    for (const [wordIndex, word] of words.entries()) {
-      const suffix = words.slice(wordIndex).join(' ');
-      const canBeIncomplete =
-        isLastSegment &&
-        (wordIndex === 0 || suffix.length >= MIN_PREFIX_LENGTH);
-      const isLocality = localities.some(locality =>
-        canBeIncomplete ? locality.startsWith(suffix) : locality === suffix,
-      );
-      if (isLocality && keptWords.length > 0) {
+  for (const segment of query.split(',').map(normalizeText).filter(Boolean)) {
+    let offset = 0;
+    for (const word of segment.split(' ')) {
+      if (keptWords.length > 0 && isLocality(segment.slice(offset))) {
         return keptWords.join(' ').replace(TRAILING_POSTCODE, '');
       }
       keptWords.push(word);
+      offset += word.length + 1;
     }
   }
   return keptWords.join(' ');
@@ -64,14 +53,15 @@ function removeLeadingLocality(phrase, localities) {
 const hasWholeWords = (text, words) =>
   words.every(word => text.includes(` ${word} `));
 
+/** The words can be in any order: "10 Main Street" is "Main Street 10". */
+const matchesWholeName = ({ names }, { phrase, words }) =>
+  names.some(
+    name => name.length === phrase.length && hasWholeWords(` ${name} `, words),
+  );
+
 // Best rank first. Each predicate receives an entry that contains every word.
 const RANK_PREDICATES = [
-  // The whole name, in any word order: "10 Main Street" is "Main Street 10".
-  ({ names }, { phrase, words }) =>
-    names.some(
-      name =>
-        name.length === phrase.length && hasWholeWords(` ${name} `, words),
-    ),
+  matchesWholeName,
   // "Main Street 1" is a complete address, not the start of "Main Street 13".
   ({ text }, { hasDigit, words }) => hasDigit && hasWholeWords(text, words),
   ({ names }, { phrase }) => names.some(name => name.startsWith(phrase)),
@@ -89,17 +79,38 @@ function createSearch(entries, phrase) {
   return { phrase, words, hasDigit: /\d/.test(phrase), candidates };
 }
 
-/** Matches that have the same rank keep the order of the indexed list. */
-export function searchPlaces({ entries, localities }, query) {
+/** Returns a search for `query` as typed, and for each form without a locality. */
+function createSearches({ entries, localities }, query) {
   const fullPhrase = normalizeText(query);
-  const phrases = [
+  const phrases = new Set([
     fullPhrase,
-    removeTrailingLocality(query, localities),
+    removeTrailingLocality(query, text => localities.includes(text)),
     removeLeadingLocality(fullPhrase, localities),
-  ];
-  const searches = [...new Set(phrases)]
+  ]);
+  const searches = [...phrases]
     .filter(Boolean)
     .map(phrase => createSearch(entries, phrase));
+
+  // "Hel" and "Helsinki Finland" may not be a locality, so the text before them
+  // must be a whole name.
+  const namePhrase = removeTrailingLocality(query, text =>
+    localities.some(
+      name => name.startsWith(text) || text.startsWith(`${name} `),
+    ),
+  );
+  if (!phrases.has(namePhrase)) {
+    const search = createSearch(entries, namePhrase);
+    const candidates = search.candidates.filter(entry =>
+      matchesWholeName(entry, search),
+    );
+    searches.push({ ...search, candidates });
+  }
+  return searches;
+}
+
+/** Matches that have the same rank keep the order of the indexed list. */
+export function searchPlaces(placeIndex, query) {
+  const searches = createSearches(placeIndex, query);
   const matches = new Set();
   for (const isMatch of RANK_PREDICATES) {
     for (const search of searches) {

@@ -1,16 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/controls/Button';
-import Banner from '../../components/feedback/Banner';
+import FieldError from '../../components/forms/FieldError';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const SaveFooter = ({ status, isLocating, onSave }) => (
   <View style={useStyles().footer}>
     {status === 'failed' && (
-      <Banner
-        tone="error"
-        message="Couldn’t save. Free up some space on your phone, then try again."
-      />
+      <FieldError message="Couldn’t save this plan. Tap Save to try again." />
     )}
     <Button
       testID="meet-up-save"
@@ -22,7 +19,7 @@ const SaveFooter = ({ status, isLocating, onSave }) => (
 );
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  footer: { gap: spacing.md },
+  footer: { gap: spacing.sm },
 }));
 
 export default memo(SaveFooter);
