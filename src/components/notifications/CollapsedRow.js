@@ -10,6 +10,10 @@ import RowPressable from './RowPressable';
 import RowText from './RowText';
 import useTextMetrics from './useTextMetrics';
 
+// With enlarged text, a wider toggle gets its own line.
+const MAX_TOGGLE_WIDTH_RATIO = 0.45;
+const EMPTY_LINE = ' ';
+
 const CollapsedRow = ({ row, actions, now, words }) => {
   const styles = useStyles();
   const is24Hour = useIs24Hour();
@@ -18,7 +22,11 @@ const CollapsedRow = ({ row, actions, now, words }) => {
     () => createRowPreview(row, words, lineWidthEm),
     [lineWidthEm, row, words],
   );
-  const toggleInset = toggle && { marginEnd: toggle.widthEm * fontSize };
+  const isToggleInline =
+    texts.length > 0 && toggle?.widthEm <= MAX_TOGGLE_WIDTH_RATIO * lineWidthEm;
+  const toggleInset = isToggleInline && {
+    marginEnd: toggle.widthEm * fontSize,
+  };
   return (
     <>
       <RowPressable row={row} actions={actions}>
@@ -40,7 +48,7 @@ const CollapsedRow = ({ row, actions, now, words }) => {
             )}
           </Fragment>
         ))}
-        {toggle && texts.length === 0 && <AppText> </AppText>}
+        {toggle && !isToggleInline && <AppText>{EMPTY_LINE}</AppText>}
       </RowPressable>
       {toggle && (
         <ExpandButton

@@ -18,12 +18,7 @@ const ExpandedRecord = ({ record, prefix, words, testID }) => {
         {subject ? (
           <RowText kind="subject" text={subject} words={words} />
         ) : null}
-        <RowText
-          kind="body"
-          prefix={prefix}
-          text={body || prefix ? body : record.title}
-          words={words}
-        />
+        <RowText kind="body" prefix={prefix} text={body} words={words} />
         {record.subText ? (
           <RowText kind="subText" text={record.subText} words={words} />
         ) : null}

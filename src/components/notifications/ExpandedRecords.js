@@ -4,6 +4,12 @@ import { formatDay, getRecordPrefix } from '../../domain/inbox/recordText';
 import ExpandedRecord from './ExpandedRecord';
 import RecordDivider from './RecordDivider';
 
+// Among other records, one that has no text would be an empty line.
+const getPrefix = (record, row) =>
+  record.text === '' && row.records.length > 1
+    ? record.title
+    : getRecordPrefix(record, row);
+
 /**
  * Lists the records of an expanded row, with a divider where the date changes
  * and one between the earlier and the new records.
@@ -27,7 +33,7 @@ const ExpandedRecords = ({ row, earlierRecords, newRecords, now, words }) =>
         )}
         <ExpandedRecord
           record={record}
-          prefix={getRecordPrefix(record, row)}
+          prefix={getPrefix(record, row)}
           words={words}
           testID={
             index < earlierRecords.length ? 'earlier-record' : 'new-record'

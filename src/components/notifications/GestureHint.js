@@ -28,7 +28,7 @@ const GestureHint = () => {
     isVisible && (
       <View testID="gesture-hint" style={styles.hint}>
         <AppText variant="caption" color="muted" style={styles.text}>
-          Swipe right to mark read, or left to delete.
+          Swipe right to mark read, left to delete
         </AppText>
         <IconButton
           icon={X}
@@ -44,7 +44,7 @@ const GestureHint = () => {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   hint: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.md },
-  text: { flex: 1, paddingStart: spacing.xs },
+  text: { flex: 1, paddingVertical: spacing.sm },
   button: { minHeight: 44 },
 }));
 

@@ -50,7 +50,8 @@ const RowHeader = ({ row, title, now, words }) => {
 };
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  // The app and time move above a title that needs the whole width.
+  // The app and time move above a title that needs the whole width. `source`
+  // grows only there, which keeps the dot at the end of its line.
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
@@ -58,10 +59,15 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  title: { maxWidth: '100%' },
+  title: { flexGrow: 1000, maxWidth: '100%' },
   readTitle: { fontWeight: '400' },
   pinnedTitle: { color: colors.muted },
-  source: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  source: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+  },
   appLabel: { flexShrink: 1 },
   dotInset: { paddingEnd: 14 },
   dot: {

@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     alignContent: 'center',
     columnGap: spacing.sm,
     paddingStart: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   label: { maxWidth: '100%' },
   doneButton: { gap: spacing.xs, paddingEnd: spacing.xs },
