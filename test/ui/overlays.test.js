@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import DateTimeField from '../../src/adapters/DateTimeField';
+import area from '../../src/assets/area.json';
 import restrooms from '../../src/assets/restrooms.json';
 import { createFakeRestroomSource } from '../fakes/restroomSource';
 import { pressTestId, renderApp } from './support/renderApp';
@@ -45,7 +46,7 @@ describe.each(OVERLAYS)('%s', (_, screenTestIds, openOverlay) => {
         ...services,
         DateTimeField,
         MapView: () => null,
-        restroomSource: createFakeRestroomSource({ restrooms }),
+        restroomSource: createFakeRestroomSource({ area, restrooms }),
       }),
     });
     for (const testId of screenTestIds) {
