@@ -115,27 +115,29 @@ function parseWord(token) {
   return TYPED_NUMBER.test(word) ? extractDigits(word) : word;
 }
 
-/**
- * Returns the distinct folded words of `query`. The longest is first, because
- * it usually rejects the most candidates.
- */
+/** Returns the distinct folded words of `query`. A number keeps only its digits. */
 export function parseQuery(query) {
   const words = foldTextAndDigits(query)
     .split(' ')
     .filter(Boolean)
     .map(parseWord);
-  return Array.from(new Set(words)).sort((a, b) => b.length - a.length);
+  return Array.from(new Set(words));
 }
 
-/** Returns the digits of each number in `text` that has spaces or dashes. */
-export function extractSeparatedNumbers(text) {
-  const converted = isPlainText(text) ? text : convertDigits(text);
-  return converted.match(SEPARATED_NUMBER)?.map(extractDigits) ?? [];
-}
+/** Returns the numbers in `text` that are written with spaces or dashes. */
+export const findSeparatedNumbers = text =>
+  (isPlainText(text) ? text : convertDigits(text)).match(SEPARATED_NUMBER) ??
+  [];
 
-/** Returns the string in which to look for the words from `parseQuery`. */
-export const buildSearchableText = text =>
-  [foldTextAndDigits(text), ...extractSeparatedNumbers(text)].join(' ');
+/**
+ * Returns the string in which to look for the words from `parseQuery`: the
+ * folded `text`, followed by the digits of each separated number.
+ */
+export function buildSearchableText(text) {
+  const folded = foldTextAndDigits(text);
+  const numbers = folded.match(SEPARATED_NUMBER);
+  return numbers ? [folded, ...numbers.map(extractDigits)].join(' ') : folded;
+}
 
 const createWordPattern = word =>
   new RegExp(

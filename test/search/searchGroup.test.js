@@ -117,13 +117,23 @@ it('gives the result of a plain scan, whatever the index held before', () => {
   );
 });
 
-it('splits indexing by the amount of text, also within one conversation', () => {
-  const countSteps = messageCount => {
-    const row = createTestRow(
-      ...createArray(messageCount, () => ({ text: 'x'.repeat(10_000) })),
-    );
-    const groups = [{ unreadRows: [row], readRows: [] }];
-    return Array.from(createRecordIndex().indexInSteps(groups)).length;
-  };
-  expect([4, 50, 100].map(countSteps)).toEqual([0, 10, 20]);
+it('finds each record among thousands of distinct words', () => {
+  const rows = createArray(2000, index =>
+    createTestRow({ text: `x${index}x` }),
+  );
+  const recordIndex = createRecordIndex();
+  const findRows = row =>
+    runSearch(rows, row.record.text, { recordIndex }).rows;
+  const sampledRows = rows.filter((_, index) => index % 21 === 0);
+  expect(sampledRows.flatMap(findRows)).toEqual(sampledRows);
+});
+
+it('yields after every 8 ms of indexing, also within one conversation', () => {
+  const row = createTestRow(...createArray(40, () => ({})));
+  let time = 0;
+  const steps = createRecordIndex().indexInSteps(
+    [{ unreadRows: [row], readRows: [] }],
+    () => time++,
+  );
+  expect(Array.from(steps)).toHaveLength(5);
 });

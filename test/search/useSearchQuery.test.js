@@ -5,18 +5,22 @@ import { createArray, createRecord } from '../support/createItems';
 import { startApp } from '../support/startApp';
 
 async function renderSearchQuery(initialProps) {
-  const notifications = createArray(50, index =>
-    createRecord(index, { text: 'x'.repeat(10_000) }),
-  );
+  const notifications = createArray(50, createRecord);
   const { runtime } = await startApp({ dataset: { notifications } });
   jest.useFakeTimers();
+  // Each record takes 1 ms to index.
+  let time = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => time++);
   const wrapper = props => <Provider store={runtime.store} {...props} />;
   return renderHook(useSearchQuery, { initialProps, wrapper });
 }
 
 const runTimers = () => act(() => jest.runAllTimers());
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 it('applies the latest text when the warm-up has ended', async () => {
   const { result, rerender } = await renderSearchQuery('Glo');

@@ -1,16 +1,16 @@
 import { formatAppLabel } from '../apps';
 import { memoizeByReference } from '../memoizeByReference';
-import { extractSeparatedNumbers } from '../textSearch';
+import { findSeparatedNumbers } from '../textSearch';
 import { createTextIndex } from './createTextIndex';
 
-// Characters per step of `indexInSteps`: about 4 ms on a desktop without a JIT.
-const STEP_LENGTH = 50_000;
+// Half of a frame at 60 Hz.
+const STEP_DURATION_MS = 8;
 
 /** The fields other than `text` mostly repeat as a whole, so each is one term. */
 function getTerms(record) {
   const { text, title, senderName, subText } = record;
   const terms = text.split(' ');
-  terms.push(title, formatAppLabel(record), ...extractSeparatedNumbers(text));
+  terms.push(title, formatAppLabel(record), ...findSeparatedNumbers(text));
   if (senderName && senderName !== title) {
     terms.push(senderName);
   }
@@ -50,8 +50,8 @@ export function createRecordIndex() {
   );
 
   /** Indexes the records of the row `groups`, and yields after each step. */
-  function* indexInSteps(groups) {
-    let stepLength = 0;
+  function* indexInSteps(groups, getTime) {
+    let stepStartedAt = getTime();
     for (const rows of groups.flatMap(group => [
       group.unreadRows,
       group.readRows,
@@ -59,10 +59,9 @@ export function createRecordIndex() {
       for (const { records } of rows) {
         for (const record of records) {
           indexRecord(record);
-          stepLength += record.title.length + record.text.length;
-          if (stepLength >= STEP_LENGTH) {
-            stepLength = 0;
+          if (getTime() - stepStartedAt >= STEP_DURATION_MS) {
             yield;
+            stepStartedAt = getTime();
           }
         }
       }

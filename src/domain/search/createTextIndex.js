@@ -1,5 +1,8 @@
 import { buildSearchableText } from '../textSearch';
 
+// Lines to skip at a time while looking for the line of a match.
+const LINE_STRIDE = 64;
+
 /**
  * Creates an append-only inverted index for substring search. A document is an
  * array of terms, and a word matches a document if one folded term contains it.
@@ -8,16 +11,18 @@ import { buildSearchableText } from '../textSearch';
 export function createTextIndex() {
   // The distinct terms, folded, one per line.
   let vocabulary = '';
-  // Both map to the same arrays, which hold the ids of a term's documents.
+  const lineEnds = [];
+  // Both hold the same arrays, each with the ids of one term's documents.
+  const postingsByLine = [];
   const postingsByTerm = new Map();
-  const postingsByLineEnd = new Map();
   let documentCount = 0;
   let latest = null;
 
   function addTerm(term, postings) {
     vocabulary += `${buildSearchableText(term)}\n`;
+    lineEnds.push(vocabulary.length);
     postingsByTerm.set(term, postings);
-    postingsByLineEnd.set(vocabulary.length - 1, postings);
+    postingsByLine.push(postings);
   }
 
   /** Returns the id of the new document. Ids count from 0. */
@@ -38,15 +43,21 @@ export function createTextIndex() {
   /** Returns the flags of the `candidates` that also contain `word`. */
   function filterByWord(candidates, word) {
     const matches = new Uint8Array(candidates.length);
+    let lineIndex = 0;
     let offset = vocabulary.indexOf(word);
     while (offset !== -1) {
-      const lineEnd = vocabulary.indexOf('\n', offset);
-      const postings = postingsByLineEnd.get(lineEnd);
+      while (lineEnds[lineIndex + LINE_STRIDE] <= offset) {
+        lineIndex += LINE_STRIDE;
+      }
+      while (lineEnds[lineIndex] <= offset) {
+        lineIndex += 1;
+      }
+      const postings = postingsByLine[lineIndex];
       for (let index = postings.length - 1; index >= 0; index -= 1) {
         const documentId = postings[index];
         matches[documentId] = candidates[documentId];
       }
-      offset = vocabulary.indexOf(word, lineEnd);
+      offset = vocabulary.indexOf(word, lineEnds[lineIndex]);
     }
     return matches;
   }

@@ -24,7 +24,8 @@ export default function useSearchQuery(text) {
     if (!isWarmingUp) {
       return undefined;
     }
-    const steps = recordIndex.indexInSteps(selectInboxGroups(store.getState()));
+    const groups = selectInboxGroups(store.getState());
+    const steps = recordIndex.indexInSteps(groups, Date.now);
     let timeoutId = setTimeout(function runStep() {
       if (steps.next().done) {
         setIsWarm(true);
@@ -37,7 +38,6 @@ export default function useSearchQuery(text) {
 
   const words = isWarm && typedWords.length > 0 ? typedWords : NO_WORDS;
   return {
-    words,
     search: useMemo(() => ({ recordIndex, words }), [recordIndex, words]),
     startWarmUp: useCallback(() => setIsRequested(true), []),
   };
