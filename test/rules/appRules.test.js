@@ -30,6 +30,7 @@ it('applies the personal rule to the work profile until that has its own', async
   const app = await startApp();
   await app.dispatch(setRuleMode(MAIL, 'allow'));
   expect(await getMailActions(app)).toEqual(['allowed', 'allowed']);
+  expect(selectCustomRuleCount(app.getState())).toBe(1);
 
   await app.dispatch(setRuleMode(WORK_MAIL, 'follow'));
   await app.restart();

@@ -14,11 +14,7 @@ const RuleRow = ({ app, weekCount, isFirst, isLast }) => {
     <CardSlice isFirst={isFirst} isLast={isLast}>
       <View testID="rule-row" style={styles.row}>
         <View style={styles.app}>
-          <AppIcon
-            packageName={app.packageName}
-            appLabel={app.appLabel}
-            size={30}
-          />
+          <AppIcon {...app} size={30} />
           <AppText variant="strong" style={styles.label}>
             {formatAppLabel(app)}
           </AppText>

@@ -43,11 +43,14 @@ export const selectAppsWithRules = createSelector(
     ),
 );
 
-/** Counts the installed apps that do not follow focus. */
+/** Counts the installed apps set to Collect or Allow, without inherited rules. */
 export const selectCustomRuleCount = createSelector(
   [state => state.rules, selectAppsWithRules],
   (rules, apps) =>
-    apps.filter(app => selectRuleMode({ rules }, app) !== 'follow').length,
+    apps.filter(({ packageName, isWorkProfile }) => {
+      const { mode, workMode = 'follow' } = selectRule({ rules }, packageName);
+      return (isWorkProfile ? workMode : mode) !== 'follow';
+    }).length,
 );
 
 /** Whether the sender of `record` matches a person in the allowlist. */
