@@ -16,6 +16,12 @@ export default function LocationSection() {
     ) ?? 'Custom';
   const locations = { ...LOCATION_PRESETS, [selectedName]: location };
 
+  // The key is a build setting, which a running app does not observe.
+  async function restartWithMapsKey(isPresent) {
+    await simulator.setMapsKey(isPresent);
+    window.location.reload();
+  }
+
   return (
     <Section title="Position" detail={coordinates}>
       <Select
@@ -33,7 +39,7 @@ export default function LocationSection() {
         <Switch
           label="Build has a maps key"
           isOn={hasMapsKey}
-          onChange={simulator.setMapsKey}
+          onChange={restartWithMapsKey}
         />
       )}
     </Section>

@@ -112,3 +112,19 @@ test('the clock jumps to the end of a timer, in 12-hour format', async ({
 
   await expect(app.getByTestId('inbox-row')).toHaveText([/Dana Reyes/]);
 });
+
+test('removing the maps key restarts the app without a map', async ({
+  app,
+  page,
+}) => {
+  const keySwitch = page.getByRole('switch', { name: 'Build has a maps key' });
+  await app.getByRole('tab', { name: 'Restrooms' }).click();
+  await expect(app.locator('.leaflet-container')).toBeVisible();
+
+  await Promise.all([page.waitForEvent('load'), keySwitch.click()]);
+  await app.getByRole('tab', { name: 'Restrooms' }).click();
+
+  await expect(keySwitch).not.toBeChecked();
+  await expect(app.getByTestId('restroom-row').first()).toBeVisible();
+  await expect(app.locator('.leaflet-container')).toHaveCount(0);
+});
