@@ -4,11 +4,11 @@ import { createSimulator } from '../simulator/createSimulator';
 import { getAppIcon } from './appIcons';
 import { writeSnapshot } from './snapshotStorage';
 
-// A burst of changes shares one render and one save per interval.
+// Throttles the panel's render and the snapshot's write.
 const PUBLISH_INTERVAL_MS = 120;
 
 /**
- * Creates a simulator that follows real time and survives a reload, and a
+ * Creates a simulator on the real clock whose snapshot is persisted, and a
  * `phoneStore` of its state for `useSyncExternalStore`.
  */
 export function createBrowserPhone(options) {

@@ -10,7 +10,7 @@ const SOURCE_RESULTS = {
   unavailable: 'could not be launched',
 };
 
-const DESCRIBERS = {
+const FORMATTERS_BY_KIND = {
   share: text => ({ Icon: Share2, title: 'Sent to the share sheet', text }),
   copy: text => ({ Icon: ClipboardCheck, title: 'Put on the clipboard', text }),
   url: text => ({ Icon: Link, title: 'Link opened', text }),
@@ -20,5 +20,6 @@ const DESCRIBERS = {
   }),
 };
 
-/** Returns `{ Icon, title, text }` for a call that left the app. */
-export const describeOutput = ({ kind, value }) => DESCRIBERS[kind](value);
+/** Returns `{ Icon, title, text }` for an entry of `phone.outputs`. */
+export const describeOutput = ({ kind, value }) =>
+  FORMATTERS_BY_KIND[kind](value);

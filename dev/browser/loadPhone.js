@@ -2,7 +2,7 @@ import { applySeed, FIRST_VISIT_SEED, SEED_NAMES } from '../data/seeds';
 import { getParameter, removeParameter } from './pageUrl';
 import { readSnapshot, writeSnapshot } from './snapshotStorage';
 
-function chooseSeed() {
+function resolveSeedName() {
   const seedName = getParameter('seed');
   if (SEED_NAMES.includes(seedName)) {
     return seedName;
@@ -26,7 +26,7 @@ function readClockOffsetMs() {
 
 /** Applies the URL's parameters and returns `{ platform, snapshot }`. */
 export async function loadPhone(storage) {
-  const seedName = chooseSeed();
+  const seedName = resolveSeedName();
   if (seedName !== null) {
     const clockOffsetMs = readClockOffsetMs();
     const now = Date.now() + clockOffsetMs;

@@ -6,17 +6,17 @@ export const PERMISSION_DETAILS = {
   contacts: {
     Icon: Users,
     label: 'Read contacts',
-    purpose: 'access your contacts',
+    promptText: 'access your contacts',
   },
   location: {
     Icon: MapPin,
     label: 'Device location',
-    purpose: 'access this device’s location',
+    promptText: 'access this device’s location',
   },
   notifications: {
     Icon: Bell,
     label: 'Send notifications',
-    purpose: 'send you notifications',
+    promptText: 'send you notifications',
   },
 };
 

@@ -14,7 +14,7 @@ const INPUT_STYLE = {
   colorScheme: 'light dark',
 };
 
-/** A transparent input over the app's outline opens the browser's picker. */
+/** A transparent input over `DateTimeBox` opens the browser's picker. */
 const DateTimeField = ({ mode, value, label, onChange }) => {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);

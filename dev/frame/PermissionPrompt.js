@@ -2,7 +2,7 @@ import { PERMISSION_DETAILS } from '../browser/permissionDetails';
 import usePhone from '../browser/usePhone';
 import Button from '../components/Button';
 
-const ANSWER_LABELS = {
+const LABELS_BY_STATUS = {
   granted: 'Allow',
   denied: 'Don’t allow',
   blocked: 'Don’t ask again',
@@ -10,15 +10,15 @@ const ANSWER_LABELS = {
 
 export default function PermissionPrompt({ name }) {
   const { simulator } = usePhone();
-  const { Icon, purpose } = PERMISSION_DETAILS[name];
+  const { Icon, promptText } = PERMISSION_DETAILS[name];
   return (
     <div className="scrim">
       <div role="alertdialog" aria-labelledby="prompt-title" className="prompt">
         <Icon size={28} />
         <p id="prompt-title">
-          Allow <strong>Afterbell</strong> to {purpose}?
+          Allow <strong>Afterbell</strong> to {promptText}?
         </p>
-        {Object.entries(ANSWER_LABELS).map(([status, label]) => (
+        {Object.entries(LABELS_BY_STATUS).map(([status, label]) => (
           <Button
             key={status}
             autoFocus={status === 'granted'}

@@ -1,14 +1,14 @@
 import usePhone from '../browser/usePhone';
 import AccessPage from './AccessPage';
 import AppInfoPage from './AppInfoPage';
-import Notice from './Notice';
+import OutputToast from './OutputToast';
 import PermissionPrompt from './PermissionPrompt';
 import StatusBar from './StatusBar';
 
 /** Lays `children` out in the safe area, under any system UI. */
 export default function PhoneFrame({ panelToggle, children }) {
   const { platform, systemPage, requestedPermission } = usePhone();
-  const isAppCovered = systemPage !== null || requestedPermission !== null;
+  const hasSystemOverlay = systemPage !== null || requestedPermission !== null;
   return (
     <main className={`phone ${platform}`} data-testid="phone">
       <div className="phone-screen">
@@ -17,7 +17,7 @@ export default function PhoneFrame({ panelToggle, children }) {
           <div
             className="phone-app"
             data-testid="phone-app"
-            inert={isAppCovered}
+            inert={hasSystemOverlay}
           >
             {children}
           </div>
@@ -27,7 +27,7 @@ export default function PhoneFrame({ panelToggle, children }) {
             {requestedPermission !== null && (
               <PermissionPrompt name={requestedPermission} />
             )}
-            <Notice />
+            <OutputToast />
           </div>
         </div>
       </div>

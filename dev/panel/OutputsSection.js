@@ -5,13 +5,13 @@ import Section from '../components/Section';
 const MAX_ROW_COUNT = 5;
 
 export default function OutputsSection() {
-  const newest = usePhone().outputs.slice(-MAX_ROW_COUNT).reverse();
+  const recentOutputs = usePhone().outputs.slice(-MAX_ROW_COUNT).reverse();
   return (
     <Section title="Sent out by the app">
-      {newest.map(output => (
+      {recentOutputs.map(output => (
         <OutputEntry key={output.id} output={output} />
       ))}
-      {newest.length === 0 && (
+      {recentOutputs.length === 0 && (
         <p className="hint">
           What Afterbell shares, copies or opens shows here.
         </p>

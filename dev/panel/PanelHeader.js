@@ -5,7 +5,7 @@ import Button from '../components/Button';
 
 const PLATFORM_LABELS = { android: 'Android', ios: 'iOS' };
 
-const INTRODUCTIONS = {
+const SUBTITLES = {
   android: 'The phone runs the real app. This panel is everything around it.',
   ios: 'iOS apps cannot read notifications, so Afterbell has two tabs here.',
 };
@@ -16,7 +16,7 @@ export default function PanelHeader() {
     <header className="panel-header">
       <div>
         <h2>Phone simulator</h2>
-        <p className="hint">{INTRODUCTIONS[platform]}</p>
+        <p className="hint">{SUBTITLES[platform]}</p>
       </div>
       <div className="button-row">
         <div role="group" aria-label="Platform" className="segments">

@@ -9,13 +9,13 @@ const MAX_ROW_COUNT = 8;
 
 export default function StatusBarSection() {
   const { simulator, activeNotifications, localNotifications } = usePhone();
-  const newest = activeNotifications.slice(-MAX_ROW_COUNT).reverse();
-  const olderCount = activeNotifications.length - newest.length;
+  const recentPayloads = activeNotifications.slice(-MAX_ROW_COUNT).reverse();
+  const olderCount = activeNotifications.length - recentPayloads.length;
   const dismissAll = () =>
     activeNotifications.forEach(({ key }) =>
       simulator.dismissNotification(key),
     );
-  const dismissButton = newest.length > 0 && (
+  const dismissButton = recentPayloads.length > 0 && (
     <Button variant="plain" onClick={dismissAll}>
       Swipe all away
     </Button>
@@ -26,13 +26,13 @@ export default function StatusBarSection() {
       {localNotifications.map(item => (
         <LocalNotification key={item.id} notification={item} />
       ))}
-      {newest.map(payload => (
+      {recentPayloads.map(payload => (
         <ActiveNotification key={payload.key} payload={payload} />
       ))}
       {olderCount > 0 && (
         <p className="hint">And {formatNumber(olderCount)} older.</p>
       )}
-      {localNotifications.length + newest.length === 0 && (
+      {localNotifications.length + recentPayloads.length === 0 && (
         <p className="hint">Empty. What Afterbell lets through stays here.</p>
       )}
     </Section>

@@ -7,7 +7,7 @@ import {
   removeLocalNotification,
   scheduleLocalNotification,
 } from '../fakes/localNotifications';
-import { returnToApp } from './returnToApp';
+import { resumeApp } from './resumeApp';
 
 const isDue = (time, now) => (time ?? Infinity) <= now;
 
@@ -90,7 +90,7 @@ export function createClockControls(phone) {
   }
 
   function shiftClock(durationMs) {
-    // Post times and the job's interval follow a clock that is set back.
+    // A negative `durationMs` also shifts the times that must not be in the future.
     const backwardMs = Math.min(durationMs, 0);
     phone.updateState({
       clockOffsetMs: state.clockOffsetMs + durationMs,
@@ -124,7 +124,7 @@ export function createClockControls(phone) {
       await phone.appProcess.deliverEvent('alarm');
     }
     await runDueTasks();
-    await returnToApp(phone);
+    await resumeApp(phone);
   }
 
   return { getTime: phone.getTime, advanceTime, scheduleTask, runDueTasks };

@@ -83,7 +83,7 @@ export function createPhone({ platform, getRealTime, snapshot, onChange }) {
 
     isGranted: name => state.permissions[name] === 'granted',
 
-    /** Applies `changes` now, and awaits the app if access has changed. */
+    /** Applies `changes` synchronously, then awaits any `statusChanged` event. */
     async updateState(changes) {
       const previousStatus = phone.getAccessStatus();
       Object.assign(state, changes);

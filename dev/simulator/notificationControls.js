@@ -1,7 +1,7 @@
 import { removeLocalNotification } from '../fakes/localNotifications';
 import { assertOneOf } from './assertions';
 import { createPayload } from './createPayload';
-import { returnToApp } from './returnToApp';
+import { resumeApp } from './resumeApp';
 import { removeNotification } from './statusBar';
 
 function findLocalNotification({ state }, id) {
@@ -46,7 +46,7 @@ export const createNotificationControls = phone => ({
         removeNotification(phone, notification);
       }
     }
-    await returnToApp(phone);
+    await resumeApp(phone);
   },
 
   async pressNotification(id) {
@@ -59,10 +59,7 @@ export const createNotificationControls = phone => ({
       appProcess.initialUrl = url;
     }
     phone.isForeground = true;
-    await Promise.all([
-      returnToApp(phone),
-      appProcess.emitEvent('opened', url),
-    ]);
+    await Promise.all([resumeApp(phone), appProcess.emitEvent('opened', url)]);
   },
 
   pressNotificationAction: actionId =>

@@ -1,9 +1,9 @@
 import { assertOneOf } from './assertions';
-import { returnToApp } from './returnToApp';
+import { resumeApp } from './resumeApp';
 
 export const PERMISSION_STATUSES = ['granted', 'denied', 'blocked'];
 
-/** The simulator's calls that change the phone's settings and surroundings. */
+/** The simulator's calls that change the phone's settings, position and faults. */
 export function createSettingsControls(phone) {
   const { state, updateState } = phone;
 
@@ -28,7 +28,7 @@ export function createSettingsControls(phone) {
   const addForegroundEvent =
     setter =>
     async (...args) => {
-      await Promise.all([setter(...args), returnToApp(phone)]);
+      await Promise.all([setter(...args), resumeApp(phone)]);
     };
 
   return {

@@ -78,7 +78,7 @@
   line-height: 26px;
 }
 
-.notice {
+.toast {
   --line-count: 8;
   position: absolute;
   inset: 4px 12px auto;
@@ -88,10 +88,10 @@
   box-shadow: 0 6px 20px rgb(2 6 23 / 30%);
   color: var(--onInverse);
   pointer-events: none;
-  animation: show-notice 3s both;
+  animation: show-toast 3s both;
 }
 
-@keyframes show-notice {
+@keyframes show-toast {
   0%,
   100% {
     opacity: 0;

@@ -25,10 +25,10 @@ const createPlatformServices = () =>
         localNotifications: null,
       };
 
-/** Loads a component at its first render, which a headless task never reaches. */
-function deferComponent(loadComponent) {
+/** Calls `loadComponent` at the first render, so a headless start skips it. */
+function createLazyComponent(loadComponent) {
   let Component;
-  return function DeferredComponent(props) {
+  return function LazyComponent(props) {
     Component ??= loadComponent();
     return <Component {...props} />;
   };
@@ -49,6 +49,6 @@ export const createServices = () => ({
   appInfo,
   restroomSource,
   pushGateway,
-  MapView: deferComponent(() => require('./MapView').default),
-  DateTimeField: deferComponent(() => require('./DateTimeField').default),
+  MapView: createLazyComponent(() => require('./MapView').default),
+  DateTimeField: createLazyComponent(() => require('./DateTimeField').default),
 });

@@ -69,7 +69,7 @@ const displayOngoing = (notification, { action, timeoutMs }) =>
     ongoing: true,
     autoCancel: false,
     onlyAlertOnce: true,
-    // Android 7 has no channels, so these two keep it silent there.
+    // Android 7 has no channels, so `importance` and `defaults` silence it there.
     importance: AndroidImportance.LOW,
     defaults: [AndroidDefaults.LIGHTS],
     actions: [{ title: action.label, pressAction: { id: action.id } }],

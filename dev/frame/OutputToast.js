@@ -2,12 +2,12 @@ import { useState } from 'react';
 import usePhone from '../browser/usePhone';
 import OutputEntry from '../components/OutputEntry';
 
-// On a phone, these calls put another app on the screen.
+// On a phone, these outputs start another app's activity.
 const opensAnotherApp = ({ kind, value }) =>
   ['share', 'url'].includes(kind) ||
   (kind === 'source' && value.result !== 'unavailable');
 
-export default function Notice() {
+export default function OutputToast() {
   const output = usePhone().outputs.findLast(opensAnotherApp);
   const [expiredOutput, setExpiredOutput] = useState();
   return (
@@ -15,7 +15,7 @@ export default function Notice() {
       {output !== expiredOutput && (
         <div
           key={output.id}
-          className="notice"
+          className="toast"
           data-testid="system-notice"
           onAnimationEnd={() => setExpiredOutput(output)}
         >
