@@ -2,13 +2,30 @@ import { formatAppLabel } from '../domain/apps';
 import { snackbarShown } from '../store/snackbarSlice';
 import { setRuleMode } from './rules';
 
-/** Changes the rule of `app` from Follow focus to Collect, and offers Undo. */
-export const acceptSuggestion = app => dispatch => {
+const selectIsRuleInherited = ({ rules }, { packageName, isWorkProfile }) =>
+  !isWorkProfile &&
+  rules.some(
+    rule =>
+      rule.packageName === packageName && rule.hasWorkProfile && !rule.workMode,
+  );
+
+/**
+ * Changes the rule of `app` from Follow focus to Collect, and offers Undo. A work
+ * profile that inherits the rule keeps Follow focus, and inherits again on Undo.
+ */
+export const acceptSuggestion = app => (dispatch, getState) => {
+  const isInherited = selectIsRuleInherited(getState(), app);
+  const setModes = (mode, workMode) =>
+    Promise.all([
+      dispatch(setRuleMode(app, mode)),
+      isInherited &&
+        dispatch(setRuleMode({ ...app, isWorkProfile: true }, workMode)),
+    ]);
   dispatch(
     snackbarShown({
       message: `${formatAppLabel(app)} set to Collect`,
-      undoAction: setRuleMode(app, 'follow'),
+      undoAction: () => setModes('follow', undefined),
     }),
   );
-  return dispatch(setRuleMode(app, 'collect'));
+  return setModes('collect', 'follow');
 };

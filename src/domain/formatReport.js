@@ -33,3 +33,6 @@ export const formatHourCounts = (countsByHour, is24Hour) =>
       count > 0 ? `${count} at ${formatHour(hour, is24Hour)}` : [],
     )
     .join(', ');
+
+export const formatPeriod = dayCount =>
+  dayCount === 1 ? 'today' : `in ${dayCount} days`;

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
 /** Returns the last `dayCount` local calendar days; `end` is exclusive. */
@@ -6,6 +7,13 @@ export const getReportRange = (dayCount, now) => ({
   start: startOfDay(addDays(now, 1 - dayCount)).getTime(),
   end: startOfDay(addDays(now, 1)).getTime(),
 });
+
+/** Returns how many of the last `dayCount` days are on or after `startedAt`'s. */
+export const countRecordedDays = (dayCount, startedAt, now) =>
+  Math.min(
+    dayCount,
+    Math.max(differenceInCalendarDays(now, startedAt ?? now), 0) + 1,
+  );
 
 export const ACTIONS = ['collected', 'hidden', 'allowed'];
 

@@ -1,16 +1,19 @@
+import { acceptSuggestion } from '../../src/application/acceptSuggestion';
 import { setFocusMode } from '../../src/application/focus';
 import {
   addWords,
   setAllowlistSwitch,
   setRuleMode,
 } from '../../src/application/rules';
+import { undoNotice } from '../../src/application/undo';
 import { DAY_MS } from '../../src/domain/durations';
+import { countRecordedDays } from '../../src/domain/reports';
 import {
   findSuggestedApp,
   KIND_WINDOW_DAYS,
 } from '../../src/domain/suggestion';
 import { selectReport } from '../../src/store/selectors/events';
-import { startApp } from '../support/startApp';
+import { START_TIME, startApp } from '../support/startApp';
 
 const NEWS = { packageName: 'example.news', appLabel: 'News' };
 const SHOP = { packageName: 'example.shop', appLabel: 'Shop' };
@@ -103,3 +106,31 @@ it('counts each profile separately', async () => {
   await postNotifications(5, { ...NEWS, isWorkProfile: true });
   expect(getSuggestedAppId()).toBe('example.news:work');
 });
+
+it('collects only the suggested profile, and Undo restores the inherited rule', async () => {
+  await postNotifications(1, NEWS);
+  const workPost = await app.post({
+    ...NEWS,
+    isWorkProfile: true,
+    text: 'Text',
+  });
+  const { rules } = app.getState();
+  await app.dispatch(acceptSuggestion(NEWS));
+  expect(app.getActiveKeys()).toEqual([workPost.key]);
+  await app.dispatch(undoNotice());
+  await app.restart();
+  expect(app.getState().rules).toEqual(rules);
+});
+
+it.each([
+  [0, 1],
+  [2, 3],
+  [40, 7],
+])(
+  '%i days after counting began, a week has %i recorded days',
+  (elapsedDays, expected) => {
+    expect(
+      countRecordedDays(7, START_TIME - elapsedDays * DAY_MS, START_TIME),
+    ).toBe(expected);
+  },
+);

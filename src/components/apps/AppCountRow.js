@@ -35,7 +35,7 @@ const AppCountRow = ({ maxCount, subtitle, onPress, testID, ...app }) => {
       testID={testID}
       style={styles.row}
     >
-      <AppIcon packageName={app.packageName} appLabel={label} size={28} />
+      <AppIcon {...app} size={28} />
       <View style={isInline ? styles.inlineBody : styles.stackedBody}>
         <View
           style={

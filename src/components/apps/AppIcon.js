@@ -4,25 +4,30 @@ import { getInitials } from '../../domain/getInitials';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useAppIconUri from '../../hooks/useAppIconUri';
 import AppText from '../typography/AppText';
+import WorkBadge from './WorkBadge';
 
 /** An app's launcher icon, or the initial of `appLabel` if it has none. */
-const AppIcon = ({ packageName, appLabel, size = 36 }) => {
+const AppIcon = ({ packageName, appLabel, isWorkProfile, size = 36 }) => {
   const styles = useStyles();
   const uri = useAppIconUri(packageName);
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
-  if (uri !== null) {
-    return <Image aria-hidden source={{ uri }} style={shape} />;
-  }
   return (
-    <View aria-hidden style={[styles.fallback, shape]}>
-      <AppText
-        variant="strong"
-        color="card"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.48, lineHeight: size }}
-      >
-        {getInitials(appLabel, 1)}
-      </AppText>
+    <View>
+      {uri !== null ? (
+        <Image aria-hidden source={{ uri }} style={shape} />
+      ) : (
+        <View aria-hidden style={[styles.fallback, shape]}>
+          <AppText
+            variant="strong"
+            color="card"
+            allowFontScaling={false}
+            style={{ fontSize: size * 0.48, lineHeight: size }}
+          >
+            {getInitials(appLabel, 1)}
+          </AppText>
+        </View>
+      )}
+      {isWorkProfile && <WorkBadge />}
     </View>
   );
 };

@@ -21,13 +21,7 @@ const AppRuleSheet = ({ app, periodText, onClose }) => (
   <Sheet
     title={formatAppLabel(app)}
     subtitle={`${formatCount(app.count, 'notification')} ${periodText}`}
-    leading={
-      <AppIcon
-        packageName={app.packageName}
-        appLabel={app.appLabel}
-        size={40}
-      />
-    }
+    leading={<AppIcon {...app} size={40} />}
     onClose={onClose}
   >
     <ActionLegend counts={app} testIDPrefix="report-sheet" />

@@ -15,8 +15,7 @@ import TopAppsCard from './TopAppsCard';
 import useReports from './useReports';
 
 const ReportsScreen = () => {
-  const { period, report, selectedApp, suggestedApp, ...actions } =
-    useReports();
+  const { period, report, selectedApp, suggestion, ...actions } = useReports();
   return (
     <Screen hasBackButton isScrollable title="Reports">
       <SegmentedControl
@@ -42,10 +41,9 @@ const ReportsScreen = () => {
             />
             <HourlyChart report={report} />
           </Card>
-          {suggestedApp && (
+          {suggestion && (
             <SuggestionCard
-              app={suggestedApp}
-              periodText={period.periodText}
+              {...suggestion}
               onAccept={actions.collectSuggestedApp}
             />
           )}

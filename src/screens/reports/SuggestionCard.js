@@ -7,26 +7,23 @@ import AppText from '../../components/typography/AppText';
 import Icon from '../../components/typography/Icon';
 import { formatAppLabel } from '../../domain/apps';
 import { formatNumber } from '../../domain/formatCount';
+import { formatPeriod } from '../../domain/formatReport';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 /** Suggests collecting `app`, or confirms it once its rule is Collect. */
-const SuggestionCard = ({ app, periodText, onAccept }) => {
+const SuggestionCard = ({ app, dayCount, onAccept }) => {
   const styles = useStyles();
   const isAccepted = app.mode === 'collect';
   return (
     <View testID="report-suggestion" style={styles.card}>
-      <AppIcon
-        packageName={app.packageName}
-        appLabel={app.appLabel}
-        size={32}
-      />
+      <AppIcon {...app} size={32} />
       <AppText style={styles.text}>
         <AppText style={styles.appLabel}>{formatAppLabel(app)}</AppText>{' '}
         {isAccepted
           ? 'now goes to your inbox'
           : `interrupted you ${formatNumber(
               app.interruptions,
-            )} times ${periodText}`}
+            )} times ${formatPeriod(dayCount)}`}
       </AppText>
       {isAccepted ? (
         <Icon icon={Check} color="link" size={24} style={styles.check} />

@@ -1,8 +1,10 @@
+import { formatPeriod } from '../../domain/formatReport';
+
 const createPeriod = dayCount => ({
   value: dayCount,
   testID: `report-period-${dayCount}`,
   label: `${dayCount} days`,
-  periodText: `in ${dayCount} days`,
+  periodText: formatPeriod(dayCount),
   previousText: `vs previous ${dayCount} days`,
 });
 
@@ -10,7 +12,6 @@ export const PERIODS = [
   {
     ...createPeriod(1),
     label: 'Today',
-    periodText: 'today',
     previousText: 'vs this time yesterday',
   },
   createPeriod(7),

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { acceptSuggestion } from '../../application/acceptSuggestion';
+import { countRecordedDays } from '../../domain/reports';
 import { findSuggestedApp, KIND_WINDOW_DAYS } from '../../domain/suggestion';
 import useNow from '../../hooks/useNow';
 import useReport from '../../hooks/useReport';
@@ -17,6 +18,7 @@ export default function useReports() {
   const uninstalledPackages = useSelector(
     state => state.device.uninstalledPackages,
   );
+  const startedAt = useSelector(state => state.metadata.startedAt);
   const findApp = id => report.apps.find(app => app.appId === id);
 
   // Reset selectedAppId when the report no longer has that app, as at midnight.
@@ -38,7 +40,10 @@ export default function useReports() {
     period: PERIODS.find(({ value }) => value === dayCount),
     report,
     selectedApp: findApp(selectedAppId),
-    suggestedApp,
+    suggestion: suggestedApp && {
+      app: suggestedApp,
+      dayCount: countRecordedDays(dayCount, startedAt, now),
+    },
     selectApp: setSelectedAppId,
     selectPeriod(value) {
       setDayCount(value);
