@@ -27,16 +27,19 @@ const mergeContactsByName = memoizeByReference(contacts => {
   return { names, people: names.map(name => contactsByName.get(name)) };
 });
 
+const getJoinedDigits = memoizeByReference(people =>
+  people.map(person => person.phoneNumbers.map(extractDigits).join()),
+);
+
 function filterByNumber(people, digits) {
   const wholeMatches = findContactsByNumber(digits, getContactIndex(people));
   // A number in international format has no trunk prefix.
   const significantDigits = digits.replace(/^0+(?=.)/, '');
+  const joinedDigits = getJoinedDigits(people);
   return people.filter(
-    person =>
+    (person, index) =>
       wholeMatches?.includes(person) ||
-      person.phoneNumbers.some(number =>
-        extractDigits(number).includes(significantDigits),
-      ),
+      joinedDigits[index].includes(significantDigits),
   );
 }
 
