@@ -1,4 +1,5 @@
 import { expect, getButton, test } from './support';
+import { getTitles } from './support/notificationScreens';
 
 const pressPanelButton = (page, name) =>
   getButton(
@@ -15,19 +16,20 @@ test('three quick mails give three rows that survive a reload', async ({
   page,
   restartApp,
 }) => {
-  const expectedRows = [/Climbing Club/, /Kulma Cinema/, /Dana Reyes/];
+  const expectedTitles = ['Climbing Club', 'Kulma Cinema', 'Dana Reyes'];
+  const readRowTitles = () => getTitles(app.getByTestId('inbox-row'));
   await app.getByTestId('focus-collect_all').click();
   await app.getByTestId('tab-inbox').click();
 
   for (let mailCount = 0; mailCount < 3; mailCount += 1) {
     await pressPanelButton(page, 'Email');
   }
-  await expect(app.getByTestId('inbox-row')).toHaveText(expectedRows);
+  await expect.poll(readRowTitles).toEqual(expectedTitles);
   await expect(page.getByTestId('status-bar-row')).toHaveCount(0);
 
   await restartApp();
   await app.getByTestId('tab-inbox').click();
-  await expect(app.getByTestId('inbox-row')).toHaveText(expectedRows);
+  await expect.poll(readRowTitles).toEqual(expectedTitles);
 });
 
 test('each post that Collect All leaves has its reason', async ({
