@@ -129,14 +129,35 @@ export function replaceItem(list, item, replacements) {
   );
 }
 
-/** Returns `[{id, previousItems, items}]` for chunks that differ by reference. */
+/** Returns `a` and `b` without the chunks that they share at either end. */
+function trimSharedChunks(a, b) {
+  const maxCount = Math.min(a.length, b.length);
+  const lengthDifference = b.length - a.length;
+  let start = 0;
+  while (start < maxCount && a[start] === b[start]) {
+    start += 1;
+  }
+  let last = a.length - 1;
+  while (last >= start && a[last] === b[last + lengthDifference]) {
+    last -= 1;
+  }
+  return [
+    a.slice(start, last + 1),
+    b.slice(start, last + 1 + lengthDifference),
+  ];
+}
+
+/** Returns `[{id, previousItems, items}]`, by id, for the chunks that differ. */
 export function diffChunks(previousList, list) {
   if (previousList === list) {
     return [];
   }
-  const isTailChange = previousList.sealed === list.sealed;
-  const previous = isTailChange ? [previousList.tail] : getChunks(previousList);
-  const current = isTailChange ? [list.tail] : getChunks(list);
+  const [previous, current] =
+    previousList.sealed === list.sealed
+      ? [[], []]
+      : trimSharedChunks(previousList.sealed, list.sealed);
+  previous.push(previousList.tail);
+  current.push(list.tail);
   const changes = [];
   let previousIndex = 0;
   let index = 0;

@@ -17,7 +17,7 @@ function searchRecords(records, { recordIndex, words }) {
   const matchFlags = recordIndex.findDocuments(words);
   const matches = [];
   // These loops run for the whole history, where callbacks take twice as long.
-  for (let index = 0; index < documentIds.length; index += 1) {
+  for (let index = 0, { length } = documentIds; index < length; index += 1) {
     if (matchFlags[documentIds[index]]) {
       matches.push(records[index]);
     }
@@ -46,7 +46,7 @@ function searchRows(allRows, search) {
   const matchFlags = search.recordIndex.findDocuments(search.words);
   const rows = [];
   let matchCount = 0;
-  for (let index = 0; index < documentIds.length; index += 1) {
+  for (let index = 0, { length } = documentIds; index < length; index += 1) {
     const documentId = documentIds[index];
     if (typeof documentId !== 'number') {
       const row = searchRow(allRows[index], search);
