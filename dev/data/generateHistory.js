@@ -2,7 +2,7 @@ import { EVENT_RETENTION_DAYS } from '../../src/domain/retention';
 import { INITIAL_SETTINGS } from '../../src/domain/settings';
 import { DAILY_APPS, MINOR_APPS } from './apps';
 import { createRandom } from './createRandom';
-import { pickTimeOfDay } from './dailyRhythm';
+import { pickTimeOfDay } from './pickTimeOfDay';
 import { createDataset, createEvent, createRecord } from './datasetItems';
 import { generateContent, MESSAGING_APPS } from './generateContent';
 
