@@ -131,7 +131,7 @@ it('finds each record among thousands of distinct words', () => {
 it('yields after every 8 ms of indexing, also within one conversation', () => {
   const row = createTestRow(...createArray(40, () => ({})));
   let time = 0;
-  const steps = createRecordIndex().indexInSteps(
+  const steps = createRecordIndex().indexGroupsInSteps(
     [{ unreadRows: [row], readRows: [] }],
     () => time++,
   );

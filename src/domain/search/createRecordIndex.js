@@ -50,12 +50,13 @@ export function createRecordIndex() {
   );
 
   /** Indexes the records of the row `groups`, and yields after each step. */
-  function* indexInSteps(groups, getTime) {
-    let stepStartedAt = getTime();
-    for (const rows of groups.flatMap(group => [
+  function* indexGroupsInSteps(groups, getTime) {
+    const rowArrays = groups.flatMap(group => [
       group.unreadRows,
       group.readRows,
-    ])) {
+    ]);
+    let stepStartedAt = getTime();
+    for (const rows of rowArrays) {
       for (const { records } of rows) {
         for (const record of records) {
           indexRecord(record);
@@ -70,7 +71,7 @@ export function createRecordIndex() {
   }
 
   return {
-    indexInSteps,
+    indexGroupsInSteps,
     /** Returns the document id of each record. */
     indexRecords,
     /** Returns the document id of each row, or an array of them if it has several. */

@@ -11,16 +11,19 @@ const LINE_STRIDE = 64;
 export function createTextIndex() {
   // The distinct terms, folded, one per line.
   let vocabulary = '';
+  // Lines that the next search appends, so that `vocabulary` is copied only once.
+  const pendingLines = [];
   const lineEnds = [];
   // Both hold the same arrays, each with the ids of one term's documents.
   const postingsByLine = [];
   const postingsByTerm = new Map();
   let documentCount = 0;
-  let latest = null;
+  let lastResult = null;
 
   function addTerm(term, postings) {
-    vocabulary += `${buildSearchableText(term)}\n`;
-    lineEnds.push(vocabulary.length);
+    const line = `${buildSearchableText(term)}\n`;
+    pendingLines.push(line);
+    lineEnds.push((lineEnds.at(-1) ?? 0) + line.length);
     postingsByTerm.set(term, postings);
     postingsByLine.push(postings);
   }
@@ -64,11 +67,15 @@ export function createTextIndex() {
 
   /** Returns a flag per document id: 1 if it has all `words` from `parseQuery`. */
   function findDocuments(words) {
-    if (latest?.words !== words || latest.flags.length !== documentCount) {
+    if (
+      lastResult?.words !== words ||
+      lastResult.flags.length !== documentCount
+    ) {
+      vocabulary += pendingLines.splice(0).join('');
       const allDocuments = new Uint8Array(documentCount).fill(1);
-      latest = { words, flags: words.reduce(filterByWord, allDocuments) };
+      lastResult = { words, flags: words.reduce(filterByWord, allDocuments) };
     }
-    return latest.flags;
+    return lastResult.flags;
   }
 
   return { addDocument, findDocuments };

@@ -25,7 +25,7 @@ export default function useSearchQuery(text) {
       return undefined;
     }
     const groups = selectInboxGroups(store.getState());
-    const steps = recordIndex.indexInSteps(groups, Date.now);
+    const steps = recordIndex.indexGroupsInSteps(groups, Date.now);
     let timeoutId = setTimeout(function runStep() {
       if (steps.next().done) {
         setIsWarm(true);
