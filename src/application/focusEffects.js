@@ -103,7 +103,11 @@ const syncEndNotification =
       await localNotifications.dismiss(END_NOTIFICATION_ID);
     } else {
       await localNotifications.displayNotification(
-        buildEndNotification(unreadCount, selectUnreadApps(state)),
+        buildEndNotification({
+          unreadCount,
+          unreadApps: selectUnreadApps(state),
+          hiddenCount: state.focus.summary.hiddenCount,
+        }),
         { isSilent: isDisplayed },
       );
     }

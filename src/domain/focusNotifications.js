@@ -80,15 +80,20 @@ export const buildTileState = status => ({
 });
 
 /** Names apps only, because a locked screen can show it. */
-export function buildEndNotification(unreadCount, unreadApps) {
+export function buildEndNotification({ unreadCount, unreadApps, hiddenCount }) {
   const appNames = formatList(
     unreadApps.map(formatAppLabel),
     MAX_APP_NAME_COUNT,
+    'app',
   );
+  const hiddenText =
+    hiddenCount > 0
+      ? `. ${formatNumber(hiddenCount)} hidden and not saved.`
+      : '';
   return {
     id: END_NOTIFICATION_ID,
     title: 'Focus ended',
-    body: `${formatNumber(unreadCount)} unread from ${appNames}`,
+    body: `${formatNumber(unreadCount)} unread from ${appNames}${hiddenText}`,
     url: 'afterbell://inbox',
   };
 }

@@ -12,7 +12,7 @@ import {
 const RECENT_HOUR_COUNT = 6;
 
 /** `formatTimeOfDay(21, 5, is24Hour)` is "21:05" or "9:05 PM". */
-export function formatTimeOfDay(hours, minutes, is24Hour = true) {
+export function formatTimeOfDay(hours, minutes, is24Hour) {
   const padDigits = value => String(value).padStart(2, '0');
   return is24Hour
     ? `${padDigits(hours)}:${padDigits(minutes)}`

@@ -24,9 +24,12 @@ const joinParts = parts => parts.filter(Boolean).join(' · ');
 const formatHiddenCount = hiddenCount =>
   hiddenCount > 0 && `${formatNumber(hiddenCount)} not saved`;
 
-/** Rounds up, so that a running timer never reads "0 min". */
+/** Drops the seconds first, so that the result agrees with the two clock times. */
+const countClockMinutes = (startTime, endTime) =>
+  Math.floor(endTime / MINUTE_MS) - Math.floor(startTime / MINUTE_MS);
+
 export const formatTimeLeft = (endsAt, now) =>
-  formatMinutes(Math.max(1, Math.ceil((endsAt - now) / MINUTE_MS)));
+  formatMinutes(Math.max(1, countClockMinutes(now, endsAt)));
 
 function formatTimeSince(startTime, now) {
   const minuteCount = Math.floor((now - startTime) / MINUTE_MS);
@@ -92,9 +95,7 @@ export function formatFocusSummary(summary, now, is24Hour) {
     return null;
   }
   const { startedAt, endedAt, hiddenCount } = summary;
-  // Seconds are dropped first, so that the length agrees with the clock times.
-  const minuteCount =
-    Math.floor(endedAt / MINUTE_MS) - Math.floor(startedAt / MINUTE_MS);
+  const minuteCount = countClockMinutes(startedAt, endedAt);
   return joinParts([
     `Focus ended ${formatClockTime(endedAt, is24Hour)}`,
     minuteCount > 0 && formatMinutes(minuteCount),

@@ -27,9 +27,19 @@ it('gives the count and the top apps, with no content, and opens the Inbox', asy
   expect(app.getEndNotification()).toEqual({
     id: 'focus-ended',
     title: 'Focus ended',
-    body: '10 unread from Chatter, Postbox (work), Parcel and 1 more',
+    body: '10 unread from Chatter, Postbox (work), Parcel and 1 more app',
     url: 'afterbell://inbox',
   });
+});
+
+it('also counts what Hide All did not save', async () => {
+  const app = await startWithRows(APPS.chatter);
+  await app.dispatch(setFocusMode('hide_all'));
+  await app.post({ text: 'Offer' });
+  await app.advanceTo('12:00');
+  expect(app.getEndNotification().body).toBe(
+    '1 unread from Chatter. 1 hidden and not saved.',
+  );
 });
 
 it('alerts once per period, across restarts and a swipe', async () => {

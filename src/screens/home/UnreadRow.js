@@ -11,6 +11,8 @@ import UnreadSummary from './UnreadSummary';
 
 const MAX_ICON_COUNT = 3;
 const ICON_SIZE = 24;
+// How far a work badge extends beyond its icon.
+const BADGE_OVERHANG = 7;
 
 const UnreadRow = ({ onPress }) => {
   const styles = useStyles();
@@ -24,16 +26,9 @@ const UnreadRow = ({ onPress }) => {
       <UnreadSummary appCount={apps.length} />
       <View style={styles.icons}>
         <View style={styles.spacer} />
-        {apps
-          .slice(0, MAX_ICON_COUNT)
-          .map(({ appId, packageName, appLabel }) => (
-            <AppIcon
-              key={appId}
-              packageName={packageName}
-              appLabel={appLabel}
-              size={ICON_SIZE}
-            />
-          ))}
+        {apps.slice(0, MAX_ICON_COUNT).map(app => (
+          <AppIcon key={app.appId} {...app} size={ICON_SIZE} />
+        ))}
       </View>
       <Icon icon={ChevronRight} size={18} />
     </Touchable>
@@ -53,8 +48,12 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    gap: spacing.xs,
-    height: ICON_SIZE,
+    columnGap: spacing.xs,
+    rowGap: ICON_SIZE,
+    height: ICON_SIZE + 2 * BADGE_OVERHANG,
+    paddingVertical: BADGE_OVERHANG,
+    paddingEnd: BADGE_OVERHANG,
+    marginEnd: -spacing.xs,
     overflow: 'hidden',
   },
   // The first item of a line never wraps.

@@ -18,6 +18,8 @@ const UnreadSummary = ({ appCount }) => {
   const unreadCount = useSelector(selectUnreadCount);
   const { focus, now } = useEffectiveFocus();
   const summaryText = formatFocusSummary(focus.summary, now, useIs24Hour());
+  const isInboxEmpty = useSelector(state => state.notifications.count === 0);
+  const readTitle = isInboxEmpty ? 'Your inbox is empty' : 'All caught up';
   const hasUnread = unreadCount > 0;
   return (
     <View style={styles.summary}>
@@ -33,9 +35,7 @@ const UnreadSummary = ({ appCount }) => {
         <Icon icon={CircleCheck} color="success" size={30} />
       )}
       <View style={styles.text}>
-        <AppText variant="strong">
-          {hasUnread ? 'unread' : 'All caught up'}
-        </AppText>
+        <AppText variant="strong">{hasUnread ? 'unread' : readTitle}</AppText>
         {!hasUnread && (
           <AppText {...CAPTION_PROPS}>
             <AppText testID="unread-count" {...CAPTION_PROPS}>

@@ -9,7 +9,12 @@ import useEffectiveFocus from '../../hooks/useEffectiveFocus';
 import useIs24Hour from '../../hooks/useIs24Hour';
 import useNextScheduleText from '../../hooks/useNextScheduleText';
 import useServices from '../../hooks/useServices';
-import { selectCaptureError } from '../../store/selectors/focus';
+import {
+  selectCaptureError,
+  selectHasUsedFocus,
+} from '../../store/selectors/focus';
+
+const FIRST_USE_HINT = 'Choose Collect All to start';
 
 function getPercentLeft({ mode, timerStartedAt, endsAt }, now) {
   if (endsAt === null) {
@@ -25,6 +30,7 @@ export default function useFocus() {
   const captureError = useSelector(selectCaptureError);
   const is24Hour = useIs24Hour();
   const nextScheduleText = useNextScheduleText();
+  const hint = useSelector(selectHasUsedFocus) ? null : FIRST_USE_HINT;
 
   const selectMode = useCallback(
     mode => {
@@ -40,7 +46,7 @@ export default function useFocus() {
     activeMode: captureError ? 'off' : focus.mode,
     description:
       focus.mode === 'off'
-        ? { headline: 'Focus is off', detail: nextScheduleText }
+        ? { headline: 'Focus is off', detail: nextScheduleText ?? hint }
         : describeFocus({ focus, captureError, now, is24Hour }),
     percentLeft: captureError ? 0 : getPercentLeft(focus, now),
     endText: focus.endsAt && formatEndTime(focus.endsAt, now, is24Hour),

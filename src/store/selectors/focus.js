@@ -40,7 +40,10 @@ export function selectCaptureError(
 }
 
 /** A period that the tile started has not set `hasUsedFocus`, but has a summary. */
-export const selectNeedsPermissionNotice = ({ device, focus, settings }) =>
-  (settings.hasUsedFocus || focus.summary !== null) &&
-  !settings.hasDismissedPermissionNotice &&
-  ['denied', 'blocked'].includes(device.permissions.notifications);
+export const selectHasUsedFocus = ({ focus, settings }) =>
+  settings.hasUsedFocus || focus.summary !== null;
+
+export const selectNeedsPermissionNotice = state =>
+  selectHasUsedFocus(state) &&
+  !state.settings.hasDismissedPermissionNotice &&
+  ['denied', 'blocked'].includes(state.device.permissions.notifications);
