@@ -178,3 +178,17 @@ test('a message that arrives while the menu is open is not deleted', async ({
   await getButton(app, 'Delete 1 message').click();
   await expect(rows).toHaveText([/nowLater$/]);
 });
+
+test('the menu of a row with one new message shows the earlier ones', async ({
+  app,
+  rows,
+  simulator,
+}) => {
+  await postMessages(simulator, 'Mira', ['Old']);
+  await app.getByTestId('inbox-mark-all-read').click();
+  await expect(rows).toHaveCount(0);
+  await postMessages(simulator, 'Mira', ['Hello']);
+  await getButton(app, 'Menu for Mira').click();
+  await getButton(app, 'Show earlier').click();
+  await expect(rows.getByTestId('earlier-record')).toContainText('Old');
+});

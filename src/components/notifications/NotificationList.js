@@ -100,10 +100,15 @@ const NotificationList = ({
   );
 };
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing, touchTarget }) => ({
   // The scroll indicator belongs at the screen's edge, outside its padding.
   container: { flex: 1, marginHorizontal: -spacing.lg },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  // The bottom padding lets the last item scroll above the snackbar.
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: touchTarget + spacing.md,
+  },
 }));
 
 export default memo(NotificationList);

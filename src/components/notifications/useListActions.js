@@ -34,22 +34,19 @@ function createActions({ dispatch, listRef, updateState, isSearch }) {
     }
   }
 
-  const updateExpansion = ({ id }, getExpansion, isAnimated) =>
+  const updateExpansion = (row, getExpansion, isAnimated = true) =>
     updateState(({ expansionsById }) => ({
       expansionsById: setEntry(
         expansionsById,
-        id,
-        getExpansion(expansionsById.get(id)),
+        row.id,
+        getExpansion(
+          expansionsById.get(row.id) ?? createExpansion(row, isSearch),
+        ),
       ),
-      transition: { rowId: isAnimated ? id : null },
+      transition: { rowId: isAnimated ? row.id : null },
     }));
 
-  const expandRow = row =>
-    updateExpansion(
-      row,
-      expansion => expansion ?? createExpansion(row, isSearch),
-      true,
-    );
+  const expandRow = row => updateExpansion(row, expansion => expansion);
 
   return {
     async openRow(row) {
@@ -110,15 +107,11 @@ function createActions({ dispatch, listRef, updateState, isSearch }) {
 
     showEarlierRecords(row) {
       revealRow(listRef.current, row);
-      updateExpansion(
-        row,
-        expansion => addPage(expansion, 'earlierLimit'),
-        true,
-      );
+      updateExpansion(row, expansion => addPage(expansion, 'earlierLimit'));
     },
 
     showNewerRecords: row =>
-      updateExpansion(row, expansion => addPage(expansion, 'newLimit'), true),
+      updateExpansion(row, expansion => addPage(expansion, 'newLimit')),
 
     /** An undefined `rowLimit` restores the section's own. */
     setRowLimit: (section, rowLimit) =>

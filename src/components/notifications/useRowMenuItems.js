@@ -27,7 +27,7 @@ export default function useRowMenuItems({ row, actions, words, isExpanded }) {
     !hasToggle && {
       icon: UnfoldVertical,
       title: row.records.length > 1 ? 'Show earlier' : 'Show full text',
-      onPress: () => actions.expandRow(row),
+      onPress: () => actions.showEarlierRecords(row),
     },
     {
       icon: Copy,
