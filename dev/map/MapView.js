@@ -19,7 +19,7 @@ const MAP_OPTIONS = {
   zoomAnimation: false,
   trackResize: false,
   zoomSnap: 0.25,
-  minZoom: 13,
+  minZoom: 12.5,
   maxZoom: 19,
 };
 
@@ -70,7 +70,8 @@ const MapView = ({
       map.panTo([lat, lon]);
     } else {
       fittedRadiusRef.current = radiusM;
-      map.fitBounds(L.latLng(lat, lon).toBounds(2 * radiusM));
+      const bounds = L.latLng(lat, lon).toBounds(2 * radiusM);
+      map.setView([lat, lon], map.getBoundsZoom(bounds));
     }
   }, [lat, lon, map, radiusM, width]);
 

@@ -1,7 +1,8 @@
 const ANY = /./;
 
-// [tag, values, prominence, kind]. The first match wins, and `kind` defaults to
-// the tag's value. Prominence weights a place as a reference point.
+// [tag, values, prominence, kind]. The first match applies, and `kind` defaults
+// to the tag's value. A higher `prominence` ranks first in search, and names
+// points at a greater distance.
 const RULES = [
   ['building', /^train_station$/, 8],
   ['railway', /^(station|halt)$/, 4, 'station'],

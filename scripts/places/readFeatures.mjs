@@ -7,11 +7,11 @@ const OSM_ID = /^(node|way|relation)\/-?\d+$/;
 
 /** Returns every `[lon, lat]` position of a GeoJSON geometry. */
 function getPositions(geometry) {
-  const flatten = value =>
-    value.every(Array.isArray) ? value.flatMap(flatten) : [value];
+  const flattenPositions = value =>
+    value.every(Array.isArray) ? value.flatMap(flattenPositions) : [value];
   return (
     geometry?.geometries?.flatMap(getPositions) ??
-    flatten(geometry?.coordinates ?? [])
+    flattenPositions(geometry?.coordinates ?? [])
   );
 }
 
@@ -121,14 +121,14 @@ const PARSERS = { '.pbf': parsePbf, '.json': parseJson, '.geojson': parseJson };
 export async function readFeatures(path) {
   try {
     const bytes = await readFile(path);
-    const parse = PARSERS[extname(path).toLowerCase()];
-    if (!parse) {
+    const parseBytes = PARSERS[extname(path).toLowerCase()];
+    if (!parseBytes) {
       throw new Error('the extension must be .osm.pbf, .json or .geojson');
     }
     if (bytes.length === 0) {
       throw new Error('the file is empty');
     }
-    return await parse(bytes);
+    return await parseBytes(bytes);
   } catch (cause) {
     throw new Error(`Cannot read ${path}: ${normalizeLine(cause.message)}`, {
       cause,

@@ -112,6 +112,16 @@ https://www.google.com/maps/search/?api=1&query=60.170022%2C24.944068`;
     });
   });
 
+  test('follows the 12-hour clock', async ({ app, simulator }) => {
+    await simulator.set24Hour(false);
+    await expect(app.getByTestId('meet-up-detail')).toContainText('12:30 PM');
+    await app.getByTestId('meet-up-share').click();
+    const { sharedMessages } = await simulator.getOutputs();
+    expect(sharedMessages[0]).toContain('1 May 2099, 12:30 PM');
+    await getButton(app, 'Back').click();
+    await expect(app.getByTestId('meet-up-row')).toContainText('12:30 PM');
+  });
+
   test('keeps an edit through a failed save', async ({
     app,
     expectWarning,

@@ -155,6 +155,21 @@ test('without the permission, the map opens at the last place, which search find
   expect(getDistance(readSharedPoint(text), LONDON)).toBeLessThan(100);
 });
 
+test('with no position and no earlier pin, the map opens on request', async ({
+  app,
+  checkScreen,
+  simulator,
+}) => {
+  await simulator.setPermission('location', 'blocked');
+  await openEditor(app);
+  await getButton(app, 'Pick on the map').click();
+  await tapPicker(app, 0);
+  await expect(app.getByLabel('Place name')).toHaveValue(
+    'Near Helsingin päärautatieasema',
+  );
+  await checkScreen('overview');
+});
+
 test('without a maps key there is no picker, and a pin can be set and removed', async ({
   app,
   checkScreen,

@@ -120,6 +120,21 @@ test('the list ends with a search in the maps app', async ({
   ]);
 });
 
+test('on a small phone, browsing the area starts at its heading', async ({
+  app,
+  checkScreen,
+  page,
+  simulator,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await simulator.setPermission('location', 'blocked');
+  await openRestrooms(app);
+  await getButton(app, 'Browse central Helsinki').click();
+  await expect(app.getByTestId('restroom-row')).toHaveCount(16);
+  await expect(getButton(app, 'Use my location')).toBeInViewport({ ratio: 1 });
+  await checkScreen('browse');
+});
+
 test('without a maps key, the pins are plotted on distance rings', async ({
   app,
   checkScreen,

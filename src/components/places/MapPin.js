@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import Icon from '../typography/Icon';
 
-/** The side of the square that a map centres on a pin's point. */
+/** The width and height of a pin, which is centred on its point. */
 export const PIN_SIZE = 48;
 
 /** Without `icon`, the pin is the dot that marks the origin of a search. */

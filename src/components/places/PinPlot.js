@@ -35,7 +35,7 @@ const PinPlot = ({ center, radiusM, pins, onPinPress }) => {
             {marker}
           </Touchable>
         ) : (
-          <View key={pin.id} style={[styles.pin, styles.inert, offset]}>
+          <View key={pin.id} style={[styles.pin, styles.staticPin, offset]}>
             {marker}
           </View>
         );
@@ -47,7 +47,7 @@ const PinPlot = ({ center, radiusM, pins, onPinPress }) => {
 const styles = StyleSheet.create({
   plot: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   pin: { position: 'absolute', width: PIN_SIZE, height: PIN_SIZE },
-  inert: { pointerEvents: 'none' },
+  staticPin: { pointerEvents: 'none' },
 });
 
 export default memo(PinPlot);

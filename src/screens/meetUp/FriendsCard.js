@@ -4,7 +4,7 @@ import TextField from '../../components/forms/TextField';
 import Card from '../../components/layout/Card';
 import FriendsField from './FriendsField';
 
-// The chips follow the input, so that new rows cannot push it under the keyboard.
+// The chips are below the input, so that adding one does not move it behind the keyboard.
 const FriendsCard = ({ form }) => (
   <Card>
     <FriendsField form={form} />

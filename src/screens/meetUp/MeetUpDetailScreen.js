@@ -40,7 +40,11 @@ const MeetUpDetailScreen = ({ route }) => {
     >
       <MeetUpCard meetUp={meetUp} />
       {detail.hasMap && (
-        <MeetUpMap label={`Map of ${meetUp.placeName}`} pin={meetUp} />
+        <MeetUpMap
+          label={`Map of ${meetUp.placeName}`}
+          pin={meetUp}
+          radiusM={80}
+        />
       )}
       <MeetUpActions detail={detail} />
     </Screen>

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import ListRow from '../../components/layout/ListRow';
 import AppText from '../../components/typography/AppText';
 import Subtitle from '../../components/typography/Subtitle';
@@ -15,13 +15,18 @@ import createThemedStyles from '../../hooks/createThemedStyles';
 import useIs24Hour from '../../hooks/useIs24Hour';
 import RestroomIcon from './RestroomIcon';
 
+// Below this window width the icon is omitted, so that long words fit the title.
+const MIN_WIDTH_WITH_ICON = 360;
+
 const RestroomRow = ({ restroom, isStale, onOpen }) => {
   const styles = useStyles();
   const { distanceM } = restroom;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
   return (
     <ListRow
       testID="restroom-row"
-      leading={<RestroomIcon size={18} />}
+      leading={hasIcon && <RestroomIcon size={18} />}
       title={formatRestroomTitle(restroom)}
       subtitle={summarizeRestroom(restroom, useIs24Hour())}
       trailing={

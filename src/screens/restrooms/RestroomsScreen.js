@@ -15,6 +15,7 @@ const RestroomsScreen = () => {
   return (
     <Screen
       isScrollable
+      scrollRef={screen.scrollRef}
       title="Restrooms"
       subtitle={screen.subtitle}
       actions={

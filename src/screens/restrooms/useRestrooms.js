@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { requestPermissionOrOpenSettings } from '../../application/permissions';
@@ -32,8 +32,15 @@ export default function useRestrooms() {
   );
   const isSearching = !isBlank(query);
   const results = isSearching ? null : view.results;
+  const hasRows = results !== null;
+  const scrollRef = useRef(null);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasRows, place]);
 
   return {
+    scrollRef,
     area,
     query,
     isSearching,
