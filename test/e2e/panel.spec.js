@@ -1,5 +1,5 @@
 import { expect, getButton, test } from './support';
-import { getTitles } from './support/notificationScreens';
+import { expectTitles } from './support/notificationScreens';
 
 const pressPanelButton = (page, name) =>
   getButton(
@@ -17,19 +17,18 @@ test('three quick mails give three rows that survive a reload', async ({
   restartApp,
 }) => {
   const expectedTitles = ['Climbing Club', 'Kulma Cinema', 'Dana Reyes'];
-  const readRowTitles = () => getTitles(app.getByTestId('inbox-row'));
   await app.getByTestId('focus-collect_all').click();
   await app.getByTestId('tab-inbox').click();
 
   for (let mailCount = 0; mailCount < 3; mailCount += 1) {
     await pressPanelButton(page, 'Email');
   }
-  await expect.poll(readRowTitles).toEqual(expectedTitles);
+  await expectTitles(app.getByTestId('inbox-row'), expectedTitles);
   await expect(page.getByTestId('status-bar-row')).toHaveCount(0);
 
   await restartApp();
   await app.getByTestId('tab-inbox').click();
-  await expect.poll(readRowTitles).toEqual(expectedTitles);
+  await expectTitles(app.getByTestId('inbox-row'), expectedTitles);
 });
 
 test('each post that Collect All leaves has its reason', async ({
