@@ -44,19 +44,22 @@ export const allowSender = person => dispatch => {
   return dispatch(addPeople([person]));
 };
 
-/** Marks `unreadRecords` read, and offers Undo. */
-export const markAllRead = unreadRecords => dispatch => {
-  if (unreadRecords.length === 0) {
-    return;
-  }
-  dispatch(markRecords(unreadRecords, true));
-  dispatch(
-    snackbarShown({
-      message: `${formatRecordCount(unreadRecords)} marked read`,
-      undoAction: markRecords(unreadRecords, false),
-    }),
-  );
-};
+/** Marks `unreadRecords` read, and offers Undo. `scopeLabel` starts the message. */
+export const markAllRead =
+  (unreadRecords, scopeLabel = 'All') =>
+  dispatch => {
+    if (unreadRecords.length === 0) {
+      return;
+    }
+    const recordCount = formatRecordCount(unreadRecords);
+    dispatch(markRecords(unreadRecords, true));
+    dispatch(
+      snackbarShown({
+        message: `${scopeLabel} marked read · ${recordCount}`,
+        undoAction: markRecords(unreadRecords, false),
+      }),
+    );
+  };
 
 /** Deletes `records`, and offers Undo. */
 export const deleteRecords = records => dispatch => {

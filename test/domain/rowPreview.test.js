@@ -86,6 +86,14 @@ describe('a collapsed row', () => {
       { texts: ['Lease', 'See the draft'], toggle: null },
     ],
     [
+      'the subjects of several unread mails',
+      ['A', 'B', 'C', 'D'].map(subject => ({
+        category: 'email',
+        text: `${subject}\nBody`,
+      })),
+      { texts: ['B', 'C', 'D', 'Body'], toggle: '4 new' },
+    ],
+    [
       'the subText',
       [{ text: 'Leak', subText: 'Cottage' }],
       { texts: ['Leak', 'Cottage'] },

@@ -57,7 +57,7 @@ test('a double tap on Done marks one app read, and Undo restores it', async ({
   await app.getByTestId(`inbox-done-${POSTBOX_ID}`).dblclick();
   await expectTitles(rows, ['Other']);
   await expect(app.getByTestId('snackbar')).toContainText(
-    '2 notifications marked read',
+    'Postbox marked read · 2 notifications',
   );
 
   await getButton(app, 'Undo').click();
@@ -160,4 +160,18 @@ test('the gesture hint shows on the first visit that has rows', async ({
   await app.getByTestId('tab-inbox').click();
   await expect(rows).toHaveCount(2);
   await expect(hint).toHaveCount(0);
+});
+
+test('a read row stays after a short absence, and moves after a long one', async ({
+  app,
+  rows,
+  simulator,
+}) => {
+  await postTitles(simulator, ['Lease']);
+  await rows.click();
+  await expect(app.getByTestId('inbox-caught-up')).toBeVisible();
+  await simulator.advanceTime(5 * MINUTE_MS);
+  await expect(rows).toContainText('5 min');
+  await simulator.advanceTime(30 * MINUTE_MS);
+  await expect(rows).toHaveCount(0);
 });

@@ -148,7 +148,7 @@ describe('Undo', () => {
     const expectedTexts = getUnreadTexts();
     await app.dispatch(markAllRead(getRow('chat').unreadRecords));
     expect(app.getState().snackbar.notice.message).toBe(
-      '1 message marked read',
+      'All marked read · 1 message',
     );
     await app.dispatch(undoNotice());
     expect(getUnreadTexts()).toEqual(expectedTexts);

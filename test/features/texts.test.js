@@ -5,6 +5,7 @@ import { getSegmentGroups } from '../../src/domain/inbox/textSections';
 import {
   selectTextGroups,
   selectUnreadContactNames,
+  selectUnreadGroupContactNames,
 } from '../../src/store/selectors/inbox';
 import { createMessage } from '../support/createItems';
 import { recordWarnings } from '../support/recordWarnings';
@@ -130,6 +131,8 @@ it('keeps a group under Contacts when a stranger writes after a contact', async 
     });
   }
   expect(getGroupIds()).toEqual(['contacts:groups']);
+  expect(selectUnreadGroupContactNames(app.getState())).toEqual(['Zoé']);
+  expect(selectUnreadContactNames(app.getState())).toEqual([]);
 });
 
 it('separates a contact and a stranger whom the SMS app posts on one key', async () => {
@@ -166,18 +169,18 @@ it('names each contact who has an unread message once, newest first', async () =
 });
 
 it.each([
-  ['connected', 'off', 'follow', 'Turn on Collect All', true],
-  ['connected', 'collect_all', 'follow', 'Collect All is on', false],
-  ['connected', 'collect_all', 'allow', 'stay in the status bar', true],
-  ['connected', 'hide_all', 'follow', 'are not kept', true],
-  ['connected', 'hide_all', 'collect', 'is set to Collect', false],
-  ['denied', 'collect_all', 'collect', 'Nothing is being collected', false],
+  [true, 'off', 'follow', 'Turn on Collect All', true],
+  [true, 'collect_all', 'follow', 'Collect All is on', false],
+  [true, 'collect_all', 'allow', 'stay in the status bar', true],
+  [true, 'hide_all', 'follow', 'are not kept', true],
+  [true, 'hide_all', 'collect', 'is set to Collect', false],
+  [false, 'collect_all', 'collect', 'Nothing is being collected', false],
 ])(
-  'describes access %s, focus %s and the rule %s',
-  (accessStatus, focusMode, ruleMode, expectedText, canSetRule) => {
+  'describes canCollect %s, focus %s and the rule %s',
+  (canCollect, focusMode, ruleMode, expectedText, canSetRule) => {
     expect(
       describeTextCollection({
-        accessStatus,
+        canCollect,
         focusMode,
         ruleMode,
         appLabel: 'Messages',

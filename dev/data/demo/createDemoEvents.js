@@ -3,7 +3,7 @@ import { isWeekend } from 'date-fns/isWeekend';
 import { HOUR_MS } from '../../../src/domain/durations';
 import { APPS, DAILY_APPS } from '../apps';
 import { createRandom } from '../createRandom';
-import { pickTimeOfDay } from '../dailyRhythm';
+import { pickTimeOfDay } from '../pickTimeOfDay';
 import { createEvent } from '../datasetItems';
 import { subtractDays } from './scriptBuilders';
 

@@ -13,9 +13,13 @@ export const READ_CHAT_SCRIPT = [
   defineChat(chatter, subtractDays(12, '12:05'), 'Mira', [
     'Found your gloves in my bag 🧤',
   ]),
+  defineChat(chatter, subtractDays(28, '09:12'), 'Mira', [
+    'New address: Fleminginkatu 9 B, second floor',
+  ]),
   defineGroupChat(chatter, subtractDays(6, '21:20'), 'Choir', [
     ['Aino Korhonen', 'Lovely work tonight. Altos, look at bar 32 again.'],
     ['Omar', 'Whose blue scarf is this?'],
+    ['Mira', 'What is the concert hall’s address?'],
   ]),
   defineGroupChat(chatter, subtractDays(20, '17:42'), 'Choir', [
     ['Élodie Marchand', 'I have ordered the sheet music for the concert'],

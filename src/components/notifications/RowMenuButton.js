@@ -1,12 +1,12 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { getRecordTitle } from '../../domain/inbox/recordText';
-import createThemedStyles from '../../hooks/createThemedStyles';
 import Touchable from '../controls/Touchable';
 import Icon from '../typography/Icon';
 import RowAvatar from './RowAvatar';
-import { ROW_PADDING, TEXT_INSET } from './rowMetrics';
+import { MIN_ROW_HEIGHT, TEXT_INSET } from './rowMetrics';
 
 /** A row's avatar, which opens its menu. */
 const RowMenuButton = ({ row, showsSender, onPress }) => (
@@ -15,23 +15,24 @@ const RowMenuButton = ({ row, showsSender, onPress }) => (
     accessibilityLabel={`Menu for ${getRecordTitle(row.record)}`}
     testID="row-menu-button"
     onPress={() => onPress(row)}
-    style={useStyles().button}
+    style={styles.button}
   >
+    <Icon icon={EllipsisVertical} size={14} />
     <RowAvatar row={row} showsSender={showsSender} />
-    <Icon icon={Ellipsis} size={15} />
   </Touchable>
 );
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     top: 0,
     start: 0,
+    flexDirection: 'row',
     alignItems: 'center',
     width: TEXT_INSET,
-    paddingTop: ROW_PADDING + 1,
-    paddingStart: spacing.xs,
+    height: MIN_ROW_HEIGHT,
+    paddingStart: 2,
   },
-}));
+});
 
 export default memo(RowMenuButton);

@@ -74,7 +74,7 @@ function createActions({ dispatch, listRef, updateState, isSearch }) {
     },
 
     /** Marks `rows` read and unpins them. */
-    markRowsRead(rows) {
+    markRowsRead(rows, scopeLabel) {
       const ids = new Set(rows.map(row => row.id));
       updateState(({ pinnedRecordsById }) => ({
         pinnedRecordsById: new Map(
@@ -82,7 +82,7 @@ function createActions({ dispatch, listRef, updateState, isSearch }) {
         ),
         transition: { rowId: null },
       }));
-      dispatch(markAllRead(getUnreadRecords(rows)));
+      dispatch(markAllRead(getUnreadRecords(rows), scopeLabel));
     },
 
     deleteRow(row) {

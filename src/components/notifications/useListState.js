@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { createListGroupsSelector } from '../../store/selectors/listGroups';
+import useIdleReturnTime from './useIdleReturnTime';
 
 // Android's double-tap timeout. It exceeds the duration of the animation.
 export const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -20,16 +21,18 @@ const INITIAL_STATE = {
 
 /**
  * Holds the state of a `NotificationList` whose rows are grouped by `getGroupId`.
- * It resets when `filterKey` changes and when the user leaves the screen.
+ * It resets when `filterKey` changes, when the user leaves the screen, and
+ * when the app returns to the foreground after an idle period.
  */
 export default function useListState(getGroupId, filterKey) {
   const listRef = useRef(null);
   const isFocused = useIsFocused();
+  const [state, setState] = useState(INITIAL_STATE);
+  const returnTime = useIdleReturnTime(state);
   const resetKey = useMemo(
-    () => ({ filterKey, isFocused }),
-    [filterKey, isFocused],
+    () => ({ filterKey, isFocused, returnTime }),
+    [filterKey, isFocused, returnTime],
   );
-  const [state, setState] = useState({ ...INITIAL_STATE, resetKey });
   if (state.resetKey !== resetKey) {
     setState({ ...INITIAL_STATE, resetKey });
   }

@@ -4,12 +4,12 @@
  * `appLabel` and `ruleMode` are that app's, or null if the phone has none.
  */
 export function describeTextCollection({
-  accessStatus,
+  canCollect,
   focusMode,
   appLabel,
   ruleMode,
 }) {
-  if (accessStatus === 'denied' || accessStatus === 'disconnected') {
+  if (!canCollect) {
     const message =
       'Nothing is being collected now. Home shows how to fix that.';
     return { message, canSetRule: false };

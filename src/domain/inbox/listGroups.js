@@ -18,13 +18,26 @@ import { compareRows, updateRow } from './rows';
 
 const NO_ROWS = [];
 
+// A new deferred record replaces its stored row, so the row is the cache key.
+const drawnRowsByStoredRow = new WeakMap();
+
+function getDrawnRow(storedRow, deferredRecords) {
+  if (!drawnRowsByStoredRow.has(storedRow)) {
+    const row = updateRow(storedRow, deferredRecords, []);
+    drawnRowsByStoredRow.set(
+      storedRow,
+      row && { ...row, hasDeferredRecords: true },
+    );
+  }
+  return drawnRowsByStoredRow.get(storedRow);
+}
+
 /** Maps the id of each row with deferred records to that row without them, or null. */
 function removeDeferredRecords(rowsById, deferredRecords) {
   const drawnRowsById = new Map();
   groupChanges(deferredRecords, [], getRowId).forEach(({ removed }, id) => {
     if (rowsById.has(id)) {
-      const row = updateRow(rowsById.get(id), removed, []);
-      drawnRowsById.set(id, row && { ...row, hasDeferredRecords: true });
+      drawnRowsById.set(id, getDrawnRow(rowsById.get(id), removed));
     }
   });
   return drawnRowsById;

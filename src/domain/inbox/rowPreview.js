@@ -57,12 +57,14 @@ const isSubTextShown = ({ subText, category, isMessage }, words) =>
   Boolean(subText) &&
   ((category !== 'email' && !isMessage) || getExcerpt(subText, words) !== null);
 
-function createRecordTexts(record, row, words, isDated) {
+function createRecordTexts(record, row, words, isSubjectOnly) {
   const prefix = getRecordPrefix(record, row);
   const { subject, body } = splitSubject(record);
+  const hasBody = (body || prefix) && !(subject && isSubjectOnly);
+  const isDated = words.length > 0;
   return [
     subject && createText('subject', subject, 1, words),
-    (body || prefix) &&
+    hasBody &&
       createText('body', body, subject ? 1 : LINE_LIMIT, words, prefix),
     isSubTextShown(record, words) &&
       createText('subText', record.subText, 1, words),
@@ -80,7 +82,8 @@ function createRecordTexts(record, row, words, isDated) {
 /** Returns the records that a collapsed row shows when there is no search. */
 function getPreviewRecords(row) {
   const newRecords = getNewRecords(row);
-  if (row.record.isMessage && newRecords.some(record => record.text !== '')) {
+  const isThread = row.record.isMessage || row.record.category === 'email';
+  if (isThread && newRecords.some(record => record.text !== '')) {
     return newRecords.slice(-MAX_MESSAGE_COUNT);
   }
   return [findNewestTextRecord(row)];
@@ -122,15 +125,19 @@ export function createRowPreview(row, words, lineWidthEm) {
   const records = isSearch
     ? row.records.slice(-MAX_MATCH_COUNT).reverse()
     : getPreviewRecords(row);
-  const isDated = isSearch && records.length > 1;
   const title = createText(
     'title',
     getRecordTitle(row.record),
     LINE_LIMIT,
     words,
   );
-  const texts = records.flatMap(record =>
-    createRecordTexts(record, row, words, isDated),
+  const texts = records.flatMap((record, index) =>
+    createRecordTexts(
+      record,
+      row,
+      words,
+      !isSearch && index < records.length - 1,
+    ),
   );
   const hasHiddenText = () =>
     records.some(record => record.subText && !isSubTextShown(record, words)) ||

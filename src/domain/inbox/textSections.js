@@ -6,6 +6,8 @@ const GROUPS_TITLE = {
   title: 'Group chats',
 };
 
+const COMPACT_ROW_COUNT = 2;
+
 const createCard = ({ id, newRows, earlierRows }, rowLimit) => ({
   key: id,
   rows: newRows.concat(earlierRows),
@@ -18,7 +20,7 @@ export const getSegmentGroups = (groups, segment) =>
 
 /**
  * Returns the one-to-one chats of a segment's `groups`, then its group chats.
- * Read one-to-one chats are limited, so that the group chats stay in reach.
+ * Read one-to-one chats are limited, so that unread group chats are in view.
  *
  * @returns {import('./listItems').Section[]}
  */
@@ -27,8 +29,10 @@ export function createTextSections(groups) {
   const groupChats = groups.find(({ rows }) => rows[0].isGroupChat);
   const sections = [];
   if (directChats) {
+    const minRowLimit =
+      groupChats?.newRows.length > 0 ? COMPACT_ROW_COUNT : PREVIEW_ROW_COUNT;
     const rowLimit = groupChats
-      ? Math.max(directChats.newRows.length, PREVIEW_ROW_COUNT)
+      ? Math.max(directChats.newRows.length, minRowLimit)
       : Infinity;
     sections.push(createCard(directChats, rowLimit));
   }

@@ -11,7 +11,7 @@ const CaughtUp = () => (
       icon={Check}
       tone="success"
       title="All caught up"
-      message={useNextScheduleText() ?? 'Nothing unread is waiting.'}
+      message={useNextScheduleText()}
     />
   </FadeInView>
 );

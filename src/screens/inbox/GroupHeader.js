@@ -43,7 +43,7 @@ const GroupHeader = ({ section, actions }) => {
           label="Done"
           aria-label={`Done with ${appLabel}`}
           testID={`inbox-done-${group.id}`}
-          onPress={() => actions.markRowsRead(group.newRows)}
+          onPress={() => actions.markRowsRead(group.newRows, appLabel)}
           style={styles.doneButton}
         />
       )}

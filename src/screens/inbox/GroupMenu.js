@@ -27,7 +27,8 @@ const GroupMenu = ({ group, isFiltered, actions }) => {
           icon: CheckCheck,
           title: isFiltered ? 'Mark these read' : 'Mark app read',
           subtitle: formatRecordCount(unreadRecords),
-          onPress: () => actions.markRowsRead(group.newRows),
+          onPress: () =>
+            actions.markRowsRead(group.newRows, formatAppLabel(app)),
         },
         {
           icon: Trash,

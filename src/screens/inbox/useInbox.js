@@ -16,13 +16,11 @@ import { selectUnreadCount } from '../../store/selectors/inbox';
 import useInboxFilters from './useInboxFilters';
 import useSearchQuery from './useSearchQuery';
 
-function formatSubtitle({ groups, isSearch, selectedGroup, unreadCount }) {
+function formatSubtitle({ groups, isSearch, appLabel, unreadCount }) {
   const count = isSearch
     ? formatMatchCount(sumCounts(groups, group => group.matchCount))
-    : `${formatNumber(selectedGroup?.unreadCount ?? unreadCount)} unread`;
-  return selectedGroup
-    ? `${count} in ${formatAppLabel(getGroupApp(selectedGroup))}`
-    : count;
+    : `${formatNumber(unreadCount)} unread`;
+  return appLabel ? `${count} in ${appLabel}` : count;
 }
 
 export default function useInbox() {
@@ -32,7 +30,7 @@ export default function useInbox() {
   const isSearch = search.words.length > 0;
   const list = useListState(getAppGroupId, filters);
   const actions = useListActions(list, isSearch);
-  const unreadCount = useSelector(selectUnreadCount);
+  const totalUnreadCount = useSelector(selectUnreadCount);
   const { deletedRows, pinnedRecordsById } = list;
   const isEmpty = list.groups.length === 0;
 
@@ -41,6 +39,8 @@ export default function useInbox() {
   if (appId !== null && !selectedGroup) {
     changeFilters({ appId: null });
   }
+  const appLabel = selectedGroup && formatAppLabel(getGroupApp(selectedGroup));
+  const unreadCount = selectedGroup?.unreadCount ?? totalUnreadCount;
 
   const matchingGroups = useMemo(
     () =>
@@ -62,9 +62,9 @@ export default function useInbox() {
   return {
     isEmpty,
     isSearch,
-    subtitle: formatSubtitle({ groups, isSearch, selectedGroup, unreadCount }),
+    subtitle: formatSubtitle({ groups, isSearch, appLabel, unreadCount }),
     hasUnreadRows: groups.some(group => group.unreadCount > 0),
-    hasNewRows: list.groups.some(group => group.newRows.length > 0),
+    hasNewRows: groups.some(group => group.newRows.length > 0),
     listProps: { list, actions, sections, words: search.words },
     filterProps: {
       filters,
@@ -75,6 +75,9 @@ export default function useInbox() {
     },
     clearFilters,
     markAllRead: () =>
-      actions.markRowsRead(groups.flatMap(group => group.newRows)),
+      actions.markRowsRead(
+        groups.flatMap(group => group.newRows),
+        isSearch ? 'Matches' : appLabel,
+      ),
   };
 }

@@ -5,6 +5,10 @@ import { setRuleMode } from '../../application/rules';
 import EmptyState from '../../components/feedback/EmptyState';
 import { describeTextCollection } from '../../domain/inbox/describeTextCollection';
 import useEffectiveFocus from '../../hooks/useEffectiveFocus';
+import {
+  selectCaptureError,
+  selectHasAccess,
+} from '../../store/selectors/focus';
 import { selectRuleMode } from '../../store/selectors/rules';
 
 const TITLES = {
@@ -16,7 +20,9 @@ const TextsEmptyState = ({ segment }) => {
   const dispatch = useDispatch();
   const smsApp = useSelector(state => state.device.defaultSmsApp);
   const { message, canSetRule } = describeTextCollection({
-    accessStatus: useSelector(state => state.device.accessStatus),
+    canCollect: useSelector(
+      state => selectHasAccess(state) && selectCaptureError(state) === null,
+    ),
     focusMode: useEffectiveFocus().focus.mode,
     appLabel: smsApp?.appLabel ?? null,
     ruleMode: useSelector(state => smsApp && selectRuleMode(state, smsApp)),

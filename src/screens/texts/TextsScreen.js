@@ -13,7 +13,7 @@ const TextsScreen = () => {
     <UnreadScreen
       title="Texts"
       subtitle={`${formatNumber(texts.unreadCount)} unread`}
-      hasUnreadRows={texts.unreadCount > 0}
+      hasUnreadRows={texts.hasUnreadRows}
       onMarkAllRead={texts.markAllRead}
       markAllReadTestID="texts-mark-all-read"
     >

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import useListActions from '../../components/notifications/useListActions';
@@ -12,42 +13,51 @@ import {
 
 const SEGMENT_NAMES = { contacts: 'Contacts', unknown: 'Unknown' };
 
-const createSegmentOptions = allGroups =>
+const countUnreadRows = groups => sumCounts(groups, group => group.unreadCount);
+
+const createSegmentOptions = groups =>
   Object.entries(SEGMENT_NAMES).map(([value, name]) => {
-    const groups = getSegmentGroups(allGroups, value);
-    const rowCount = sumCounts(groups, group => group.rows.length);
+    const unreadCount = countUnreadRows(getSegmentGroups(groups, value));
     return {
       value,
-      label: `${name} · ${formatNumber(rowCount)}`,
-      hasDot: groups.some(group => group.unreadCount > 0),
+      label: unreadCount > 0 ? `${name} · ${formatNumber(unreadCount)}` : name,
       testID: `texts-${value}`,
     };
   });
 
 export default function useTexts() {
   const permission = useSelector(state => state.device.permissions.contacts);
-  const [selectedSegment, selectSegment] = useState(null);
   const isPermissionMissing =
     permission === 'denied' || permission === 'blocked';
+  const defaultSegment = isPermissionMissing ? 'unknown' : 'contacts';
+
+  // A new `resetKey` from `useOpenTab` discards the selection.
+  const resetKey = useRoute().params?.resetKey ?? null;
+  const [selection, setSelection] = useState(null);
   const segment =
-    selectedSegment ?? (isPermissionMissing ? 'unknown' : 'contacts');
+    selection?.resetKey === resetKey ? selection.segment : defaultSegment;
 
   const list = useListState(getTextGroupId, segment);
   const actions = useListActions(list);
-  const sections = useMemo(
-    () => createTextSections(getSegmentGroups(list.groups, segment)),
+  const groups = useMemo(
+    () => getSegmentGroups(list.groups, segment),
     [list.groups, segment],
   );
+  const sections = useMemo(() => createTextSections(groups), [groups]);
 
   return {
     listProps: { list, actions, sections },
-    unreadCount: sumCounts(list.groups, group => group.unreadCount),
+    unreadCount: countUnreadRows(list.groups),
+    hasUnreadRows: countUnreadRows(groups) > 0,
     isPermissionMissing,
     isPermissionBlocked: permission === 'blocked',
     segment,
     segmentOptions: createSegmentOptions(list.groups),
-    selectSegment,
+    selectSegment: value => setSelection({ segment: value, resetKey }),
     markAllRead: () =>
-      actions.markRowsRead(list.groups.flatMap(group => group.newRows)),
+      actions.markRowsRead(
+        groups.flatMap(group => group.newRows),
+        SEGMENT_NAMES[segment],
+      ),
   };
 }

@@ -3,12 +3,13 @@ import {
   getGroupApp,
   getTextGroupId,
 } from '../../domain/inbox/rowGroups';
-import { compareRows } from '../../domain/inbox/rows';
 import { MAX_RECORD_COUNT } from '../../domain/limits';
 import { memoizeByReference } from '../../domain/memoizeByReference';
 import { getRetentionCutoff } from '../../domain/retention';
 import { dropExpiredRecords } from '../notificationsSlice';
 import { getInboxIndex, selectRowGroups } from './inboxIndex';
+
+const NO_ROWS = [];
 
 const getUnreadRows = memoizeByReference(groups =>
   [].concat(...groups.map(group => group.unreadRows)),
@@ -27,12 +28,9 @@ const getUnreadApps = memoizeByReference(groups =>
     .sort((a, b) => b.unreadCount - a.unreadCount),
 );
 
-const getUnreadContactNames = memoizeByReference(groups => {
-  const names = getUnreadRows(groups.filter(({ rows }) => rows[0].hasContact))
-    .sort(compareRows)
-    .flatMap(row => row.unreadContactNames);
-  return Array.from(new Set(names));
-});
+const getContactNames = memoizeByReference(unreadRows =>
+  Array.from(new Set(unreadRows.flatMap(row => row.unreadContactNames))),
+);
 
 /** Returns one `RowGroup` per app, newest first. Its `id` is the app id. */
 export const selectInboxGroups = state => selectRowGroups(state, getAppGroupId);
@@ -55,9 +53,19 @@ export const selectUnreadRows = state =>
 export const selectUnreadApps = state =>
   getUnreadApps(selectInboxGroups(state));
 
-/** Returns the saved contacts who have an unread message, newest first. */
-export const selectUnreadContactNames = state =>
-  getUnreadContactNames(selectTextGroups(state));
+const createContactNamesSelector = groupId => state =>
+  getContactNames(
+    selectTextGroups(state).find(({ id }) => id === groupId)?.unreadRows ??
+      NO_ROWS,
+  );
+
+/** Returns the saved contacts who have an unread one-to-one chat, newest first. */
+export const selectUnreadContactNames =
+  createContactNamesSelector('contacts:direct');
+
+/** Returns the saved contacts who have an unread message in a group chat. */
+export const selectUnreadGroupContactNames =
+  createContactNamesSelector('contacts:groups');
 
 export const selectIsInboxFull = state =>
   state.notifications.count >= MAX_RECORD_COUNT;
