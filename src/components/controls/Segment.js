@@ -9,14 +9,7 @@ import Touchable from './Touchable';
 const MAX_SHORT_LABEL_LENGTH = 10;
 
 /** One option of a `SegmentedControl`. */
-const Segment = ({
-  label,
-  tone = 'primary',
-  hasDot,
-  isSelected,
-  onPress,
-  testID,
-}) => {
+const Segment = ({ label, tone = 'primary', isSelected, onPress, testID }) => {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
@@ -40,18 +33,6 @@ const Segment = ({
         <AppText color={isSelected ? foreground : 'muted'} style={styles.label}>
           {label}
         </AppText>
-        {hasDot && (
-          <View
-            role="img"
-            aria-label="Unread"
-            style={[
-              styles.dot,
-              {
-                backgroundColor: colors[isSelected ? foreground : 'collected'],
-              },
-            ]}
-          />
-        )}
       </View>
     </Touchable>
   );
@@ -67,16 +48,12 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   wideTarget: { flex: 1.2 },
   segment: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     paddingVertical: spacing.xs,
     borderRadius: radius.sm,
     backgroundColor: colors.background,
   },
-  dot: { width: 7, height: 7, borderRadius: radius.pill },
-  label: { flexShrink: 1, fontWeight: '500', textAlign: 'center' },
+  label: { fontWeight: '500', textAlign: 'center' },
 }));
 
 export default memo(Segment);

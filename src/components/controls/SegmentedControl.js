@@ -4,9 +4,8 @@ import createThemedStyles from '../../hooks/createThemedStyles';
 import Segment from './Segment';
 
 /**
- * Each option is `{value, label, tone, hasDot, testID}`: `tone` is its key of
- * `TONES` while selected, and `hasDot` marks unread items. `label` is the
- * accessible name.
+ * Each option is `{value, label, tone, testID}`, where `tone` is its key of
+ * `TONES` while selected. `label` is the accessible name.
  */
 const SegmentedControl = ({ label, options, value, onChange, style }) => (
   <View role="radiogroup" aria-label={label} style={[useStyles().track, style]}>

@@ -36,9 +36,11 @@ const EmptyState = ({
       >
         {title}
       </AppText>
-      <AppText color="secondary" style={[styles.text, styles.message]}>
-        {message}
-      </AppText>
+      {message ? (
+        <AppText color="secondary" style={[styles.text, styles.message]}>
+          {message}
+        </AppText>
+      ) : null}
       {actions.map(action => (
         <Button key={action.label} {...action} />
       ))}
