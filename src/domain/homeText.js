@@ -114,12 +114,13 @@ export const countNamedContacts = ({ length }) =>
   length > MAX_CONTACT_NAME_COUNT ? MAX_CONTACT_NAME_COUNT - 1 : length;
 
 /** Returns "Mum and Noor wrote to you". Equal first names stay in full. */
-export function formatContactNames(names) {
+export function formatContactNames(names, isInGroups) {
   const shortNames = names.map(getShortName);
   const labels = shortNames.map((shortName, index) =>
     shortNames.indexOf(shortName) === shortNames.lastIndexOf(shortName)
       ? shortName
       : names[index],
   );
-  return `${formatList(labels, countNamedContacts(names))} wrote to you`;
+  const namesText = formatList(labels, countNamedContacts(names));
+  return `${namesText} wrote ${isInGroups ? 'in a group' : 'to you'}`;
 }

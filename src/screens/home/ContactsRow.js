@@ -8,7 +8,7 @@ import Icon from '../../components/typography/Icon';
 import { countNamedContacts, formatContactNames } from '../../domain/homeText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
-const ContactsRow = ({ names, onPress }) => {
+const ContactsRow = ({ names, isInGroups, onPress }) => {
   const styles = useStyles();
   return (
     <Touchable
@@ -25,7 +25,7 @@ const ContactsRow = ({ names, onPress }) => {
         ))}
       </View>
       <AppText numberOfLines={3} style={styles.text}>
-        {formatContactNames(names)}
+        {formatContactNames(names, isInGroups)}
       </AppText>
       <Icon icon={ChevronRight} size={18} />
     </Touchable>
