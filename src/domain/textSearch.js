@@ -54,6 +54,9 @@ const SEPARATED_NUMBER = new RegExp(
   `\\d(?<!\\d\\d)\\d*(?:${DIGIT_SEPARATOR}\\d+)+`,
   'g',
 );
+// A phone number is written with either a trunk prefix or a country code.
+const DIALLING_PREFIX =
+  /(?<![^ (])(?<!\d[ ()-]{1,3})(?:00\d{0,3}|\+\d{1,3}|0)(?=(?:[ ()-]{0,3}\d){7})/g;
 
 const isPlainText = text => PLAIN_PREFIX.exec(text)[0].length === text.length;
 const getTypedForm = character => TYPED_FORMS.get(character) ?? '';
@@ -118,6 +121,7 @@ function parseWord(token) {
 /** Returns the distinct folded words of `query`. A number keeps only its digits. */
 export function parseQuery(query) {
   const words = foldTextAndDigits(query)
+    .replace(DIALLING_PREFIX, '')
     .split(' ')
     .filter(Boolean)
     .map(parseWord);

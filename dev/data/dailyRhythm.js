@@ -1,1 +1,0 @@
-export { pickTimeOfDay } from './pickTimeOfDay';
