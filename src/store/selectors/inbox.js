@@ -11,10 +11,6 @@ import { getInboxIndex, selectRowGroups } from './inboxIndex';
 
 const NO_ROWS = [];
 
-const getUnreadRows = memoizeByReference(groups =>
-  [].concat(...groups.map(group => group.unreadRows)),
-);
-
 const getUnreadApp = memoizeByReference(group => ({
   appId: group.id,
   ...getGroupApp(group),
@@ -41,10 +37,6 @@ export const selectTextGroups = state => selectRowGroups(state, getTextGroupId);
 /** Counts rows, not records. */
 export const selectUnreadCount = state =>
   getInboxIndex(state.notifications).unreadCount;
-
-/** Returns the unread rows, app by app. */
-export const selectUnreadRows = state =>
-  getUnreadRows(selectInboxGroups(state));
 
 /**
  * Returns `[{appId, packageName, isWorkProfile, appLabel, unreadCount}]`, with
