@@ -28,7 +28,7 @@ const dropExpiredEvents = createExpiryFilter(
 export default createPlainReducer(createList, {
   [postCaptured.type]: (list, { newEvents, eventChanges }) => {
     const applyChange = (events, { previous, event }) =>
-      replaceItem(events, previous, [event]);
+      replaceItem(events, previous, event);
     return appendEvents(eventChanges.reduce(applyChange, list), newEvents);
   },
 

@@ -74,8 +74,10 @@ it('splits a commit above 900 keys, with the tail first', async () => {
   storage.setMany.mockClear();
   await app.markRecordsRead();
   const batches = getWrittenKeys(storage);
-  expect(batches.map(keys => keys.length)).toEqual([900, 100]);
-  expect(batches[0][0]).toBe('notifications:999');
+  expect(batches.map(keys => keys.length)).toEqual([1, 900, 100]);
+  expect(batches[0]).toEqual(['partialCommit']);
+  expect(await storage.getAllKeys()).not.toContain('partialCommit');
+  expect(batches[1][0]).toBe('notifications:999');
 
   const getMany = jest.spyOn(storage, 'getMany');
   await app.restart();

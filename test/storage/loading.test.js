@@ -145,7 +145,7 @@ it('keeps only the newer copy of a record that a crash left in two chunks', asyn
   const newerCopy = createRecord(0, { text: 'Updated' });
   const app = await startWithEntries(
     { notifications: [createRecord(0)] },
-    { 'notifications:1': JSON.stringify([newerCopy]) },
+    { 'notifications:1': JSON.stringify([newerCopy]), partialCommit: 'true' },
   );
   expect(app.getTexts()).toEqual(['Updated']);
   await app.deleteRecords();
@@ -183,8 +183,9 @@ it('restores the events of records whose commit was interrupted', async () => {
       notifications: createArray(3, createRecord),
       events: [createEvent(0), createEvent(1, { action: 'allowed' })],
     },
-    {},
+    { partialCommit: 'true' },
   );
   const storedJson = (await app.readStorage())['events:0'];
   expect(JSON.parse(storedJson)).toMatchObject(createArray(3, createEvent));
+  expect(await app.storage.getAllKeys()).not.toContain('partialCommit');
 });

@@ -1,4 +1,9 @@
-import { LIST_NAMES, MAX_KEYS_PER_CALL, parseKey } from './format';
+import {
+  LIST_NAMES,
+  MAX_KEYS_PER_CALL,
+  parseKey,
+  PARTIAL_COMMIT_KEY,
+} from './format';
 
 export function splitIntoBatches(items) {
   const batches = [];
@@ -12,6 +17,7 @@ export function splitIntoBatches(items) {
  * Splits `[key, json]` entries into batches, ordered so that a crash between
  * two of them loses nothing:
  *
+ * - `PARTIAL_COMMIT_KEY` comes first, so that the next load repairs the lists.
  * - Lists follow the order of `LIST_NAMES`.
  * - Newer chunks come first, so a restored item reaches its new chunk before it
  *   leaves the old one.
@@ -28,7 +34,8 @@ export function splitWrite(entries) {
       .sort((a, b) => b.chunkId - a.chunkId),
   );
   const values = parsed.filter(({ name }) => !LIST_NAMES.includes(name));
-  return [...splitIntoBatches(chunks), values]
+  const batches = [...splitIntoBatches(chunks), values]
     .filter(batch => batch.length > 0)
     .map(batch => batch.map(({ entry }) => entry));
+  return [[[PARTIAL_COMMIT_KEY, 'true']], ...batches];
 }

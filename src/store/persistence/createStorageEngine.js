@@ -6,6 +6,7 @@ import {
   formatChunkKey,
   LIST_NAMES,
   parseKey,
+  PARTIAL_COMMIT_KEY,
   VALUE_NAMES,
   VERSION_KEY,
 } from './format';
@@ -13,6 +14,7 @@ import { isVersion1Key } from './migrateVersion1';
 
 const isUnused = (key, json) =>
   (json === '[]' && LIST_NAMES.includes(parseKey(key).name)) ||
+  key === PARTIAL_COMMIT_KEY ||
   isVersion1Key(key);
 
 /**
@@ -88,11 +90,11 @@ export function createStorageEngine(storage) {
       if (!hasVersionKey) {
         unwrittenEntries.set(VERSION_KEY, JSON.stringify(FORMAT_VERSION));
       }
-      const entries = Array.from(unwrittenEntries);
-      for (const batch of splitWrite(entries)) {
+      const batches = splitWrite(Array.from(unwrittenEntries));
+      for (const batch of batches) {
         await storage.setMany(Object.fromEntries(batch));
       }
-      trackKeys(entries);
+      batches.forEach(trackKeys);
       unwrittenEntries.clear();
     },
 

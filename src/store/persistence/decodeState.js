@@ -9,6 +9,7 @@ import {
   LIST_NAMES,
   LIST_SCHEMAS,
   parseKey,
+  PARTIAL_COMMIT_KEY,
   VALUE_NAMES,
   VALUE_SCHEMAS,
   VERSION_KEY,
@@ -73,6 +74,20 @@ function validateValue(entry, isValid, defaultValue) {
   return isValid(entry.value)
     ? { value: entry.value }
     : { value: defaultValue, invalidJson: entry.json };
+}
+
+/** Shares the strings that `JSON.parse` allocated once per record. */
+function internPackageNames(chunks) {
+  const names = new Map();
+  function internName(item) {
+    const name = names.get(item.packageName);
+    if (name === undefined) {
+      names.set(item.packageName, item.packageName);
+    } else {
+      item.packageName = name;
+    }
+  }
+  chunks.forEach(({ items }) => items.forEach(internName));
 }
 
 /** Returns replacement slices, chosen so that a lost value discards nothing more. */
@@ -152,11 +167,14 @@ export function decodeState(storedEntries, now) {
     }
   }
 
+  internPackageNames(chunksByList.get('notifications'));
   chunksByList.forEach((chunks, name) => {
     state[name] = createList(chunks.sort((a, b) => a.id - b.id));
   });
+  const needsRepair =
+    repairs.size > 0 || entries.some(({ key }) => key === PARTIAL_COMMIT_KEY);
   const repairedLists = {
-    ...repairLists(state),
+    ...(needsRepair && repairLists(state)),
     quarantine: extendQuarantine(state.quarantine, quarantined, now),
   };
   for (const [name, list] of Object.entries(repairedLists)) {

@@ -18,6 +18,8 @@ import { settingsSchema } from './schemas/settingsSchema';
 
 export const FORMAT_VERSION = 2;
 export const VERSION_KEY = 'version';
+// Present from the first call of a commit of several calls until it has ended.
+export const PARTIAL_COMMIT_KEY = 'partialCommit';
 
 // SQLite on older Android accepts 999 variables per statement.
 export const MAX_KEYS_PER_CALL = 900;

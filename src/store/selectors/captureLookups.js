@@ -1,6 +1,7 @@
 import { parseEntryId } from '../../domain/capture/entryIds';
 import { getContactIndex } from '../../domain/senders';
 import { createListIndex } from './createListIndex';
+import { findEvent } from './findEvent';
 import { findItem } from './itemLookup';
 import { selectAppLabel } from './rules';
 
@@ -9,14 +10,6 @@ const RECENT_EVENT_COUNT = 2000;
 // Android keeps 25 messages in a list.
 const MAX_IDS_PER_KEY = 100;
 const NO_ITEMS = [];
-
-const getEventsById = createListIndex(
-  () => new Map(),
-  (eventsById, removedEvents, addedEvents) => {
-    removedEvents.forEach(event => eventsById.delete(event.id));
-    addedEvents.forEach(event => eventsById.set(event.id, event));
-  },
-);
 
 const getParsedIdsByKeyHash = createListIndex(
   () => new Map(),
@@ -64,8 +57,7 @@ const getVersion1IdsByTime = createListIndex(
 /** @returns {import('../../domain/types').CaptureLookups} */
 export function selectCaptureLookups(state) {
   const { events, notifications, metadata } = state;
-  const eventsById = getEventsById(events);
-  const getEvent = id => eventsById.get(id);
+  const getEvent = id => findEvent(events, id);
   return {
     getEvent,
     getRecord: id => findItem(notifications, id),
