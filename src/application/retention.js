@@ -4,8 +4,7 @@ import {
   getRetentionCutoff,
   isRetentionDue,
 } from '../domain/retention';
-import { retentionSkipped } from '../store/metadataSlice';
-import { retentionApplied } from '../store/sharedActions';
+import { retentionApplied, retentionSkipped } from '../store/sharedActions';
 import { commitState } from './commitState';
 
 export const applyRetention =
@@ -16,6 +15,7 @@ export const applyRetention =
       return;
     }
     const now = clock.getTime();
+    const { maxRecordCutoff } = metadata;
     const clockJumpedAt = findClockJump(metadata, now);
     dispatch(
       clockJumpedAt === null
@@ -24,7 +24,7 @@ export const applyRetention =
             eventCutoff: getRetentionCutoff(EVENT_RETENTION_DAYS, now),
             now,
           })
-        : retentionSkipped({ clockJumpedAt, now }),
+        : retentionSkipped({ clockJumpedAt, maxRecordCutoff, now }),
     );
     await dispatch(commitState());
   };

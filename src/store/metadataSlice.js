@@ -1,5 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { postCaptured, retentionApplied } from './sharedActions';
+import {
+  postCaptured,
+  retentionApplied,
+  retentionSkipped,
+} from './sharedActions';
 
 const slice = createSlice({
   name: 'metadata',
@@ -9,15 +13,13 @@ const slice = createSlice({
     retentionRanAt: null,
     // When a retention run found that the clock had jumped.
     clockJumpedAt: null,
+    // The latest `recordCutoff` that retention has applied.
+    maxRecordCutoff: 0,
     // The latest time in an id of format version 1.
     lastVersion1Time: 0,
     hasQuarantineNotice: false,
   },
   reducers: {
-    retentionSkipped(metadata, { payload: { clockJumpedAt, now } }) {
-      metadata.clockJumpedAt = clockJumpedAt;
-      metadata.retentionRanAt = now;
-    },
     quarantineNoticeDismissed(metadata) {
       metadata.hasQuarantineNotice = false;
     },
@@ -30,11 +32,20 @@ const slice = createSlice({
           metadata.startedAt ?? Infinity,
         );
       })
-      .addCase(retentionApplied, (metadata, { payload: { now } }) => {
+      .addCase(retentionSkipped, (metadata, { payload }) => {
+        metadata.clockJumpedAt = payload.clockJumpedAt;
+        metadata.retentionRanAt = payload.now;
+      })
+      .addCase(retentionApplied, (metadata, { payload }) => {
+        const { recordCutoff, now } = payload;
+        metadata.maxRecordCutoff = Math.max(
+          metadata.maxRecordCutoff,
+          recordCutoff,
+        );
         metadata.clockJumpedAt = null;
         metadata.retentionRanAt = now;
       }),
 });
 
-export const { retentionSkipped, quarantineNoticeDismissed } = slice.actions;
+export const { quarantineNoticeDismissed } = slice.actions;
 export default slice.reducer;

@@ -6,6 +6,9 @@ export const postCaptured = createAction('postCaptured');
 /** `{recordCutoff, eventCutoff, now}` */
 export const retentionApplied = createAction('retentionApplied');
 
+/** `{clockJumpedAt, maxRecordCutoff, now}` */
+export const retentionSkipped = createAction('retentionSkipped');
+
 /** `[{displayName, phoneNumbers}]` */
 export const contactsLoaded = createAction('contactsLoaded');
 

@@ -90,7 +90,12 @@ export function migrateVersion1(storedEntries, defaultMetadata) {
     }
   }
 
-  const metadata = { ...history.value, clockJumpedAt: null, lastVersion1Time };
+  const metadata = {
+    ...history.value,
+    clockJumpedAt: null,
+    maxRecordCutoff: 0,
+    lastVersion1Time,
+  };
   entries.push({
     ...history,
     key: 'metadata',

@@ -29,6 +29,7 @@ export const eventSchema = {
 export const metadataSchema = {
   isValid: metadata =>
     isNumber(metadata?.lastVersion1Time) &&
+    isNumber(metadata.maxRecordCutoff) &&
     [metadata.startedAt, metadata.retentionRanAt, metadata.clockJumpedAt].every(
       isOptionalNumber,
     ),
