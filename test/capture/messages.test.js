@@ -176,6 +176,34 @@ it('stores the same text and time from two members of a group', async () => {
   ]);
 });
 
+it.each([START_TIME, null])(
+  'stores the same text with sentAt %s from two members of an unflagged group',
+  async sentAt => {
+    const app = await startApp();
+    const [ben, omar, ines] = [
+      { senderName: 'Ben', text: 'Yes', sentAt },
+      { senderName: 'Omar', text: 'Yes', sentAt },
+      { senderName: 'Ines', text: 'Me too', sentAt },
+    ];
+    for (const messages of [[ben], [omar, ines], [omar, ines]]) {
+      await postMessages(app, 1000, messages, { conversationTitle: 'Quiz' });
+    }
+    expect(app.getRecords().map(record => record.senderName)).toEqual([
+      'Ben',
+      'Omar',
+      'Ines',
+    ]);
+  },
+);
+
+it("stores an attachment's new caption once", async () => {
+  const app = await startApp();
+  for (const text of ['Downloading…', '📷 Gate B4', '📷 Gate B4']) {
+    await postMessages(app, 5000, [createMessage(null)], { text });
+  }
+  expect(app.getTexts()).toEqual(['Downloading…', '📷 Gate B4']);
+});
+
 it('stores each message that has no text once', async () => {
   const app = await startApp();
   const messages = [createMessage(null), createMessage(null, 1), SECOND];

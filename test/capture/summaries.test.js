@@ -99,6 +99,16 @@ describe('a summary that is alone', () => {
     expect(app.getActiveKeys()).toEqual([]);
   });
 
+  it('is stored before a late child if its first child was dismissed', async () => {
+    const app = await startApp();
+    await app.post(SUMMARY);
+    await app.post(ALLOWED_CHILD);
+    app.simulator.dismissNotification(ALLOWED_CHILD.key);
+    await app.postAfterDelay(3 * HOUR_MS, CHILD);
+    expect(app.getTexts()).toEqual([CHILD.text, SUMMARY.text]);
+    expect(app.getActiveKeys()).toEqual([]);
+  });
+
   it('is stored by a backfill only after 5 s', async () => {
     const app = await startApp();
     await app.post(SUMMARY);

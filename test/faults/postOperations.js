@@ -98,13 +98,15 @@ export const POST_OPERATIONS = {
     }),
 
   /** Posts a summary with its own content, or a child long after such a summary. */
-  postToLoneGroup({ simulator, payloads, createText }) {
-    const last = payloads.findLast(({ groupKey }) => /^lone/.test(groupKey));
+  postToStandaloneGroup({ simulator, payloads, createText }) {
+    const last = payloads.findLast(({ groupKey }) =>
+      /^standalone/.test(groupKey),
+    );
     const isChild =
       last?.flags === FLAG_GROUP_SUMMARY &&
       simulator.getTime() - last.postedAt >= MINUTE_MS;
     return simulator.postNotification({
-      groupKey: isChild ? last.groupKey : `lone-${payloads.length}`,
+      groupKey: isChild ? last.groupKey : `standalone-${payloads.length}`,
       flags: isChild ? 0 : FLAG_GROUP_SUMMARY,
       text: createText(),
     });

@@ -96,3 +96,17 @@ it.each([36 * DAY_MS, -HOUR_MS])(
     expect(app.getTexts()).toEqual([]);
   },
 );
+
+it.each([0, 3 * DAY_MS])(
+  'counts from the correction of a clock that was a year behind for %i ms',
+  async durationMs => {
+    const app = await startApp();
+    await app.postAfterDelay(-365 * DAY_MS, { text: 'Kept' });
+    await app.advanceTime(durationMs);
+    await app.advanceTime(365 * DAY_MS);
+    await app.advanceTime(29 * DAY_MS);
+    expect(app.getTexts()).toEqual(['Kept']);
+    await app.advanceTime(2 * DAY_MS);
+    expect(app.getTexts()).toEqual([]);
+  },
+);

@@ -16,8 +16,8 @@ import { captureNotification, readEligiblePost } from './captureNotification';
  * @typedef {object} GroupState
  * @property {?object} summary The payload of a summary that is not captured.
  * @property {boolean} hasChildren Whether `summary` describes children.
- * @property {object} [loneSummary] The payload of a summary that was captured.
- * @property {number} [childPostedAt] When the latest child was posted.
+ * @property {object} [standaloneSummary] The payload of a summary that was captured.
+ * @property {{key: string, postedAt: number}} [lastChild]
  * @property {number} [childCancelledAt] When we last cancelled a child.
  */
 
@@ -72,40 +72,67 @@ const captureOrCancelSummary =
     );
   };
 
-const captureLoneSummary = summary => (dispatch, getState) => {
+const captureStandaloneSummary = summary => (dispatch, getState) => {
   const group = getGroup(getState(), summary);
   group.summary = null;
-  group.loneSummary = summary;
+  group.standaloneSummary = summary;
   return dispatch(captureOrCancelSummary(summary));
 };
 
+/** Captures `summary` if its children were removed before `child` arrived. */
+const captureChildlessSummary =
+  (summary, child) =>
+  async (dispatch, getState, { listener }) => {
+    // The listener reports only the removals that we caused.
+    const payloads = await listener.getActiveNotifications();
+    if (
+      getGroup(getState(), summary).summary === summary &&
+      payloads.some(payload => isSamePost(payload, summary)) &&
+      findChildren(summary, payloads).every(({ key }) => key === child.key)
+    ) {
+      await dispatch(captureStandaloneSummary(summary));
+    }
+  };
+
 /** Captures the summary of the group if it was alone until `payload` arrived. */
 export const captureEarlierSummary = payload => (dispatch, getState) => {
-  const { summary, hasChildren } = getGroup(getState(), payload);
-  const wasAlone =
-    summary !== null &&
-    !hasChildren &&
-    !isWithinWindow(payload.postedAt, summary.postedAt);
-  return wasAlone ? dispatch(captureLoneSummary(summary)) : null;
+  const { summary, hasChildren, lastChild } = getGroup(getState(), payload);
+  if (summary === null || isWithinWindow(payload.postedAt, summary.postedAt)) {
+    return null;
+  }
+  if (!hasChildren) {
+    return dispatch(captureStandaloneSummary(summary));
+  }
+  const isLateChild =
+    !isGroupSummary(payload) &&
+    payload.key !== lastChild?.key &&
+    !isWithinWindow(payload.postedAt, lastChild?.postedAt);
+  return isLateChild
+    ? dispatch(captureChildlessSummary(summary, payload))
+    : null;
 };
 
 export function registerChild(state, payload) {
   const group = getGroup(state, payload);
   group.hasChildren = true;
-  group.childPostedAt = payload.postedAt;
+  group.lastChild = { key: payload.key, postedAt: payload.postedAt };
 }
 
 export const handleSummaryPost =
   summary =>
   async (dispatch, getState, { listener }) => {
     const group = getGroup(getState(), summary);
-    const isOrphan = isWithinWindow(summary.postedAt, group.childCancelledAt);
+    const followsCancel = isWithinWindow(
+      summary.postedAt,
+      group.childCancelledAt,
+    );
     group.summary = summary;
     group.hasChildren =
-      isOrphan || isWithinWindow(summary.postedAt, group.childPostedAt);
-    if (isOrphan) {
+      followsCancel ||
+      isWithinWindow(summary.postedAt, group.lastChild?.postedAt);
+    if (followsCancel) {
       await dispatch(cancelSummary(summary));
-    } else if (!group.hasChildren && group.childPostedAt !== undefined) {
+    } else if (!group.hasChildren && group.lastChild) {
       // The listener does not report children that the user dismissed.
       const payloads = await listener.getActiveNotifications();
       group.hasChildren ||=
@@ -127,14 +154,14 @@ export const backfillSummary =
     );
     const isRecent =
       children.length === 0 && isWithinWindow(now, summary.postedAt);
-    const wasAlone = isSamePost(summary, group.loneSummary);
+    const isStandalone = isSamePost(summary, group.standaloneSummary);
     if (hadChildren && isWithinWindow(now, group.childCancelledAt)) {
       await dispatch(cancelSummary(summary));
-    } else if (!wasAlone && (hasChildren || isRecent)) {
+    } else if (!isStandalone && (hasChildren || isRecent)) {
       group.summary = summary;
       group.hasChildren = hasChildren || hadChildren;
     } else {
-      await dispatch(captureLoneSummary(summary));
+      await dispatch(captureStandaloneSummary(summary));
     }
   };
 
@@ -146,19 +173,19 @@ export const cancelOrphanedSummary =
   removed =>
   async (dispatch, getState, { clock, listener }) => {
     const group = getGroup(getState(), removed);
-    const { summary, loneSummary } = group;
-    if ([summary?.key, loneSummary?.key].includes(removed.key)) {
+    const { summary, standaloneSummary } = group;
+    if ([summary?.key, standaloneSummary?.key].includes(removed.key)) {
       return;
     }
     group.childCancelledAt = clock.getTime();
     if (summary !== null) {
       group.hasChildren = true;
       await dispatch(cancelSummary(summary));
-    } else if (loneSummary) {
+    } else if (standaloneSummary) {
       // The listener refused its first cancel if `removed` was already posted.
       const payloads = await listener.getActiveNotifications();
-      if (payloads.some(payload => isSamePost(payload, loneSummary))) {
-        await dispatch(captureOrCancelSummary(loneSummary));
+      if (payloads.some(payload => isSamePost(payload, standaloneSummary))) {
+        await dispatch(captureOrCancelSummary(standaloneSummary));
       }
     }
   };

@@ -2,7 +2,7 @@
  * An id holds what is needed to recognise a repost from its event alone, after
  * a restart and after the record is deleted:
  *
- * - a message with a time: `sentAt.contentHash[~repeatCount]`
+ * - a message with a time: `sentAt.contentHash`, plus `~suffix` if that is taken
  * - a message without one: `postedAt.contentHash.keyHash.listIndex`
  * - any other post: `postedAt.contentHash.keyHash.occurrenceHash`
  */

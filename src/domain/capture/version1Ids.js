@@ -21,7 +21,7 @@ function createVersion1Hash(post, entry) {
  * @param {import('../types').Entry[]} entries Modified in place.
  * @param {import('../types').CaptureLookups} lookups
  */
-export function adoptVersion1Ids(post, entries, lookups) {
+export function assignVersion1Ids(post, entries, lookups) {
   for (const entry of entries) {
     const events = lookups
       .getVersion1Events(entry.sentAt ?? post.postedAt)
