@@ -13,6 +13,7 @@ import {
   contactsLoaded,
   postCaptured,
   retentionApplied,
+  retentionSkipped,
 } from './sharedActions';
 
 const MAX_CHUNK_RECORD_COUNT = 16;
@@ -76,6 +77,15 @@ export default createPlainReducer(createList, {
 
   [retentionApplied.type]: (list, { recordCutoff }) =>
     dropExpiredRecords(list, recordCutoff),
+
+  // An earlier run removed every record before `maxRecordCutoff`, so such a
+  // `capturedAt` came from a wrong clock.
+  [retentionSkipped.type]: (list, { maxRecordCutoff, now }) =>
+    mapItems(list, record =>
+      record.capturedAt < Math.min(maxRecordCutoff, now)
+        ? { ...record, capturedAt: now }
+        : record,
+    ),
 
   [contactsLoaded.type]: (list, contacts) => {
     const contactIndex = getContactIndex(contacts);
