@@ -119,14 +119,14 @@ export const dropOldestChunk = list =>
   transformChunks(list, [list.sealed[0] ?? list.tail], () => NO_ITEMS);
 
 /**
- * Replaces `item`, which must be in `list`, with zero or one `replacements`.
- * It searches from the newest chunk, so a recent item needs no full scan.
+ * Replaces `item`, which must be in `list`. It searches from the newest chunk,
+ * so a recent item needs no full scan.
  */
-export function replaceItem(list, item, replacements) {
+export function replaceItem(list, item, replacement) {
   const chunk = getChunks(list).findLast(({ items }) => items.includes(item));
-  return transformChunks(list, [chunk], items =>
-    items.flatMap(other => (other === item ? replacements : other)),
-  );
+  return mapItems(list, other => (other === item ? replacement : other), [
+    chunk,
+  ]);
 }
 
 /** Returns `a` and `b` without the chunks that they share at either end. */

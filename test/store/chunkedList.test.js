@@ -105,7 +105,7 @@ describe('a list of many chunks', () => {
   });
 
   it('replaces an item at its index', () => {
-    const result = replaceItem(list, findItem(list, 7), [createItem(-1)]);
+    const result = replaceItem(list, findItem(list, 7), createItem(-1));
     expect(getItems(result).slice(6, 9)).toEqual([6, -1, 8].map(createItem));
   });
 
