@@ -2,22 +2,42 @@ import { runWithPreview } from './lib/runWithPreview.mjs';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
 const TRANSITION_MS = 1000;
-const TIME = '2027-01-07T16:20:00Z';
+const TIME = '2027-01-07T10:18:00Z';
 
 // Each `testIds` is the sequence of taps from Home.
 const SCREENSHOTS = [
   {
     name: 'home',
     colorScheme: 'dark',
-    testIds: ['focus-duration-60', 'focus-collect_all'],
+    testIds: ['open-schedules', 'schedule-switch-work', 'back'],
   },
   { name: 'inbox', colorScheme: 'light', testIds: ['tab-inbox'] },
   {
-    name: 'reports',
+    name: 'caught-up',
     colorScheme: 'dark',
+    testIds: ['tab-inbox', 'mark-all-read'],
+  },
+  {
+    name: 'reports',
+    colorScheme: 'light',
     testIds: ['open-reports', 'report-period-7'],
   },
-  { name: 'restrooms', colorScheme: 'light', testIds: ['tab-restrooms'] },
+  {
+    name: 'schedules',
+    colorScheme: 'light',
+    testIds: [
+      'open-schedules',
+      'schedule-switch-work',
+      'schedule-switch-sleep',
+    ],
+  },
+  { name: 'texts', colorScheme: 'dark', testIds: ['tab-texts'] },
+  {
+    name: 'meet-up',
+    colorScheme: 'light',
+    testIds: ['tab-meet-up', 'meet-up-row'],
+  },
+  { name: 'restrooms', colorScheme: 'dark', testIds: ['tab-restrooms'] },
 ];
 
 await runWithPreview(async openApp => {
@@ -29,7 +49,7 @@ await runWithPreview(async openApp => {
       deviceScaleFactor: 1.5,
     });
     for (const testId of testIds) {
-      await page.getByTestId(testId).click();
+      await page.getByTestId(testId).first().click();
     }
     await page.waitForTimeout(TRANSITION_MS);
     await page
