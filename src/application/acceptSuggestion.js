@@ -1,4 +1,3 @@
-import { formatAppLabel } from '../domain/apps';
 import { snackbarShown } from '../store/snackbarSlice';
 import { setRuleMode } from './rules';
 
@@ -23,7 +22,7 @@ export const acceptSuggestion = app => (dispatch, getState) => {
     ]);
   dispatch(
     snackbarShown({
-      message: `${formatAppLabel(app)} set to Collect`,
+      message: 'Rule changed',
       undoAction: () => setModes('follow', undefined),
     }),
   );

@@ -12,9 +12,9 @@ export const HOURS_PER_DAY = 24;
  * @property {number} collected
  * @property {number} hidden
  * @property {number} allowed
- * @property {number} timeSensitive Messages, sign-in codes and reminders.
- * @property {number} interruptions Allowed only because focus was off.
- * @property {number} timeSensitiveInterruptions
+ * @property {number} timeSensitiveCount Messages, sign-in codes and reminders.
+ * @property {number} interruptionCount Allowed only because focus was off.
+ * @property {number} timeSensitiveInterruptionCount
  */
 
 export const createTally = () => ({
@@ -34,9 +34,9 @@ function getAppTally({ talliesByAppId }, app) {
       collected: 0,
       hidden: 0,
       allowed: 0,
-      timeSensitive: 0,
-      interruptions: 0,
-      timeSensitiveInterruptions: 0,
+      timeSensitiveCount: 0,
+      interruptionCount: 0,
+      timeSensitiveInterruptionCount: 0,
     };
     talliesByAppId.set(appId, appTally);
   }
@@ -68,10 +68,10 @@ export function updateTally(tally, events, increment) {
     const timeSensitiveIncrement = event.kind === undefined ? 0 : increment;
     tally.countsByHour[tally.getHour(event.postedAt)] += increment;
     appTally[event.action] += increment;
-    appTally.timeSensitive += timeSensitiveIncrement;
+    appTally.timeSensitiveCount += timeSensitiveIncrement;
     if (event.reason === 'focus_off') {
-      appTally.interruptions += increment;
-      appTally.timeSensitiveInterruptions += timeSensitiveIncrement;
+      appTally.interruptionCount += increment;
+      appTally.timeSensitiveInterruptionCount += timeSensitiveIncrement;
     }
   }
 }

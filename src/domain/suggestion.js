@@ -17,17 +17,17 @@ export function findSuggestedApp(
   const isDeferrable = app => {
     const recentApp = recentApps.find(({ appId }) => appId === app.appId);
     return (
-      isMinority(app.timeSensitiveInterruptions, app.interruptions) &&
-      isMinority(recentApp.timeSensitive, recentApp.count)
+      isMinority(app.timeSensitiveInterruptionCount, app.interruptionCount) &&
+      isMinority(recentApp.timeSensitiveCount, recentApp.count)
     );
   };
   return apps
     .filter(
       app =>
         app.mode === 'follow' &&
-        app.interruptions >= MIN_INTERRUPTIONS_PER_DAY * dayCount &&
+        app.interruptionCount >= MIN_INTERRUPTIONS_PER_DAY * dayCount &&
         (app.isWorkProfile || !uninstalledPackages.includes(app.packageName)) &&
         isDeferrable(app),
     )
-    .sort((a, b) => b.interruptions - a.interruptions)[0];
+    .sort((a, b) => b.interruptionCount - a.interruptionCount)[0];
 }

@@ -101,11 +101,13 @@ test('a double tap on the suggestion collects one app, and Undo reverts it', asy
   const rows = app.getByTestId('report-app');
   await expect(suggestion).toContainText('News interrupted you 7 times today');
 
+  await app.getByTestId('report-period-7').click();
   await getButton(suggestion, 'Collect').dblclick();
-  await expect(suggestion).toContainText('News now goes to your inbox');
+  await expect(suggestion).toContainText('News is set to Collect');
   await expect(rows).toContainText(['Collect', 'Follow focus']);
   await getButton(app, 'Undo').click();
   await expect(rows).toContainText(['Follow focus', 'Follow focus']);
+  await expect(suggestion).toContainText('News interrupted you 7 times today');
 });
 
 test('a work-profile app has its own line and rule', async ({

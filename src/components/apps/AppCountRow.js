@@ -12,14 +12,14 @@ import AppIcon from './AppIcon';
 
 const DIGIT_WIDTH = 9;
 const MIN_LABEL_WIDTH = 84;
-// Above this font scale, the bar is below the label instead of beside it.
-const MAX_INLINE_FONT_SCALE = 1.2;
+// If width / fontScale is lower, the bar is below the label instead of beside it.
+const MIN_INLINE_WIDTH = 340;
 
 /** Takes the fields of an app of a report. With `onPress(appId)` it is a button. */
 const AppCountRow = ({ maxCount, subtitle, onPress, testID, ...app }) => {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const isInline = fontScale <= MAX_INLINE_FONT_SCALE;
+  const { fontScale, width } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
   const Container = onPress ? Touchable : View;
   const label = formatAppLabel(app);
   // The width depends on maxCount only, so that every row's bar has one scale.
@@ -39,13 +39,14 @@ const AppCountRow = ({ maxCount, subtitle, onPress, testID, ...app }) => {
       <View style={isInline ? styles.inlineBody : styles.stackedBody}>
         <View
           style={
-            isInline && [
-              styles.label,
-              { minWidth: MIN_LABEL_WIDTH * fontScale },
-            ]
+            isInline
+              ? [styles.label, { minWidth: MIN_LABEL_WIDTH * fontScale }]
+              : styles.stackedLabel
           }
         >
-          <AppText numberOfLines={2}>{label}</AppText>
+          <AppText numberOfLines={2} style={styles.name}>
+            {label}
+          </AppText>
           <Subtitle text={subtitle} />
         </View>
         <View style={isInline && styles.track}>
@@ -72,6 +73,13 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   },
   stackedBody: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },
   label: { flex: 3 },
+  stackedLabel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
   track: { flex: 4 },
   count: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

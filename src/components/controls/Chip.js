@@ -17,7 +17,6 @@ const Chip = ({
   count,
   trailingIcon,
   isSelected = false,
-  isCompact = false,
   role = 'button',
   style,
   ...touchableProps
@@ -34,7 +33,6 @@ const Chip = ({
       <View
         style={[
           styles.chip,
-          isCompact && styles.compactChip,
           leading && styles.chipWithLeading,
           isSelected && styles.selectedChip,
         ]}
@@ -79,7 +77,6 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.card,
   },
-  compactChip: { paddingHorizontal: spacing.xs },
   chipWithLeading: { paddingStart: 7, paddingVertical: 5 },
   selectedChip: { borderColor: colors.tint, backgroundColor: colors.tint },
   label: { flexShrink: 1 },

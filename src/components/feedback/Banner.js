@@ -81,7 +81,7 @@ const useStyles = createThemedStyles(({ radius, spacing }) => ({
   body: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'center', zIndex: 1 },
   title: { flex: 1 },
-  titleAction: { marginVertical: -spacing.md, marginEnd: -spacing.md },
+  titleAction: { marginVertical: -spacing.lg, marginEnd: -spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,14 +15,14 @@ import TopAppsCard from './TopAppsCard';
 import useReports from './useReports';
 
 const ReportsScreen = () => {
-  const { period, report, selectedApp, suggestion, ...actions } = useReports();
+  const { period, report, selectedApp, suggestion, ...handlers } = useReports();
   return (
     <Screen hasBackButton isScrollable title="Reports">
       <SegmentedControl
         label="Period"
         options={PERIODS}
         value={period.value}
-        onChange={actions.selectPeriod}
+        onChange={handlers.selectPeriod}
       />
       <AccessNotice />
       {report.total === 0 ? (
@@ -39,22 +39,22 @@ const ReportsScreen = () => {
               counts={report.countsByAction}
               testIDPrefix="report"
             />
-            <HourlyChart report={report} />
+            <HourlyChart key={period.value} report={report} />
           </Card>
           {suggestion && (
             <SuggestionCard
               {...suggestion}
-              onAccept={actions.collectSuggestedApp}
+              onAccept={handlers.collectSuggestedApp}
             />
           )}
-          <TopAppsCard apps={report.apps} onSelect={actions.selectApp} />
+          <TopAppsCard apps={report.apps} onSelect={handlers.selectApp} />
         </>
       )}
       {selectedApp && (
         <AppRuleSheet
           app={selectedApp}
           periodText={period.periodText}
-          onClose={() => actions.selectApp(null)}
+          onClose={() => handlers.selectApp(null)}
         />
       )}
     </Screen>

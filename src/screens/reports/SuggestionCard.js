@@ -20,9 +20,9 @@ const SuggestionCard = ({ app, dayCount, onAccept }) => {
       <AppText style={styles.text}>
         <AppText style={styles.appLabel}>{formatAppLabel(app)}</AppText>{' '}
         {isAccepted
-          ? 'now goes to your inbox'
+          ? 'is set to Collect'
           : `interrupted you ${formatNumber(
-              app.interruptions,
+              app.interruptionCount,
             )} times ${formatPeriod(dayCount)}`}
       </AppText>
       {isAccepted ? (

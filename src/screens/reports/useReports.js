@@ -12,7 +12,7 @@ export default function useReports() {
   const now = useNow();
   const [dayCount, setDayCount] = useState(1);
   const [selectedAppId, setSelectedAppId] = useState(null);
-  const [acceptedAppId, setAcceptedAppId] = useState(null);
+  const [acceptedApp, setAcceptedApp] = useState(null);
   const report = useReport(dayCount, now);
   const recentApps = useReport(KIND_WINDOW_DAYS, now).apps;
   const uninstalledPackages = useSelector(
@@ -26,15 +26,17 @@ export default function useReports() {
     setSelectedAppId(null);
   }
 
-  // The card keeps showing acceptedAppId, so a double tap cannot accept another app.
-  const suggestedApp =
-    findApp(acceptedAppId)?.mode === 'collect'
-      ? findApp(acceptedAppId)
-      : findSuggestedApp(report.apps, {
-          dayCount,
-          recentApps,
-          uninstalledPackages,
-        });
+  // The card keeps the counts of acceptedApp, so a double tap cannot accept
+  // another app, and Undo shows the suggestion again after the backfill.
+  const recordedDayCount = countRecordedDays(dayCount, startedAt, now);
+  const acceptedMode = findApp(acceptedApp?.appId)?.mode;
+  const suggestedApp = ['collect', 'follow'].includes(acceptedMode)
+    ? { ...acceptedApp, mode: acceptedMode }
+    : findSuggestedApp(report.apps, {
+        dayCount: recordedDayCount,
+        recentApps,
+        uninstalledPackages,
+      });
 
   return {
     period: PERIODS.find(({ value }) => value === dayCount),
@@ -42,15 +44,15 @@ export default function useReports() {
     selectedApp: findApp(selectedAppId),
     suggestion: suggestedApp && {
       app: suggestedApp,
-      dayCount: countRecordedDays(dayCount, startedAt, now),
+      dayCount: recordedDayCount,
     },
     selectApp: setSelectedAppId,
     selectPeriod(value) {
       setDayCount(value);
-      setAcceptedAppId(null);
+      setAcceptedApp(null);
     },
     collectSuggestedApp() {
-      setAcceptedAppId(suggestedApp.appId);
+      setAcceptedApp(suggestedApp);
       dispatch(acceptSuggestion(suggestedApp));
     },
   };

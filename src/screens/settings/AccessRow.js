@@ -45,7 +45,7 @@ const AccessRow = () => {
           message={RECONNECT_FAILURE_MESSAGE}
           actions={[
             { label: 'App info', onPress: () => permissions.openSettings() },
-            { label: 'Open settings', onPress: openSettings },
+            { label: 'Access settings', onPress: openSettings },
           ]}
         />
       )}
