@@ -14,7 +14,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     position: 'absolute',
     start: 0,
     end: 0,
-    bottom: spacing.md,
+    top: spacing.xl,
     alignItems: 'center',
     pointerEvents: 'none',
   },

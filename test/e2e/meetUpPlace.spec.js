@@ -1,35 +1,15 @@
 import { getDistance } from 'geolib';
 import { expect, getButton, test } from './support';
 import {
+  ATENEUM,
   LONDON,
   getPicker,
+  getSearch,
   openEditor,
+  readSharedPoint,
   saveAndShare,
+  tapPicker,
 } from './support/placeScreens';
-
-const ATENEUM = { lat: 60.170022, lon: 24.944068 };
-
-const getSearch = app => app.getByTestId('meet-up-place-search');
-
-function readSharedPoint(text) {
-  const [, lat, lon] = text.match(/query=(.+)%2C(.+)$/).map(Number);
-  return { lat, lon };
-}
-
-/** Taps `offsetPx` east of the picker's centre, and waits for it to recentre. */
-async function tapPicker(app, offsetPx) {
-  const picker = getPicker(app);
-  const { x, width, height } = await picker.boundingBox();
-  await picker.click({ position: { x: width / 2 + offsetPx, y: height / 2 } });
-  await expect
-    .poll(async () => {
-      const pin = await picker
-        .locator('.leaflet-marker-icon svg')
-        .boundingBox();
-      return Math.abs(pin.x + pin.width / 2 - x - width / 2);
-    })
-    .toBeLessThan(2);
-}
 
 test.beforeEach(({ openApp }) => openApp());
 
@@ -198,40 +178,4 @@ test('without a maps key there is no picker, and a pin can be set and removed', 
   expect(await saveAndShare(app, simulator)).toMatch(
     /Where: Weltzeituhr\n.*query=52.5212%2C13.4133$/,
   );
-});
-
-test('a late fix does not replace a place that was chosen meanwhile', async ({
-  app,
-  simulator,
-}) => {
-  await simulator.setFault('slowLocation', true);
-  await openEditor(app);
-  await app.getByTestId('meet-up-current-location').click();
-  await getSearch(app).fill('Ateneum');
-  await app.getByTestId('place-result').first().click();
-  await simulator.setFault('slowLocation', false);
-  expect(readSharedPoint(await saveAndShare(app, simulator))).toEqual(ATENEUM);
-});
-
-test.describe('on a small phone', () => {
-  test.use({ viewport: { width: 375, height: 667 } });
-
-  test('a location error scrolls into view', async ({
-    app,
-    checkScreen,
-    simulator,
-  }) => {
-    const settingsButton = getButton(app, 'Open settings');
-    await simulator.setPermission('location', 'blocked');
-    await openEditor(app);
-    await getSearch(app).fill('Blue Door');
-    await app.getByLabel('Note').fill('Bring a coat. '.repeat(12));
-    await app.getByTestId('meet-up-current-location').click();
-    await expect(settingsButton).toBeInViewport({ ratio: 1 });
-    await checkScreen('location-error');
-
-    await app.getByTestId('meet-up-save').click();
-    await getButton(app, 'Share my current location').click();
-    await expect(settingsButton).toBeInViewport({ ratio: 1 });
-  });
 });

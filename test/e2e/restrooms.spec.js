@@ -1,5 +1,5 @@
 import { expect, getButton, test } from './support';
-import { getOpenedUrls, openRestrooms } from './support/placeScreens';
+import { LONDON, getOpenedUrls, openRestrooms } from './support/placeScreens';
 
 test.beforeEach(({ openApp }) => openApp());
 
@@ -36,6 +36,17 @@ test('a failed source with no cache offers Retry', async ({
   await expect(app.getByText('No connection')).toBeVisible();
   await simulator.setFault('restroomSource', false);
   await app.getByRole('button', { name: 'Retry' }).click();
+  await expect(app.getByTestId('restroom-row')).toHaveCount(16);
+});
+
+test('granting location at the prompt lists the restrooms', async ({
+  app,
+  page,
+  simulator,
+}) => {
+  await simulator.setPermission('location', 'denied');
+  await openRestrooms(app);
+  await getButton(page, 'Allow').click();
   await expect(app.getByTestId('restroom-row')).toHaveCount(16);
 });
 
@@ -78,6 +89,9 @@ test('an old distance is marked in its row and its sheet until the fix arrives',
   await simulator.setFault('slowLocation', false);
   await expect(sheet).toContainText('610 m · 8 min walk');
   await expect(app.getByText('earlier')).toHaveCount(0);
+
+  await simulator.setLocation(LONDON);
+  await expect(sheet).toContainText(/1,8\d\d km/);
 });
 
 test('a failed search for another place shows no rows of the previous one', async ({

@@ -90,8 +90,10 @@ it.each([
 ])('reports %s and keeps the cache', async (failure, injectFailure) => {
   await app.dispatch(findRestrooms({ place: FAR_POINT }));
   await injectFailure();
-  const outcome = await app.dispatch(findRestrooms({ shouldPrompt: true }));
-  expect(outcome.failure).toBe(failure);
+  const lookupResult = await app.dispatch(
+    findRestrooms({ shouldPrompt: true }),
+  );
+  expect(lookupResult.failure).toBe(failure);
   expect(getCachedIds()).toEqual(['far']);
 });
 
@@ -100,12 +102,12 @@ it.each([
   [8001, { point: CENTER, failure: 'timeout' }, null],
 ])(
   'resolves a query that takes %i ms to %j',
-  async (delayMs, outcome, cache) => {
+  async (delayMs, lookupResult, cache) => {
     jest.useFakeTimers();
     source.behavior.delayMs = delayMs;
     const lookup = app.dispatch(findRestrooms());
     await jest.advanceTimersByTimeAsync(9000);
-    expect(await lookup).toEqual(outcome);
+    expect(await lookup).toEqual(lookupResult);
     expect(getCache()).toEqual(cache);
   },
 );

@@ -52,6 +52,9 @@ describe('reading a link', () => {
     ['geo:51.5,-0.25', null],
     ['GEO:51.5,-0.25,30;u=35', null],
     ['geo:51.5,-0.25?z=17', null],
+    ['geo:51.5,-0.25?q=100% Burger', '100% Burger'],
+    [`${GOOGLE}?q=51.5,-0.25 see you there`, null],
+    [`${GOOGLE}?q=51.5%2C-0.25 see you there`, null],
     ['geo:0,0?q=51.5,-0.25(Blue+Door)', 'Blue Door'],
     ['geo:0,0?q=51.5,-0.25(Blue Door)', 'Blue Door'],
     ['geo:0,0?q=51.5,-0.25(Tea%20%40%2033%20%28top%29)', 'Tea @ 33 (top)'],
@@ -112,6 +115,8 @@ describe('reading a link', () => {
 
   it.each([
     'geo:0,0?q=Blue+Door',
+    'geo:0,0?q=Blue Door',
+    `${APPLE}/?q=Blue+Door see you there`,
     `${GOOGLE}/place/Blue+Door/data=!4m2!3m1!1s0x48:0x1`,
     `${GOOGLE}/search/Blue+Door/@51.4,-0.3,11z`,
     `${GOOGLE}/dir/40.1,2.1/Blue+Door/@51.4,-0.3,11z`,
@@ -126,10 +131,10 @@ describe('reading a link', () => {
     ['https://goo.gl/maps/Xy12', /short link/],
     ['https://maps.apple/p/Xy12', /short link/],
     ['https://share.google/Xy12', /short link/],
-    [`${OSM}/way/123`, /This link has no coordinates/],
-    [`${GOOGLE}/place/?q=place_id:ChIJ12`, /This link has no coordinates/],
-    [`${GOOGLE}?q=Caf%C3`, /This link has no coordinates/],
-    ['https://cafe.example/menu?q=soup', /This link has no coordinates/],
+    [`${OSM}/way/123`, /find coordinates in this link/],
+    [`${GOOGLE}/place/?q=place_id:ChIJ12`, /find coordinates in this link/],
+    [`${GOOGLE}?q=Caf%C3`, /find coordinates in this link/],
+    ['https://cafe.example/menu?q=soup', /find coordinates in this link/],
     ['geo:91,0', /Latitude must be/],
   ])('explains why %s is no place', (text, pattern) => {
     expect(parsePlaceQuery(text)).toEqual({

@@ -81,7 +81,7 @@ describe('listPlaceOptions', () => {
 
   it.each([
     ['nearby', movePoint(5000), [MUSEUM, namedPlace]],
-    ['unknown', null, [MUSEUM, namedPlace]],
+    ['unknown', null, [namedPlace, MUSEUM]],
     ['in another city', movePoint(500000), [namedPlace, MUSEUM]],
   ])(
     'orders the typed name for an origin that is %s',

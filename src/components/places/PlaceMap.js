@@ -9,7 +9,7 @@ import PinPlot from './PinPlot';
 const MAX_WINDOW_HEIGHT_RATIO = 0.32;
 
 /** Renders the `MapView` service, or `PinPlot` without maps, with the attribution. */
-const PlaceMap = ({ label, height, ...mapProps }) => {
+const PlaceMap = ({ label, height, onTouchStart, ...mapProps }) => {
   const { MapView, appInfo } = useServices();
   const MapComponent = appInfo.hasMaps ? MapView : PinPlot;
   const styles = useStyles();
@@ -20,6 +20,7 @@ const PlaceMap = ({ label, height, ...mapProps }) => {
     <View
       role="group"
       aria-label={label}
+      onTouchStart={onTouchStart}
       style={[styles.frame, { height, maxHeight }]}
     >
       <MapComponent {...mapProps} />

@@ -12,6 +12,9 @@ const COORDINATES = new RegExp(
   'i',
 );
 
+const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
+const LEADING_HEMISPHERES = /^([NS]) ?(\d.*?)[,;]? ?([EW]) ?(\d.*)$/i;
+
 const parseDecimal = (text = '0') => Number(text.replace(',', '.'));
 
 function parseAngle([sign, degrees, minutes, seconds, hemisphere = '']) {
@@ -24,7 +27,11 @@ function parseAngle([sign, degrees, minutes, seconds, hemisphere = '']) {
 
 /** Reads "latitude, longitude" without a range check; null for other text. */
 export function parseCoordinates(text) {
-  const compactText = text.trim().replace(/\s+/g, ' ');
+  const compactText = text
+    .replace(FULL_WIDTH_CHARACTERS, characters => characters.normalize('NFKC'))
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(LEADING_HEMISPHERES, '$2$1 $4$3');
   // "60,17" is one number with a decimal comma, and "7 11" is a name.
   const match =
     !/^\D?\d+[, ]\d+$/.test(compactText) && COORDINATES.exec(compactText);

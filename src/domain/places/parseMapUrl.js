@@ -17,6 +17,8 @@ const OSM_CODE_DIGITS =
 // "51.5,-0.1 (Label)", or "Label@51.5,-0.1".
 const LABELLED_POINT = /^(?:loc:|(.*)@(?=[-\d.]+,))?([^(]+?) ?(?:\((.*)\))?$/;
 
+const UNENCODED_PERCENT = /%(?![\da-f]{2})/gi;
+
 const NAME_PARAMETERS = [
   'name',
   'q',
@@ -28,10 +30,12 @@ const NAME_PARAMETERS = [
 const POINT_PARAMETERS = ['coordinate', 'll', 'pin'];
 const VIEWPORT_PARAMETERS = ['center', 'viewpoint', 'sll'];
 
-/** Returns '' for a malformed escape, as in a truncated link. */
+/** Returns '' for an incomplete UTF-8 sequence, as in a truncated link. */
 function decodeText(text = '') {
   try {
-    return decodeURIComponent(text.replaceAll('+', ' ')).trim();
+    return decodeURIComponent(
+      text.replaceAll('+', ' ').replace(UNENCODED_PERCENT, '%25'),
+    ).trim();
   } catch {
     return '';
   }

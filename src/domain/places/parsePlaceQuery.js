@@ -16,6 +16,8 @@ const MAP_URL = new RegExp(
 const ANY_URL = /https?:\/\/\S*/gi;
 const SHORT_URL =
   /\b(?:goo\.gl|g\.co|g\.page|share\.google|maps\.apple|bit\.ly|tinyurl\.com)\//i;
+// A typed geo: URL, whose query can have unencoded spaces.
+const UNENCODED_GEO_URL = /^geo:\S+[?&]q=[^\s&,]+( [^\s&]+)+$/;
 const TRAILING_PUNCTUATION = /[.,;!?"”]+$/;
 
 // The place in the text of `formatMeetUpText`. A single-line input replaces the
@@ -25,8 +27,15 @@ const SHARED_PLACE_NAME = /Where: (.+?)\s*(?:\n|Who: |Note: |https?:\/\/)/;
 const LINK_ERRORS = {
   short:
     'This short link has no coordinates. Open it in a browser and copy the full link, or type the name of the place.',
-  other: 'This link has no coordinates. Type the name of the place instead.',
+  other:
+    'Couldn’t find coordinates in this link. Type the name of the place instead.',
 };
+
+function findMapUrls(text) {
+  const isUnencoded =
+    UNENCODED_GEO_URL.test(text) && !/%[\dA-F]{2}/i.test(text);
+  return (isUnencoded ? text.replaceAll(' ', '+') : text).match(MAP_URL) ?? [];
+}
 
 function createResult(place, kind) {
   const error = getCoordinateError(place);
@@ -56,7 +65,7 @@ function parseLinkedText(text, mapUrls) {
  * otherwise `{error}`. Text beside an unreadable link gives `error` and `name`.
  */
 export function parsePlaceQuery(text) {
-  const mapUrls = text.match(MAP_URL) ?? [];
+  const mapUrls = findMapUrls(text.trim());
   if (mapUrls.length > 0 || text.search(ANY_URL) !== -1) {
     return parseLinkedText(text, mapUrls);
   }

@@ -1,6 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
+import Button from '../../components/controls/Button';
 import IconButton from '../../components/controls/IconButton';
 import Screen from '../../components/layout/Screen';
 import MeetUpActions from './MeetUpActions';
@@ -39,6 +41,12 @@ const MeetUpDetailScreen = ({ route }) => {
       }
     >
       <MeetUpCard meetUp={meetUp} />
+      <Button
+        testID="meet-up-share"
+        icon={Share2}
+        label="Share"
+        onPress={detail.shareMeetUp}
+      />
       {detail.hasMap && (
         <MeetUpMap
           label={`Map of ${meetUp.placeName}`}

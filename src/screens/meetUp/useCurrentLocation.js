@@ -18,14 +18,14 @@ export default function useCurrentLocation(onPoint) {
   async function requestLocation() {
     const requestId = ++latestIdRef.current;
     setRequest({ ...IDLE, isLocating: true });
-    const { point, ...outcome } = await dispatch(
+    const { point, ...result } = await dispatch(
       locateUser({ shouldPrompt: true }),
     );
     if (requestId === latestIdRef.current) {
       if (point && navigation.isFocused()) {
         await onPoint(point);
       }
-      setRequest({ ...IDLE, ...outcome });
+      setRequest({ ...IDLE, ...result });
     }
   }
 

@@ -22,10 +22,16 @@ export default function usePlacePicker(draft, setDraft) {
   const { appInfo, restroomSource } = useServices();
   const { position, origin } = useMapOrigin();
   const [isOverview, setIsOverview] = useState(false);
+  // Set by a touch, so that a late fix does not move a map that is being panned.
+  const [touchedViewport, setTouchedViewport] = useState(null);
   const location = useCurrentLocation(selectPlace);
   const pin = hasCoordinates(draft) ? draft : null;
-  const showsOverview = isOverview && !origin;
-  const center = showsOverview ? restroomSource.area.center : origin;
+  const overview = {
+    center: restroomSource.area.center,
+    radiusM: OVERVIEW_RADIUS_M,
+  };
+  const viewport =
+    touchedViewport ?? (isOverview && !origin ? overview : { center: origin });
 
   async function movePin(point) {
     const landmarkName = await dispatch(findLandmarkName(point));
@@ -36,6 +42,7 @@ export default function usePlacePicker(draft, setDraft) {
   /** A place with no name only moves the pin. */
   async function selectPlace(place) {
     setIsOverview(false);
+    setTouchedViewport(null);
     if (place.name) {
       location.cancelRequest();
       setDraft(current => applyPlace(current, place));
@@ -53,12 +60,13 @@ export default function usePlacePicker(draft, setDraft) {
     origin,
     hasMaps: appInfo.hasMaps,
     mapProps: appInfo.hasMaps &&
-      (pin ?? center) && {
+      (pin ?? viewport.center) && {
+        ...viewport,
         pin,
-        center,
         position,
-        radiusM: showsOverview ? OVERVIEW_RADIUS_M : undefined,
         onPress: movePin,
+        onTouchStart: () =>
+          setTouchedViewport({ ...viewport, center: pin ?? viewport.center }),
       },
     location: {
       ...location,

@@ -6,9 +6,9 @@ import LoadingState from '../../components/feedback/LoadingState';
 import { getMapsSearchAction, getStatusContent } from './statusContent';
 
 /** Every state that has no rows. Each offers a search in the maps app. */
-const NoResults = ({ screen }) => {
-  const mapsSearchAction = getMapsSearchAction(screen);
-  if (screen.status === 'loading') {
+const NoResults = ({ viewModel }) => {
+  const mapsSearchAction = getMapsSearchAction(viewModel);
+  if (viewModel.status === 'loading') {
     return (
       <>
         <LoadingState label="Finding restrooms…" />
@@ -16,14 +16,14 @@ const NoResults = ({ screen }) => {
       </>
     );
   }
-  const { recoveryAction, canBrowse, ...content } = getStatusContent(screen);
+  const { recoveryAction, canBrowse, ...content } = getStatusContent(viewModel);
   const actions = [
     recoveryAction,
     { ...mapsSearchAction, variant: recoveryAction ? 'secondary' : 'primary' },
     canBrowse && {
       variant: 'link',
-      label: `Browse ${screen.area.name}`,
-      onPress: screen.browseArea,
+      label: `Browse ${viewModel.area.name}`,
+      onPress: viewModel.browseArea,
     },
   ]
     .filter(Boolean)

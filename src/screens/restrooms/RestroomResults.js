@@ -6,11 +6,11 @@ import RestroomRow from './RestroomRow';
 import ResultsBanner from './ResultsBanner';
 import { getMapsSearchAction } from './statusContent';
 
-const RestroomResults = ({ screen }) => {
-  const { results, openedRestroom, openSheet } = screen;
+const RestroomResults = ({ viewModel }) => {
+  const { results, openedRestroom, openSheet } = viewModel;
   return (
     <>
-      <ResultsBanner screen={screen} />
+      <ResultsBanner viewModel={viewModel} />
       <RestroomMap
         results={results}
         openedId={openedRestroom?.placeId}
@@ -26,7 +26,7 @@ const RestroomResults = ({ screen }) => {
           />
         ))}
       </RowGroup>
-      <Button variant="secondary" {...getMapsSearchAction(screen)} />
+      <Button variant="secondary" {...getMapsSearchAction(viewModel)} />
     </>
   );
 };

@@ -22,11 +22,12 @@ import createThemedStyles from '../../hooks/createThemedStyles';
 import useIs24Hour from '../../hooks/useIs24Hour';
 import RestroomIcon from './RestroomIcon';
 
-/** The distance follows `results`, which can change while the sheet is open. */
-const RestroomSheet = ({ restroom, results, onOpenMaps, onClose }) => {
+/** `distanceOrigin` is `{center, isStale}` or null, and can change while it is open. */
+const RestroomSheet = ({ restroom, distanceOrigin, onOpenMaps, onClose }) => {
   const styles = useStyles();
   const hoursText = formatOpeningHours(restroom.openingHours, useIs24Hour());
-  const distanceText = results && formatRestroomDistance(restroom, results);
+  const distanceText =
+    distanceOrigin && formatRestroomDistance(restroom, distanceOrigin);
   return (
     <Sheet
       title={formatRestroomName(restroom)}

@@ -9,42 +9,44 @@ import SearchOrigin from './SearchOrigin';
 import useRestrooms from './useRestrooms';
 
 const RestroomsScreen = () => {
-  const screen = useRestrooms();
-  const { place, results, openedRestroom } = screen;
+  const viewModel = useRestrooms();
+  const { place, results, openedRestroom } = viewModel;
   const Content = results ? RestroomResults : NoResults;
   return (
     <Screen
       isScrollable
-      scrollRef={screen.scrollRef}
+      scrollRef={viewModel.scrollRef}
       title="Restrooms"
-      subtitle={screen.subtitle}
+      subtitle={viewModel.subtitle}
       actions={
         results && (
           <RefreshButton
-            isLoading={screen.status === 'loading'}
-            onPress={screen.refreshResults}
+            isLoading={viewModel.status === 'loading'}
+            onPress={viewModel.refreshResults}
           />
         )
       }
     >
       <RestroomSearch
-        query={screen.query}
-        onChangeQuery={screen.setQuery}
-        onSelect={screen.selectPlace}
-        onSearchMaps={screen.searchMapsNear}
+        query={viewModel.query}
+        onChangeQuery={viewModel.setQuery}
+        onSelect={viewModel.selectPlace}
+        onSearchMaps={viewModel.searchMapsNear}
       />
-      {!screen.isSearching && (
+      {!viewModel.isSearching && (
         <>
-          {place && <SearchOrigin place={place} onClear={screen.clearPlace} />}
-          <Content screen={screen} />
+          {place && (
+            <SearchOrigin place={place} onClear={viewModel.clearPlace} />
+          )}
+          <Content viewModel={viewModel} />
         </>
       )}
       {openedRestroom && (
         <RestroomSheet
           restroom={openedRestroom}
-          results={results}
-          onOpenMaps={screen.openMaps}
-          onClose={screen.closeSheet}
+          distanceOrigin={viewModel.distanceOrigin}
+          onOpenMaps={viewModel.openMaps}
+          onClose={viewModel.closeSheet}
         />
       )}
     </Screen>

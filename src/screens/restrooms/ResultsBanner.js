@@ -3,15 +3,15 @@ import Banner from '../../components/feedback/Banner';
 import { getStatusContent } from './statusContent';
 
 /** Explains rows that follow a failure, or whose origin is outside the area. */
-const ResultsBanner = ({ screen }) => {
-  const content = getStatusContent(screen);
+const ResultsBanner = ({ viewModel }) => {
+  const content = getStatusContent(viewModel);
   if (!content) {
     return null;
   }
   const { icon, title, recoveryAction } = content;
-  const { landmarkName } = screen.results;
+  const { landmarkName } = viewModel.results;
   const originText =
-    landmarkName && !screen.place ? `, from near ${landmarkName}` : '';
+    landmarkName && !viewModel.place ? `, from near ${landmarkName}` : '';
   return recoveryAction ? (
     <Banner
       tone="warning"
@@ -23,7 +23,7 @@ const ResultsBanner = ({ screen }) => {
   ) : (
     <Banner
       icon={icon}
-      message={`Afterbell lists restrooms in ${screen.area.name} only. There may be closer ones.`}
+      message={`Afterbell lists restrooms in ${viewModel.area.name} only. There may be closer ones.`}
     />
   );
 };

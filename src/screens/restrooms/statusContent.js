@@ -8,25 +8,25 @@ import { RESTROOM_RADIUS_M } from '../../domain/places/findNearby';
 import { formatDistance } from '../../domain/places/formatDistance';
 
 /** The props of the `Button` that searches the maps app. */
-export const getMapsSearchAction = screen => ({
+export const getMapsSearchAction = viewModel => ({
   testID: 'restroom-maps-search',
   icon: ExternalLink,
   label: 'Search in your maps app',
-  onPress: screen.searchMaps,
+  onPress: viewModel.searchMaps,
 });
 
 /**
  * Returns `{icon, title, message, recoveryAction, canBrowse}` for the result of
  * `useRestrooms`, or undefined while its `status` is `loading` or `ready`.
  */
-export function getStatusContent(screen) {
-  const coverage = `Afterbell lists restrooms in ${screen.area.name}.`;
-  const retryAction = { label: 'Retry', onPress: screen.refreshResults };
+export function getStatusContent(viewModel) {
+  const coverage = `Afterbell lists restrooms in ${viewModel.area.name}.`;
+  const retryAction = { label: 'Retry', onPress: viewModel.refreshResults };
   const createPermissionContent = label => ({
     icon: LocateOff,
     title: 'Location is off',
     message: `Allow it to see what is near you, or search for a place. ${coverage}`,
-    recoveryAction: { label, onPress: screen.allowLocation },
+    recoveryAction: { label, onPress: viewModel.allowLocation },
     canBrowse: true,
   });
   return {
@@ -62,5 +62,5 @@ export function getStatusContent(screen) {
       title: `None listed within ${formatDistance(RESTROOM_RADIUS_M)}`,
       message: 'Your maps app may know of one.',
     },
-  }[screen.status];
+  }[viewModel.status];
 }

@@ -14,7 +14,7 @@ export default function useRestroomLookup(place) {
   const { appState } = useServices();
   const controllerRef = useRef(null);
   const [isLoading, setIsLoading] = useState(true);
-  const [outcome, setOutcome] = useState({});
+  const [lookupResult, setLookupResult] = useState({});
 
   const startLookup = useCallback(
     async options => {
@@ -27,7 +27,7 @@ export default function useRestroomLookup(place) {
         findRestrooms({ place, shouldPrompt, signal, ...options }),
       );
       if (!signal.aborted) {
-        setOutcome({ ...result, place });
+        setLookupResult({ ...result, place });
         setIsLoading(false);
       }
     },
@@ -47,7 +47,7 @@ export default function useRestroomLookup(place) {
     }, [appState, startLookup]),
   );
 
-  return outcome.place === place
-    ? { ...outcome, isLoading, startLookup }
+  return lookupResult.place === place
+    ? { ...lookupResult, isLoading, startLookup }
     : { place, isLoading: true, startLookup };
 }

@@ -48,6 +48,7 @@ export default function useRestrooms() {
     status,
     results,
     openedRestroom,
+    distanceOrigin: results ?? (searchOrigin && { center: searchOrigin }),
     subtitle: formatResultSummary({ status, results }, useNow(), useIs24Hour()),
     setQuery,
     selectPlace(selectedPlace) {

@@ -1,3 +1,6 @@
+import { expect } from '@playwright/test';
+
+export const ATENEUM = { lat: 60.170022, lon: 24.944068 };
 export const LONDON = { lat: 51.5136, lon: -0.1321 };
 
 export const openRestrooms = app => app.getByTestId('tab-restrooms').click();
@@ -20,4 +23,26 @@ export async function saveAndShare(app, simulator) {
   await app.getByTestId('meet-up-save').click();
   await app.getByTestId('meet-up-share').click();
   return (await simulator.getOutputs()).sharedMessages.at(-1);
+}
+
+export const getSearch = app => app.getByTestId('meet-up-place-search');
+
+export function readSharedPoint(text) {
+  const [, lat, lon] = text.match(/query=(.+)%2C(.+)$/).map(Number);
+  return { lat, lon };
+}
+
+/** Taps `offsetPx` east of the picker's centre, and waits for it to recentre. */
+export async function tapPicker(app, offsetPx) {
+  const picker = getPicker(app);
+  const { x, width, height } = await picker.boundingBox();
+  await picker.click({ position: { x: width / 2 + offsetPx, y: height / 2 } });
+  await expect
+    .poll(async () => {
+      const pin = await picker
+        .locator('.leaflet-marker-icon svg')
+        .boundingBox();
+      return Math.abs(pin.x + pin.width / 2 - x - width / 2);
+    })
+    .toBeLessThan(2);
 }
