@@ -139,6 +139,18 @@ describe('a collapsed row', () => {
     expect(describePreview(createTestRow(fields)).toggle).toBe('unlabelled');
   });
 
+  it.each([
+    [12, 2],
+    [30, 1],
+  ])('gives a mail body of %i words %i lines', (wordCount, lineLimit) => {
+    const text = `Lease\n${'word '.repeat(wordCount)}`;
+    const row = createTestRow({ category: 'email', text });
+    expect(createRowPreview(row, [], LINE_WIDTH_EM).texts).toMatchObject([
+      { lineLimit: 1 },
+      { lineLimit },
+    ]);
+  });
+
   it('shows search matches newest first, and counts those past the limit', () => {
     expect(describePreview(createChatRow(2, 0), 'text').texts).toEqual([
       'Text 1',

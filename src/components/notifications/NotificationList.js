@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useNow from '../../hooks/useNow';
-import ArrivalsButton from './ArrivalsButton';
 import CellContainer from './CellContainer';
+import DeferredRowsButton from './DeferredRowsButton';
 import ListCell from './ListCell';
 import NotificationRow from './NotificationRow';
 import RowMenu from './RowMenu';
@@ -84,7 +84,7 @@ const NotificationList = ({
         contentContainerStyle={styles.content}
       />
       {list.deferredRowCount > 0 && (
-        <ArrivalsButton
+        <DeferredRowsButton
           rowCount={list.deferredRowCount}
           onPress={scrollToTop}
         />

@@ -13,9 +13,10 @@ const SPRING = { mass: 0.5, energyThreshold: 1e-4 };
 const SwipeableRow = ({ row, actions, isRemoved, children }) => {
   const styles = useStyles();
   const swipeableRef = useRef(null);
-  // A swipe applies to the row as it was when the drag started. Most rows are
-  // never dragged, so the panels' icons also wait for this.
-  const [draggedRow, setDraggedRow] = useState(null);
+  // A swipe applies to the row as it was when the drag started.
+  const draggedRowRef = useRef(null);
+  // Most rows are never dragged, so the panels' icons mount on the first drag.
+  const [wasDragged, setWasDragged] = useState(false);
 
   // A deleted row stays open while it collapses, and the list then recycles it.
   useLayoutEffect(() => {
@@ -24,7 +25,14 @@ const SwipeableRow = ({ row, actions, isRemoved, children }) => {
     }
   }, [isRemoved, row.id]);
 
+  const startDrag = () => {
+    draggedRowRef.current = row;
+    setWasDragged(true);
+  };
+
   const applySwipe = direction => {
+    const draggedRow = draggedRowRef.current ?? row;
+    draggedRowRef.current = null;
     if (direction === SwipeDirection.LEFT) {
       actions.deleteRow(draggedRow);
     } else {
@@ -44,12 +52,12 @@ const SwipeableRow = ({ row, actions, isRemoved, children }) => {
       animationOptions={SPRING}
       overshootLeft={false}
       rightThreshold={SWIPE_ACTION_WIDTH}
-      onSwipeableOpenStartDrag={() => setDraggedRow(row)}
+      onSwipeableOpenStartDrag={startDrag}
       onSwipeableOpen={applySwipe}
       renderLeftActions={progress => (
         <SwipeAction
           progress={progress}
-          hasContent={draggedRow !== null}
+          hasContent={wasDragged}
           {...getReadToggle(row)}
           style={styles.readAction}
         />
@@ -57,7 +65,7 @@ const SwipeableRow = ({ row, actions, isRemoved, children }) => {
       renderRightActions={progress => (
         <SwipeAction
           progress={progress}
-          hasContent={draggedRow !== null}
+          hasContent={wasDragged}
           icon={Trash}
           label="Delete"
           style={styles.deleteAction}

@@ -15,6 +15,9 @@ const setEntry = (map, key, value) => new Map(map).set(key, value);
 /** Scrolls up to `row` if its top is above the viewport; returns whether it did. */
 function revealRow(flashList, row) {
   const index = flashList.props.data.findIndex(item => item.row?.id === row.id);
+  if (index === -1) {
+    return false;
+  }
   const offset = flashList.getFirstItemOffset() + flashList.getLayout(index).y;
   const isAbove = offset < flashList.getAbsoluteLastScrollOffset();
   if (isAbove) {
@@ -126,8 +129,8 @@ function createActions({ dispatch, listRef, updateState, isSearch }) {
 }
 
 /**
- * Returns the actions of a list from `useListState`. Each
- * applies to the records of the rows that it receives, which are the drawn ones.
+ * Returns the actions of a list from `useListState`. Each applies to the
+ * records of the rows that it receives, which are the drawn ones.
  */
 export default function useListActions(
   { listRef, updateState },

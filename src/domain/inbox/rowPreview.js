@@ -27,7 +27,7 @@ import { getNewRecords } from './rows';
 const MAX_MESSAGE_COUNT = 3;
 const MAX_MATCH_COUNT = 20;
 const LINE_LIMIT = 2;
-// More than `LINE_LIMIT` lines hold on a tablet. It bounds the cost of layout.
+// Bounds the cost of text layout. It exceeds `LINE_LIMIT` lines on a tablet.
 const MAX_TEXT_LENGTH = 400;
 // The width of a bold title relative to body text.
 const TITLE_WIDTH_FACTOR = 1.2;
@@ -57,15 +57,22 @@ const isSubTextShown = ({ subText, category, isMessage }, words) =>
   Boolean(subText) &&
   ((category !== 'email' && !isMessage) || getExcerpt(subText, words) !== null);
 
-function createRecordTexts(record, row, words, isSubjectOnly) {
+/** Below a subject, `body` gets a second line only if that completes it. */
+const getBodyLineLimit = (subject, body, lineWidthEm) =>
+  subject &&
+  estimateLineCount(body.slice(0, MAX_TEXT_LENGTH), lineWidthEm) > LINE_LIMIT
+    ? 1
+    : LINE_LIMIT;
+
+function createRecordTexts(record, row, { words, lineWidthEm, isSubjectOnly }) {
   const prefix = getRecordPrefix(record, row);
   const { subject, body } = splitSubject(record);
   const hasBody = (body || prefix) && !(subject && isSubjectOnly);
+  const bodyLineLimit = getBodyLineLimit(subject, body, lineWidthEm);
   const isDated = words.length > 0;
   return [
     subject && createText('subject', subject, 1, words),
-    hasBody &&
-      createText('body', body, subject ? 1 : LINE_LIMIT, words, prefix),
+    hasBody && createText('body', body, bodyLineLimit, words, prefix),
     isSubTextShown(record, words) &&
       createText('subText', record.subText, 1, words),
   ]
@@ -132,12 +139,11 @@ export function createRowPreview(row, words, lineWidthEm) {
     words,
   );
   const texts = records.flatMap((record, index) =>
-    createRecordTexts(
-      record,
-      row,
+    createRecordTexts(record, row, {
       words,
-      !isSearch && index < records.length - 1,
-    ),
+      lineWidthEm,
+      isSubjectOnly: !isSearch && index < records.length - 1,
+    }),
   );
   const hasHiddenText = () =>
     records.some(record => record.subText && !isSubTextShown(record, words)) ||

@@ -6,7 +6,7 @@ import Button from '../controls/Button';
 import FadeInView from '../layout/FadeInView';
 
 /** Floats over a list in which `rowCount` rows have deferred records. */
-const ArrivalsButton = ({ rowCount, onPress }) => {
+const DeferredRowsButton = ({ rowCount, onPress }) => {
   const styles = useStyles();
   return (
     <FadeInView distance={-12} aria-live="polite" style={styles.container}>
@@ -25,4 +25,4 @@ const useStyles = createThemedStyles(({ radius, shadow, spacing }) => ({
   button: { borderRadius: radius.pill, boxShadow: shadow },
 }));
 
-export default memo(ArrivalsButton);
+export default memo(DeferredRowsButton);
