@@ -9,13 +9,14 @@ const SCREENSHOTS = [
   {
     name: 'home',
     colorScheme: 'dark',
-    testIds: ['open-schedules', 'schedule-switch-work', 'back'],
+    testIds: ['open-schedules', 'schedule-switch-work'],
+    goesBack: true,
   },
   { name: 'inbox', colorScheme: 'light', testIds: ['tab-inbox'] },
   {
     name: 'caught-up',
     colorScheme: 'dark',
-    testIds: ['tab-inbox', 'mark-all-read'],
+    testIds: ['tab-inbox', 'inbox-mark-all-read'],
   },
   {
     name: 'reports',
@@ -41,7 +42,7 @@ const SCREENSHOTS = [
 ];
 
 await runWithPreview(async openApp => {
-  for (const { name, colorScheme, testIds } of SCREENSHOTS) {
+  for (const { name, colorScheme, testIds, goesBack } of SCREENSHOTS) {
     const page = await openApp('demo', {
       time: TIME,
       timezoneId: 'UTC',
@@ -50,6 +51,9 @@ await runWithPreview(async openApp => {
     });
     for (const testId of testIds) {
       await page.getByTestId(testId).first().click();
+    }
+    if (goesBack) {
+      await page.getByRole('button', { name: 'Back' }).click();
     }
     await page.waitForTimeout(TRANSITION_MS);
     await page
