@@ -28,6 +28,8 @@ export const INITIAL_ALLOWLIST = {
 
 // An unnamed group has its members as its title, and may lack the group flag.
 const MEMBER_SEPARATOR = /[,&、،]/;
+const SENDER_PREFIX = /^([^:\n]{1,60}): /;
+const SENDER_SUFFIX = /: ([^:]+)$/;
 
 function isTitleListed(post, isGroup, people) {
   const { title } = post;
@@ -45,10 +47,37 @@ function isTitleListed(post, isGroup, people) {
   );
 }
 
+/** Returns the sender in "Name: text" or "Group: Name", or undefined. */
+function findGroupSender({
+  isGroupConversation,
+  isMessage,
+  messages,
+  text,
+  title,
+  conversationTitle,
+}) {
+  const hasGroupTitle =
+    isMessage &&
+    messages.length === 0 &&
+    title?.startsWith(conversationTitle ?? '') &&
+    (isGroupConversation || MEMBER_SEPARATOR.test(title));
+  return hasGroupTitle
+    ? (title.match(SENDER_SUFFIX) ?? text?.match(SENDER_PREFIX))?.[1]
+    : undefined;
+}
+
 /** Whether one of `people` sent `post` or one of its `entries`. */
 export function hasListedPerson({ post, entries, isGroup }, people) {
   if (people.length === 0) {
     return false;
+  }
+  const groupSender = findGroupSender(post);
+  if (groupSender) {
+    // A title such as "Lind, Tomas" is one person, not a list of members.
+    return (
+      containsListedName(groupSender, people) ||
+      equalsListedName(post.title, people)
+    );
   }
   const senderNames = new Set(entries.map(entry => entry.senderName));
   return (

@@ -5,7 +5,7 @@ import { foldQuery } from './textSearch';
 const MAX_ITEM_COUNT = 200;
 const MAX_ITEM_LENGTH = 60;
 
-const PERSON_SEPARATOR = /[,;\n，、،]/;
+const PERSON_SEPARATOR = /[,;\n，、،]| and | & /i;
 // A comma between digits belongs to a number, as in "1,000".
 const WORD_SEPARATOR = /(?<!\d),|,(?!\d)|[;\n，、،]/;
 const QUOTED_TEXT = /^["'“„‘«](.*)["'”“’»]$/;

@@ -7,8 +7,11 @@ import {
   normalizeName,
   removeMessageCount,
 } from './senders';
-import { foldQuery, foldText } from './textSearch';
+import { foldQuery } from './textSearch';
 import { containsPhrase } from './wordBoundaries';
+
+const NAME_PUNCTUATION = /[.\u2010-\u2015-]/g;
+const EMOJI = /[\u2190-\u2bff\u{1f000}-\u{1faff}]/gu;
 
 /**
  * @typedef {object} Person
@@ -28,8 +31,15 @@ export const getPersonLabel = person =>
 // Company directories write "Tomas Lind" as "Lind, Tomas".
 const formatSurnameFirst = name => name.replace(/^(.+) (\S+)$/, '$2, $1');
 
+// Apps differ in whether they keep the periods, hyphens and emoji of a name.
+const foldName = name => foldQuery(name.replace(NAME_PUNCTUATION, ' '));
+const foldWithoutEmoji = name => foldName(name.replace(EMOJI, ' '));
+
 const getFoldedNames = memoizeByReference(people => {
-  const names = people.flatMap(getNames).map(foldQuery).filter(Boolean);
+  const names = people
+    .flatMap(getNames)
+    .flatMap(name => [foldName(name), foldWithoutEmoji(name)])
+    .filter(Boolean);
   return Array.from(new Set([...names, ...names.map(formatSurnameFirst)]));
 });
 
@@ -37,10 +47,10 @@ export const isNumberListed = (digits, people) =>
   findContactsByNumber(digits, getContactIndex(people)) !== undefined;
 
 export const equalsListedName = (text, people) =>
-  getFoldedNames(people).includes(foldQuery(removeMessageCount(text)));
+  getFoldedNames(people).includes(foldName(removeMessageCount(text)));
 
 export function containsListedName(text, people) {
-  const foldedText = foldText(text);
+  const foldedText = foldName(text);
   return getFoldedNames(people).some(
     name => foldedText.includes(name) && containsPhrase(foldedText, name),
   );

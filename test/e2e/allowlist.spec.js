@@ -141,3 +141,16 @@ test('a double tap removes one word, and one Undo restores two removals', async 
   await getButton(app, 'Undo').click();
   await expect(getChips(app)).toHaveCount(3);
 });
+
+test('the picker finds and removes a person who is not a contact', async ({
+  app,
+}) => {
+  await app
+    .getByTestId('allowlist-person-input')
+    .pressSequentially('Leena and Omar\n');
+  await getButton(app, 'Pick from contacts').click();
+  await app.getByRole('searchbox').fill('leena');
+  await app.getByRole('checkbox', { name: 'Leena' }).click();
+  await getButton(app, 'Done').click();
+  await expect(getChips(app)).toHaveText([/Omar/]);
+});

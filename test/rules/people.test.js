@@ -10,6 +10,7 @@ import { startApp } from '../support/startApp';
 import { createPeople, postAndGetAction } from './support';
 
 const MIRA = { displayName: 'Mira', phoneNumbers: ['+44 7700 900109'] };
+const GROUP = { category: 'msg', isGroupConversation: true };
 
 const createText = sender => ({ messages: [createMessage('Hi', 0, sender)] });
 const getLabels = app => app.getState().allowlist.people.map(getPersonLabel);
@@ -17,6 +18,25 @@ const getLabels = app => app.getState().allowlist.people.map(getPersonLabel);
 it.each([
   ['Aino', createText({ senderName: 'Aino Korhonen' }), 'allowed'],
   ['Aino', createText({ senderName: 'Kaino' }), 'collected'],
+  ['Dr. O’Neil', createText({ senderName: "Dr O'Neil" }), 'allowed'],
+  ['Anna Maria', createText({ senderName: 'Anna-Maria' }), 'allowed'],
+  ['Ben ❤️', createText({ senderName: 'Ben' }), 'allowed'],
+  ['❤️', createText({ senderName: '❤️' }), 'allowed'],
+  ['❤️', createText({ senderName: 'Ben' }), 'collected'],
+  ['Mum', { ...GROUP, title: 'Gift for Mum', text: 'Ben: Hi' }, 'collected'],
+  ['Mum', { ...GROUP, title: 'Gift for Mum: Ben' }, 'collected'],
+  ['Mum', { ...GROUP, title: 'Family', text: 'Mum: Hi' }, 'allowed'],
+  [
+    'Mum',
+    { ...GROUP, conversationTitle: 'Family', title: 'Mum', text: 'Note: Hi' },
+    'allowed',
+  ],
+  ['Mum', { category: 'msg', title: 'Mum, Ben', text: 'Ben: Hi' }, 'collected'],
+  [
+    'Tomas Lind',
+    { category: 'msg', title: 'Lind, Tomas', text: 'Note: Hi' },
+    'allowed',
+  ],
   ['Aino Korhonen', createText({ senderName: 'Aino' }), 'collected'],
   [
     ' paivi  makela',
@@ -135,6 +155,7 @@ it('finds no person in a record that is neither a message nor an email', async (
 
 it.each([
   ['Sanna, Omar', ['Sanna', 'Omar']],
+  ['Sandra And Omar & Ben', ['Sandra', 'Omar', 'Ben']],
   ['"Sanna"; sanna,\nMIRA,', ['Sanna']],
   ['0401234567,0407654321', ['0401234567', '0407654321']],
 ])('parses the people %j', (input, names) => {

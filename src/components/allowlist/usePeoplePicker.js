@@ -19,18 +19,19 @@ export default function usePeoplePicker() {
   const [pinnedPeople, setPinnedPeople] = useState(people);
   const isSearching = query.trim() !== '';
 
-  const matches = useMemo(
-    () =>
-      isSearching
-        ? searchContacts(contacts, query)
-        : [
-            ...pinnedPeople,
-            ...searchContacts(contacts, '').filter(
-              contact => !isContactListed(contact, pinnedPeople),
-            ),
-          ],
-    [contacts, isSearching, pinnedPeople, query],
+  const matchingContacts = useMemo(
+    () => searchContacts(contacts, query),
+    [contacts, query],
   );
+  const matchingPeople = isSearching
+    ? searchContacts(pinnedPeople, query)
+    : pinnedPeople;
+  const matches = [
+    ...matchingPeople,
+    ...matchingContacts
+      .slice(0, maxRowCount)
+      .filter(contact => !isContactListed(contact, matchingPeople)),
+  ];
   const { items: typedPeople, error } = isSearching
     ? parsePeople(query, people)
     : {};
@@ -57,10 +58,11 @@ export default function usePeoplePicker() {
 
   return {
     query,
-    rows: matches
-      .slice(0, maxRowCount)
-      .map(person => ({ person, isChecked: isContactListed(person, people) })),
-    hasMoreRows: matches.length > maxRowCount,
+    rows: matches.map(person => ({
+      person,
+      isChecked: isContactListed(person, people),
+    })),
+    hasMoreRows: matchingContacts.length > maxRowCount,
     selectedCount: people.length,
     typedPeople,
     error: matches.length === 0 ? error : undefined,

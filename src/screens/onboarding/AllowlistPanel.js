@@ -25,9 +25,7 @@ const AllowlistPanel = pageProps => {
           icon={Users}
           title="People"
           subtitle={
-            people.length > 0
-              ? formatPeople(people)
-              : 'Choose whose messages get through'
+            people.length > 0 ? formatPeople(people) : 'Choose who gets through'
           }
           onPress={() => setIsPickerOpen(true)}
           testID="open-people-picker"
