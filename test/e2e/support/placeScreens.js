@@ -32,17 +32,31 @@ export function readSharedPoint(text) {
   return { lat, lon };
 }
 
-/** Taps `offsetPx` east of the picker's centre, and waits for it to recentre. */
+/** Taps `offsetPx` east of the picker's centre, and waits until the new pin is centred. */
 export async function tapPicker(app, offsetPx) {
   const picker = getPicker(app);
-  const { x, width, height } = await picker.boundingBox();
+  // A marker's transform changes when its point does, and not when the map pans.
+  const readPin = () =>
+    picker.evaluate(frame => {
+      const marker = frame.querySelector('.leaflet-marker-icon:has(svg)');
+      const getCenterX = element => {
+        const { x, width } = element.getBoundingClientRect();
+        return x + width / 2;
+      };
+      return {
+        transform: marker?.style.transform ?? 'none',
+        isCentered:
+          !frame.querySelector('.leaflet-pan-anim') &&
+          Math.abs(getCenterX(marker ?? frame) - getCenterX(frame)) < 2,
+      };
+    });
+
+  await expect.poll(readPin).toMatchObject({ isCentered: true });
+  const previousPin = await readPin();
+  const { width, height } = await picker.boundingBox();
   await picker.click({ position: { x: width / 2 + offsetPx, y: height / 2 } });
-  await expect
-    .poll(async () => {
-      const pin = await picker
-        .locator('.leaflet-marker-icon svg')
-        .boundingBox();
-      return Math.abs(pin.x + pin.width / 2 - x - width / 2);
-    })
-    .toBeLessThan(2);
+  await expect.poll(readPin).toEqual({
+    transform: expect.not.stringContaining(previousPin.transform),
+    isCentered: true,
+  });
 }
