@@ -109,3 +109,18 @@ test('the choices of the second panel apply to the first focus', async ({
     { key: 'approval' },
   ]);
 });
+
+test('a swipe shows the next panel, and Back the previous one', async ({
+  app,
+  page,
+}) => {
+  await app.getByText('Clear your status bar').hover();
+  await page.mouse.down();
+  await page.mouse.move(20, 200, { steps: 8 });
+  await page.mouse.up();
+  await expect(app.getByRole('heading')).toHaveText(
+    'What should still reach you?',
+  );
+  await getButton(app, 'Back').click();
+  await expect(app.getByRole('heading')).toHaveText('Clear your status bar');
+});

@@ -8,12 +8,11 @@ import ListRow from '../../components/layout/ListRow';
 import RowGroup from '../../components/layout/RowGroup';
 import OnboardingPanel from './OnboardingPanel';
 
-const AccessPanel = ({ isAccessRefused, onRetry, ...pageProps }) => (
+const AccessPanel = ({ isAccessRefused, onRetry }) => (
   <OnboardingPanel
     icon={Inbox}
     title="Read them when you choose"
     message="Afterbell needs notification access to move the rest into your inbox."
-    {...pageProps}
   >
     {isAccessRefused ? (
       <Banner

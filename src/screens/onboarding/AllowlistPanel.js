@@ -9,7 +9,7 @@ import AppText from '../../components/typography/AppText';
 import { formatPeople } from '../../domain/formatAllowlist';
 import OnboardingPanel from './OnboardingPanel';
 
-const AllowlistPanel = pageProps => {
+const AllowlistPanel = () => {
   const people = useSelector(state => state.allowlist.people);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
@@ -18,7 +18,6 @@ const AllowlistPanel = pageProps => {
       iconBackground="allowedFill"
       title="What should still reach you?"
       message="These stay in your status bar. You can change them in Rules."
-      {...pageProps}
     >
       <AllowlistRows>
         <ListRow

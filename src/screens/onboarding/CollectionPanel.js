@@ -10,12 +10,11 @@ import SampleNotification from './SampleNotification';
 const COLLECTED = { label: 'Collected', tone: 'info' };
 const ALLOWED = { label: 'Allowed', tone: 'success' };
 
-const CollectionPanel = pageProps => (
+const CollectionPanel = () => (
   <OnboardingPanel
     icon={BellOff}
     title="Clear your status bar"
     message="With focus on, Afterbell collects notifications as they arrive. What cannot wait still comes through."
-    {...pageProps}
   >
     <SampleNotification
       icon={Newspaper}

@@ -5,12 +5,17 @@ import Button from '../../components/controls/Button';
 import AppText from '../../components/typography/AppText';
 import Icon from '../../components/typography/Icon';
 import createThemedStyles from '../../hooks/createThemedStyles';
+import PreviousPageButton from './PreviousPageButton';
 
-const OnboardingHeader = ({ onSkip }) => {
+const OnboardingHeader = ({ onBack, onSkip }) => {
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <Icon icon={BellDot} color="link" size={24} />
+      {onBack ? (
+        <PreviousPageButton onPress={onBack} style={styles.backButton} />
+      ) : (
+        <Icon icon={BellDot} color="link" size={24} />
+      )}
       <AppText variant="heading" style={styles.name}>
         Afterbell
       </AppText>
@@ -28,6 +33,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingStart: spacing.lg,
     paddingEnd: spacing.xs,
   },
+  backButton: { marginHorizontal: -spacing.md },
   name: { flex: 1 },
 }));
 

@@ -9,50 +9,41 @@ import useTheme from '../../hooks/useTheme';
 // On a shorter screen the icon would push the content out of view.
 const MIN_ICON_SCREEN_HEIGHT = 700;
 
-/** One page of the pager. `iconBackground` is a colour of the theme. */
+/** `iconBackground` is a colour of the theme. */
 const OnboardingPanel = ({
   icon,
   iconBackground = 'primary',
   title,
   message,
-  width,
-  isCurrent,
   children,
 }) => {
   const { height } = useSafeAreaFrame();
   const backgroundColor = useTheme().colors[iconBackground];
   const styles = useStyles();
   return (
-    <View
-      aria-hidden={!isCurrent}
-      inert={!isCurrent}
-      style={[styles.panel, { width }]}
-    >
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {height >= MIN_ICON_SCREEN_HEIGHT && (
-          <Icon
-            icon={icon}
-            color="onPrimary"
-            size={32}
-            style={[styles.icon, { backgroundColor }]}
-          />
-        )}
-        <View style={styles.heading}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText variant="label" color="secondary" style={styles.message}>
-            {message}
-          </AppText>
-        </View>
-        {children}
-      </ScrollView>
-    </View>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      {height >= MIN_ICON_SCREEN_HEIGHT && (
+        <Icon
+          icon={icon}
+          color="onPrimary"
+          size={32}
+          style={[styles.icon, { backgroundColor }]}
+        />
+      )}
+      <View style={styles.heading}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText variant="label" color="secondary" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </ScrollView>
   );
 };
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  panel: { height: '100%' },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

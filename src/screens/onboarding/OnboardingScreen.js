@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Button from '../../components/controls/Button';
 import SaveWarning from '../../components/feedback/SaveWarning';
 import SnackbarAnchor from '../../components/feedback/SnackbarAnchor';
+import FadeInView from '../../components/layout/FadeInView';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import AccessPanel from './AccessPanel';
 import AllowlistPanel from './AllowlistPanel';
@@ -19,8 +19,8 @@ const OnboardingScreen = () => {
   const styles = useStyles();
   const { needsAccess, isAccessRefused, openSettings, completeOnboarding } =
     useOnboarding();
-  const { pageIndex, isMeasured, getPageProps, showNextPage, scrollViewProps } =
-    usePager();
+  const { pageIndex, panHandlers, showNextPage, showPreviousPage } =
+    usePager(PAGE_COUNT);
 
   const lastAction = needsAccess
     ? { label: 'Open notification access', onPress: openSettings }
@@ -32,19 +32,21 @@ const OnboardingScreen = () => {
 
   return (
     <SafeAreaView testID="onboarding" style={styles.screen}>
-      <OnboardingHeader onSkip={completeOnboarding} />
+      <OnboardingHeader
+        onBack={pageIndex > 0 ? showPreviousPage : undefined}
+        onSkip={completeOnboarding}
+      />
       <SaveWarning style={styles.warning} />
-      <ScrollView {...scrollViewProps}>
-        {isMeasured && <CollectionPanel {...getPageProps(0)} />}
-        {isMeasured && <AllowlistPanel {...getPageProps(1)} />}
-        {isMeasured && (
+      <FadeInView key={pageIndex} style={styles.page} {...panHandlers}>
+        {pageIndex === 0 && <CollectionPanel />}
+        {pageIndex === 1 && <AllowlistPanel />}
+        {pageIndex === 2 && (
           <AccessPanel
             isAccessRefused={isAccessRefused}
             onRetry={openSettings}
-            {...getPageProps(2)}
           />
         )}
-      </ScrollView>
+      </FadeInView>
       <SnackbarAnchor style={styles.footer}>
         <PageDots pageCount={PAGE_COUNT} pageIndex={pageIndex} />
         <Button {...action} />
@@ -55,6 +57,7 @@ const OnboardingScreen = () => {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   screen: { flex: 1 },
+  page: { flex: 1, userSelect: 'none' },
   warning: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   footer: { gap: spacing.lg, padding: spacing.lg },
 }));

@@ -1,31 +1,27 @@
-import { useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { PanResponder } from 'react-native';
 
-/** Tracks the page of a horizontal `ScrollView` that takes `scrollViewProps`. */
-export default function usePager() {
-  const ref = useRef(null);
-  const [pageWidth, setPageWidth] = useState(0);
+const MIN_SWIPE_DISTANCE = 32;
+
+/** Returns the current page, and the `panHandlers` that change it on a swipe. */
+export default function usePager(pageCount) {
   const [pageIndex, setPageIndex] = useState(0);
+  const controls = useMemo(() => {
+    const movePageIndex = offset =>
+      setPageIndex(index =>
+        Math.min(Math.max(index + offset, 0), pageCount - 1),
+      );
+    const { panHandlers } = PanResponder.create({
+      onMoveShouldSetPanResponder: (_, { dx, dy }) =>
+        Math.abs(dx) > Math.max(MIN_SWIPE_DISTANCE, 2 * Math.abs(dy)),
+      onPanResponderRelease: (_, { dx }) => movePageIndex(-Math.sign(dx)),
+    });
+    return {
+      panHandlers,
+      showNextPage: () => movePageIndex(1),
+      showPreviousPage: () => movePageIndex(-1),
+    };
+  }, [pageCount]);
 
-  return {
-    pageIndex,
-    isMeasured: pageWidth > 0,
-    getPageProps: index => ({
-      width: pageWidth,
-      isCurrent: index === pageIndex,
-    }),
-    showNextPage() {
-      setPageIndex(pageIndex + 1);
-      ref.current.scrollTo({ x: (pageIndex + 1) * pageWidth, animated: false });
-    },
-    scrollViewProps: {
-      ref,
-      horizontal: true,
-      pagingEnabled: true,
-      showsHorizontalScrollIndicator: false,
-      scrollEventThrottle: 16,
-      onLayout: ({ nativeEvent }) => setPageWidth(nativeEvent.layout.width),
-      onScroll: ({ nativeEvent }) =>
-        setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth)),
-    },
-  };
+  return { pageIndex, ...controls };
 }
