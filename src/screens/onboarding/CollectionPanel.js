@@ -18,28 +18,28 @@ const CollectionPanel = () => (
   >
     <SampleNotification
       icon={Newspaper}
-      color="orange"
+      color="primary"
       title="News"
       text="Evening briefing"
       status={COLLECTED}
     />
     <SampleNotification
       icon={MessageCircle}
-      color="green"
+      color="primary"
       title="Chat"
       text="See you at the gate"
       status={COLLECTED}
     />
     <SampleNotification
       icon={Calendar}
-      color="violet"
+      color="allowedFill"
       title="Calendar"
       text="Seminar in 10 min"
       status={ALLOWED}
     />
     <SampleNotification
       icon={Landmark}
-      color="primary"
+      color="allowedFill"
       title="Bank"
       text="Your sign-in code"
       status={ALLOWED}
