@@ -59,6 +59,10 @@ module.exports = {
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
     'import/no-extraneous-dependencies': 'error',
+    'import/order': [
+      'error',
+      { alphabetize: { order: 'asc', caseInsensitive: true } },
+    ],
     'import/no-restricted-paths': [
       'error',
       {

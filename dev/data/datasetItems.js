@@ -1,7 +1,7 @@
 import { isGroupTitle } from '../../src/domain/capture/classifyPost';
 import { createEntryIds } from '../../src/domain/capture/entryIds';
 import { hashValues } from '../../src/domain/hashValues';
-import { deriveRule } from '../../src/domain/rules';
+import { deriveRule } from '../../src/domain/rules/rules';
 import {
   classifySender,
   getContactIndex,

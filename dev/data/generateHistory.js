@@ -2,9 +2,9 @@ import { EVENT_RETENTION_DAYS } from '../../src/domain/retention';
 import { INITIAL_SETTINGS } from '../../src/domain/settings';
 import { DAILY_APPS, MINOR_APPS } from './apps';
 import { createRandom } from './createRandom';
-import { pickTimeOfDay } from './pickTimeOfDay';
 import { createDataset, createEvent, createRecord } from './datasetItems';
 import { generateContent, MESSAGING_APPS } from './generateContent';
+import { pickTimeOfDay } from './pickTimeOfDay';
 
 export const TYPICAL_SIZE = { recordCount: 3000, eventCount: 9000 };
 export const LARGE_SIZE = { recordCount: 30000, eventCount: 90000 };

@@ -1,5 +1,5 @@
-import { getEndAfter } from '../domain/focus';
-import { STOP_FOCUS_ACTION } from '../domain/focusNotifications';
+import { getEndAfter } from '../domain/focus/focus';
+import { STOP_FOCUS_ACTION } from '../domain/focus/focusNotifications';
 import { getNextLocalTime } from '../domain/localTime';
 import {
   focusChecked,

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../domain/durations';
-import { getModeEndTime, getNextChangeTime } from '../domain/focus';
+import { getModeEndTime, getNextChangeTime } from '../domain/focus/focus';
 import {
   buildEndNotification,
   buildIndicator,
@@ -7,7 +7,7 @@ import {
   END_NOTIFICATION_ID,
   INDICATOR_ID,
   STOP_FOCUS_ACTION,
-} from '../domain/focusNotifications';
+} from '../domain/focus/focusNotifications';
 import { getLocalTime } from '../domain/localTime';
 import { endNotificationChanged } from '../store/focusSlice';
 import {

@@ -1,4 +1,7 @@
-import { isSamePerson, resolveContactNames } from '../domain/allowlistPeople';
+import {
+  isSamePerson,
+  resolveContactNames,
+} from '../domain/rules/allowlistPeople';
 import {
   allowlistSwitchChanged,
   personAdded,
@@ -41,7 +44,7 @@ export const setAllowlistSwitch = (name, isEnabled) =>
     canCollectMore: !isEnabled,
   });
 
-/** @param {import('../domain/allowlistPeople').Person[]} people */
+/** @param {import('../domain/rules/allowlistPeople').Person[]} people */
 export const addPeople = people => (dispatch, getState) => {
   const { contacts } = getState().device;
   const actions = people.map(person =>

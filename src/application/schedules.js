@@ -1,10 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { MAX_SCHEDULE_COUNT } from '../domain/schedules';
+import { MAX_SCHEDULE_COUNT } from '../domain/focus/schedules';
 import {
   normalizeScheduleName,
   SCHEDULE_LIMIT_MESSAGE,
   validateSchedule,
-} from '../domain/validateSchedule';
+} from '../domain/focus/validateSchedule';
 import {
   scheduleDeleted,
   scheduleInserted,

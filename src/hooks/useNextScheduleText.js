@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { formatNextSchedule } from '../domain/focusText';
+import { formatNextSchedule } from '../domain/focus/focusText';
 import { selectHasAccess } from '../store/selectors/focus';
 import useEffectiveFocus from './useEffectiveFocus';
 import useIs24Hour from './useIs24Hour';

@@ -1,6 +1,9 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { INITIAL_ALLOWLIST } from '../domain/allowlist';
-import { mergePerson, resolveContactNames } from '../domain/allowlistPeople';
+import { INITIAL_ALLOWLIST } from '../domain/rules/allowlist';
+import {
+  mergePerson,
+  resolveContactNames,
+} from '../domain/rules/allowlistPeople';
 import { contactsLoaded } from './sharedActions';
 
 const slice = createSlice({

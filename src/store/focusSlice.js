@@ -5,9 +5,9 @@ import {
   changeSchedules,
   getEffectiveFocus,
   INITIAL_FOCUS,
-} from '../domain/focus';
-import { countCapture } from '../domain/focusCounts';
-import { updateSchedule } from '../domain/schedules';
+} from '../domain/focus/focus';
+import { countCapture } from '../domain/focus/focusCounts';
+import { updateSchedule } from '../domain/focus/schedules';
 import { postCaptured } from './sharedActions';
 
 // The domain caches by reference, so it must not receive an Immer draft.

@@ -1,5 +1,5 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { deriveRule } from '../domain/rules';
+import { deriveRule } from '../domain/rules/rules';
 import { postCaptured } from './sharedActions';
 
 /** Returns the index of the rule of `packageName`, or the next free index. */
@@ -10,7 +10,7 @@ function findRuleIndex(rules, packageName) {
 
 const slice = createSlice({
   name: 'rules',
-  /** @type {import('../domain/rules').Rule[]} */
+  /** @type {import('../domain/rules/rules').Rule[]} */
   initialState: [],
   reducers: {
     ruleChanged(rules, { payload: { app, mode, now } }) {

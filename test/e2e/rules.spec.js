@@ -48,7 +48,9 @@ test('Rules lists and searches the installed apps that have posted', async ({
   await simulator.postNotification({ text: 'Hello' });
   await expect(app.getByTestId('rule-row')).toHaveCount(2);
 
-  await app.getByRole('searchbox', { name: 'Search all apps' }).fill(' mail CAFE ');
+  await app
+    .getByRole('searchbox', { name: 'Search all apps' })
+    .fill(' mail CAFE ');
   await expect(app.getByTestId('rule-row')).toHaveText([
     /Café Mail1 this week/,
   ]);

@@ -1,3 +1,4 @@
+import { FLAG_GROUP_SUMMARY } from '../../dev/simulator/statusBar';
 import {
   createHistoryChat,
   createRestartingChat,
@@ -7,7 +8,6 @@ import {
   createRepostingApp,
   REPOST_INTERVAL_MS,
 } from '../../dev/sourceApps/repostingApp';
-import { FLAG_GROUP_SUMMARY } from '../../dev/simulator/statusBar';
 import { MINUTE_MS } from '../../src/domain/durations';
 
 // After a longer gap, a repost is a new notification.

@@ -7,8 +7,8 @@ import { DAY_MS } from '../../src/domain/durations';
 import { onboardingCompleted } from '../../src/store/settingsSlice';
 import { createPausableStorage } from '../support/createPausableStorage';
 import { recordWarnings } from '../support/recordWarnings';
-import { waitForMicrotasks } from '../support/waitForMicrotasks';
 import { flushPromises, startApp } from '../support/startApp';
+import { waitForMicrotasks } from '../support/waitForMicrotasks';
 
 recordWarnings();
 

@@ -1,6 +1,9 @@
 import { setFocusMode } from '../../src/application/focus';
 import { DAY_MS, HOUR_MS } from '../../src/domain/durations';
-import { getChangePercent, getReportRange } from '../../src/domain/reports';
+import {
+  getChangePercent,
+  getReportRange,
+} from '../../src/domain/reports/reports';
 import { selectReport } from '../../src/store/selectors/events';
 import { createEvent, createArray, createRule } from '../support/createItems';
 import { START_TIME, startApp } from '../support/startApp';

@@ -7,11 +7,11 @@ import {
 } from '../../src/application/rules';
 import { undoNotice } from '../../src/application/undo';
 import { DAY_MS } from '../../src/domain/durations';
-import { countRecordedDays } from '../../src/domain/reports';
+import { countRecordedDays } from '../../src/domain/reports/reports';
 import {
   findSuggestedApp,
   KIND_WINDOW_DAYS,
-} from '../../src/domain/suggestion';
+} from '../../src/domain/reports/suggestion';
 import { selectReport } from '../../src/store/selectors/events';
 import { START_TIME, startApp } from '../support/startApp';
 

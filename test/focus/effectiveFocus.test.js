@@ -9,8 +9,8 @@ import {
   getEndAfter,
   getNextChangeTime,
   INITIAL_FOCUS,
-} from '../../src/domain/focus';
-import { updateSchedule } from '../../src/domain/schedules';
+} from '../../src/domain/focus/focus';
+import { updateSchedule } from '../../src/domain/focus/schedules';
 import { focusSchema } from '../../src/store/persistence/schemas/focusSchema';
 import { createFocusModel } from './createFocusModel';
 import { createTimeZoneSetter, EVERY_DAY, parseTime } from './support';

@@ -1,4 +1,4 @@
-import { getEffectiveFocus, INITIAL_FOCUS } from '../../src/domain/focus';
+import { getEffectiveFocus, INITIAL_FOCUS } from '../../src/domain/focus/focus';
 import { focusSchema } from '../../src/store/persistence/schemas/focusSchema';
 import version1 from '../fixtures/storage/version1.json';
 

@@ -1,11 +1,11 @@
 import { setFocusDuration, setFocusMode } from '../../src/application/focus';
 import { addSchedule } from '../../src/application/schedules';
-import { formatNextSchedule } from '../../src/domain/focusText';
+import { formatNextSchedule } from '../../src/domain/focus/focusText';
 import {
   describeFocus,
   formatContactNames,
   formatFocusSummary,
-} from '../../src/domain/homeText';
+} from '../../src/domain/focus/homeText';
 import { createDraft, parseTime, startFocusApp } from './support';
 
 it.each([

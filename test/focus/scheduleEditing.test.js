@@ -6,7 +6,7 @@ import {
   setScheduleEnabled,
 } from '../../src/application/schedules';
 import { undoDeletions } from '../../src/application/undo';
-import { validateSchedule } from '../../src/domain/validateSchedule';
+import { validateSchedule } from '../../src/domain/focus/validateSchedule';
 import { createDraft, parseTime, startFocusApp } from './support';
 
 const getNames = app => app.getFocus().schedules.map(({ name }) => name);

@@ -146,7 +146,9 @@ it('displays a digest whose alarm is late before it replaces the trigger', async
 });
 
 it("stops focus from the indicator's action while the app is closed", async () => {
-  const { STOP_FOCUS_ACTION } = require('../../src/domain/focusNotifications');
+  const {
+    STOP_FOCUS_ACTION,
+  } = require('../../src/domain/focus/focusNotifications');
   loadEntry();
   await sendNotificationEvent('ACTION_PRESS', {
     pressAction: { id: STOP_FOCUS_ACTION.id },

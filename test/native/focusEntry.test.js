@@ -1,5 +1,5 @@
 import { createPayload } from '../../dev/simulator/createPayload';
-import { INITIAL_SCHEDULES } from '../../src/domain/schedules';
+import { INITIAL_SCHEDULES } from '../../src/domain/focus/schedules';
 import { parseTime } from '../focus/support';
 import {
   createStoredValues,

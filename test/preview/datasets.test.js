@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { createDemoHistory } from '../../dev/data/demo/createDemoHistory';
 import { generateHistory, TYPICAL_SIZE } from '../../dev/data/generateHistory';
-import { getPreviousRange } from '../../src/domain/reports';
+import { getPreviousRange } from '../../src/domain/reports/reports';
 import { getRetentionCutoff } from '../../src/domain/retention';
 
 const NOON = new Date(2027, 3, 7, 12).getTime();

@@ -6,8 +6,8 @@ import {
   setAllowlistSwitch,
   setRuleMode,
 } from '../../src/application/rules';
-import { searchApps } from '../../src/domain/appList';
 import { getAppId } from '../../src/domain/apps';
+import { searchApps } from '../../src/domain/rules/appList';
 import {
   selectAppsWithRules,
   selectCustomRuleCount,

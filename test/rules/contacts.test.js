@@ -1,4 +1,4 @@
-import { searchContacts } from '../../src/domain/searchContacts';
+import { searchContacts } from '../../src/domain/rules/searchContacts';
 import {
   classifySender,
   getContactIndex,

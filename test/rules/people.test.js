@@ -1,9 +1,9 @@
 import { addPeople, removePerson } from '../../src/application/rules';
-import { parsePeople } from '../../src/domain/allowlistInput';
+import { parsePeople } from '../../src/domain/rules/allowlistInput';
 import {
   getPersonLabel,
   getRecordPerson,
-} from '../../src/domain/allowlistPeople';
+} from '../../src/domain/rules/allowlistPeople';
 import { selectIsSenderAllowed } from '../../src/store/selectors/rules';
 import { createArray, createMessage } from '../support/createItems';
 import { startApp } from '../support/startApp';

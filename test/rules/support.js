@@ -1,4 +1,4 @@
-import { parsePeople } from '../../src/domain/allowlistInput';
+import { parsePeople } from '../../src/domain/rules/allowlistInput';
 
 export const MAIL = { packageName: 'example.mail', appLabel: 'Mail' };
 

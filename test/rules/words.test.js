@@ -1,4 +1,4 @@
-import { parseWords } from '../../src/domain/allowlistInput';
+import { parseWords } from '../../src/domain/rules/allowlistInput';
 import { createArray, createMessage } from '../support/createItems';
 import { startApp } from '../support/startApp';
 import { postAndGetAction } from './support';

@@ -3,8 +3,8 @@ import { isWeekend } from 'date-fns/isWeekend';
 import { HOUR_MS } from '../../../src/domain/durations';
 import { APPS, DAILY_APPS } from '../apps';
 import { createRandom } from '../createRandom';
-import { pickTimeOfDay } from '../pickTimeOfDay';
 import { createEvent } from '../datasetItems';
+import { pickTimeOfDay } from '../pickTimeOfDay';
 import { subtractDays } from './scriptBuilders';
 
 // The keys are rule modes and focus modes.

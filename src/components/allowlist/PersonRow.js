@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useDispatch } from 'react-redux';
 import { addPeople, removePerson } from '../../application/rules';
-import { getPersonLabel } from '../../domain/allowlistPeople';
+import { getPersonLabel } from '../../domain/rules/allowlistPeople';
 import ListRow from '../layout/ListRow';
 import Avatar from '../notifications/Avatar';
 import CheckIndicator from './CheckIndicator';

@@ -2,9 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { dispatchAndLogFailure } from '../../application/logFailure';
 import { addPeople, requestContactsIfDenied } from '../../application/rules';
-import { parsePeople } from '../../domain/allowlistInput';
-import { isContactListed } from '../../domain/allowlistPeople';
-import { searchContacts } from '../../domain/searchContacts';
+import { parsePeople } from '../../domain/rules/allowlistInput';
+import { isContactListed } from '../../domain/rules/allowlistPeople';
+import { searchContacts } from '../../domain/rules/searchContacts';
 
 // A sheet's content is not virtualized.
 const PAGE_ROW_COUNT = 40;

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { ACTIONS } from '../../domain/reports';
+import { ACTIONS } from '../../domain/reports/reports';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 /** A bar of `app.count` on a scale up to `maxCount`, split by action. */

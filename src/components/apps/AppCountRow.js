@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatAppLabel } from '../../domain/apps';
 import { formatNumber } from '../../domain/formatCount';
-import { formatAppCounts } from '../../domain/formatReport';
+import { formatAppCounts } from '../../domain/reports/formatReport';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import Touchable from '../controls/Touchable';
 import AppText from '../typography/AppText';

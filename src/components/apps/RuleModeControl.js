@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { setRuleMode } from '../../application/rules';
 import { formatAppLabel, getAppId } from '../../domain/apps';
-import { RULE_MODE_LABELS, RULE_MODES } from '../../domain/rules';
+import { RULE_MODE_LABELS, RULE_MODES } from '../../domain/rules/rules';
 import { selectRuleMode } from '../../store/selectors/rules';
 import SegmentedControl from '../controls/SegmentedControl';
 

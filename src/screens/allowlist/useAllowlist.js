@@ -6,8 +6,8 @@ import {
   removePerson,
   removeWord,
 } from '../../application/rules';
-import { parsePeople, parseWords } from '../../domain/allowlistInput';
-import { getPersonLabel } from '../../domain/allowlistPeople';
+import { parsePeople, parseWords } from '../../domain/rules/allowlistInput';
+import { getPersonLabel } from '../../domain/rules/allowlistPeople';
 import { deletionAnnounced } from '../../store/snackbarSlice';
 
 export default function useAllowlist() {

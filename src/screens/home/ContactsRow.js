@@ -5,7 +5,10 @@ import Touchable from '../../components/controls/Touchable';
 import Avatar from '../../components/notifications/Avatar';
 import AppText from '../../components/typography/AppText';
 import Icon from '../../components/typography/Icon';
-import { countNamedContacts, formatContactNames } from '../../domain/homeText';
+import {
+  countNamedContacts,
+  formatContactNames,
+} from '../../domain/focus/homeText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const ContactsRow = ({ names, isInGroups, onPress }) => {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import Animated from 'react-native-reanimated';
 import AppText from '../../components/typography/AppText';
-import { formatBackfillNotice } from '../../domain/homeText';
+import { formatBackfillNotice } from '../../domain/focus/homeText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useTheme from '../../hooks/useTheme';
 import EndTimeChips from './EndTimeChips';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Touchable from '../../components/controls/Touchable';
 import AppText from '../../components/typography/AppText';
 import Icon from '../../components/typography/Icon';
-import { FOCUS_MODE_LABELS } from '../../domain/focusText';
+import { FOCUS_MODE_LABELS } from '../../domain/focus/focusText';
 import { FOCUS_MODE_OPTIONS } from './focusModes';
 
 // Above this scale, "Collect" is wider than a third of the toggle.

@@ -6,11 +6,11 @@ import { memo } from 'react';
 import Card from '../../components/layout/Card';
 import DetailLine from '../../components/places/DetailLine';
 import AppText from '../../components/typography/AppText';
+import { formatClockTime } from '../../domain/formatTime';
 import {
   formatRelativeDay,
   formatStartDate,
 } from '../../domain/meetUp/formatMeetUp';
-import { formatClockTime } from '../../domain/formatTime';
 import { getMeetUpStatus } from '../../domain/meetUp/groupMeetUps';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useIs24Hour from '../../hooks/useIs24Hour';

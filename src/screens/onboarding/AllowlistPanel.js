@@ -6,7 +6,7 @@ import AllowlistRows from '../../components/allowlist/AllowlistRows';
 import PeoplePicker from '../../components/allowlist/PeoplePicker';
 import ListRow from '../../components/layout/ListRow';
 import AppText from '../../components/typography/AppText';
-import { formatPeople } from '../../domain/formatAllowlist';
+import { formatPeople } from '../../domain/rules/formatAllowlist';
 import OnboardingPanel from './OnboardingPanel';
 
 const AllowlistPanel = () => {

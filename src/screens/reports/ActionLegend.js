@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/typography/AppText';
 import { formatNumber } from '../../domain/formatCount';
-import { ACTIONS } from '../../domain/reports';
+import { ACTIONS } from '../../domain/reports/reports';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 /** `counts` has one count per action. */

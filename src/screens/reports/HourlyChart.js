@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import CardHeader from '../../components/layout/CardHeader';
 import AppText from '../../components/typography/AppText';
 import { formatNumber } from '../../domain/formatCount';
-import { formatHourCounts, formatHourRange } from '../../domain/formatReport';
+import {
+  formatHourCounts,
+  formatHourRange,
+} from '../../domain/reports/formatReport';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useIs24Hour from '../../hooks/useIs24Hour';
 import HourAxis from './HourAxis';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Pill from '../../components/feedback/Pill';
 import AppText from '../../components/typography/AppText';
 import { formatNumber } from '../../domain/formatCount';
-import { formatChange } from '../../domain/formatReport';
-import { getChangePercent } from '../../domain/reports';
+import { formatChange } from '../../domain/reports/formatReport';
+import { getChangePercent } from '../../domain/reports/reports';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const TONES_BY_SIGN = { [-1]: 'success', 0: 'neutral', 1: 'warning' };

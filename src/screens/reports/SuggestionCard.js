@@ -7,7 +7,7 @@ import AppText from '../../components/typography/AppText';
 import Icon from '../../components/typography/Icon';
 import { formatAppLabel } from '../../domain/apps';
 import { formatNumber } from '../../domain/formatCount';
-import { formatPeriod } from '../../domain/formatReport';
+import { formatPeriod } from '../../domain/reports/formatReport';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 /** Suggests collecting `app`, or confirms it once its rule is Collect. */

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import AppCountRow from '../../components/apps/AppCountRow';
 import Card from '../../components/layout/Card';
-import { RULE_MODE_LABELS } from '../../domain/rules';
+import { RULE_MODE_LABELS } from '../../domain/rules/rules';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const TOP_APP_COUNT = 10;

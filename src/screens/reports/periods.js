@@ -1,4 +1,4 @@
-import { formatPeriod } from '../../domain/formatReport';
+import { formatPeriod } from '../../domain/reports/formatReport';
 
 const createPeriod = dayCount => ({
   value: dayCount,

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { acceptSuggestion } from '../../application/acceptSuggestion';
-import { countRecordedDays } from '../../domain/reports';
-import { findSuggestedApp, KIND_WINDOW_DAYS } from '../../domain/suggestion';
+import { countRecordedDays } from '../../domain/reports/reports';
+import {
+  findSuggestedApp,
+  KIND_WINDOW_DAYS,
+} from '../../domain/reports/suggestion';
 import useNow from '../../hooks/useNow';
 import useReport from '../../hooks/useReport';
 import { PERIODS } from './periods';

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import CardSlice from '../../components/layout/CardSlice';
 import ListRow from '../../components/layout/ListRow';
-import { formatAllowlist } from '../../domain/formatAllowlist';
+import { formatAllowlist } from '../../domain/rules/formatAllowlist';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
 const AllowlistLink = () => {

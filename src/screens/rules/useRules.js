@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { searchApps, sortAppsByCount } from '../../domain/appList';
+import { searchApps, sortAppsByCount } from '../../domain/rules/appList';
 import useNow from '../../hooks/useNow';
 import useReport from '../../hooks/useReport';
 import { selectAppsWithRules } from '../../store/selectors/rules';

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { editSchedule } from '../../application/schedules';
 import FieldError from '../../components/forms/FieldError';
 import Card from '../../components/layout/Card';
-import { validateSchedule } from '../../domain/validateSchedule';
+import { validateSchedule } from '../../domain/focus/validateSchedule';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import DayPicker from './DayPicker';
 import ScheduleHeader from './ScheduleHeader';

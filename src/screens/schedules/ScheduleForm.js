@@ -6,8 +6,8 @@ import TextField from '../../components/forms/TextField';
 import TimeOfDayField from '../../components/forms/TimeOfDayField';
 import Card from '../../components/layout/Card';
 import Subtitle from '../../components/typography/Subtitle';
-import { formatScheduleLength } from '../../domain/focusText';
-import { isOvernight } from '../../domain/schedules';
+import { formatScheduleLength } from '../../domain/focus/focusText';
+import { isOvernight } from '../../domain/focus/schedules';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import DayPicker from './DayPicker';
 

@@ -8,7 +8,7 @@ import { setScheduleEnabled } from '../../application/schedules';
 import SwitchIndicator from '../../components/controls/SwitchIndicator';
 import Touchable from '../../components/controls/Touchable';
 import ListRow from '../../components/layout/ListRow';
-import { formatScheduleTimes } from '../../domain/focusText';
+import { formatScheduleTimes } from '../../domain/focus/focusText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useIs24Hour from '../../hooks/useIs24Hour';
 

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
 import AppText from '../../components/typography/AppText';
-import { MAX_SCHEDULE_COUNT } from '../../domain/schedules';
-import { SCHEDULE_LIMIT_MESSAGE } from '../../domain/validateSchedule';
+import { MAX_SCHEDULE_COUNT } from '../../domain/focus/schedules';
+import { SCHEDULE_LIMIT_MESSAGE } from '../../domain/focus/validateSchedule';
 import { selectSchedules } from '../../store/selectors/focus';
 import ScheduleCard from './ScheduleCard';
 

@@ -7,7 +7,7 @@ import {
   deleteSchedule,
   editSchedule,
 } from '../../application/schedules';
-import { validateSchedule } from '../../domain/validateSchedule';
+import { validateSchedule } from '../../domain/focus/validateSchedule';
 import { selectSchedules } from '../../store/selectors/focus';
 
 const NEW_DRAFT = {

@@ -1,4 +1,4 @@
-import { decideAction } from '../../domain/decideAction';
+import { decideAction } from '../../domain/rules/decideAction';
 import { selectEffectiveFocus } from './focus';
 import { selectRuleMode } from './rules';
 

@@ -1,9 +1,9 @@
-import { createTally, updateTally } from '../../domain/eventTally';
+import { createTally, updateTally } from '../../domain/reports/eventTally';
 import {
   buildReport,
   getPreviousRange,
   getReportRange,
-} from '../../domain/reports';
+} from '../../domain/reports/reports';
 import { createRangeIndex, getOldestTime } from './createRangeIndex';
 import { selectAppLabel, selectRuleMode } from './rules';
 

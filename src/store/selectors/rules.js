@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getRecordPerson, isPersonAllowed } from '../../domain/allowlistPeople';
 import { memoizeByReference } from '../../domain/memoizeByReference';
-import { getRuleMode } from '../../domain/rules';
+import {
+  getRecordPerson,
+  isPersonAllowed,
+} from '../../domain/rules/allowlistPeople';
+import { getRuleMode } from '../../domain/rules/rules';
 
 const getRulesByPackage = memoizeByReference(
   rules => new Map(rules.map(rule => [rule.packageName, rule])),

@@ -1,5 +1,5 @@
-import { INITIAL_ALLOWLIST } from '../../../domain/allowlist';
-import { RULE_MODES } from '../../../domain/rules';
+import { INITIAL_ALLOWLIST } from '../../../domain/rules/allowlist';
+import { RULE_MODES } from '../../../domain/rules/rules';
 import { isListOf, isString } from './validators';
 
 const isRule = rule =>

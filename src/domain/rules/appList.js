@@ -1,5 +1,5 @@
-import { formatAppLabel, getAppId } from './apps';
-import { buildSearchableText, parseQuery } from './textSearch';
+import { formatAppLabel, getAppId } from '../apps';
+import { buildSearchableText, parseQuery } from '../textSearch';
 
 /**
  * Sorts `apps` by the count of their package in `reportApps`, highest first.

@@ -1,14 +1,14 @@
-import { extractDigits } from './digits';
-import { memoizeByReference } from './memoizeByReference';
+import { extractDigits } from '../digits';
+import { memoizeByReference } from '../memoizeByReference';
 import {
   findContactsByNumber,
   getContactIndex,
   isPhoneNumber,
   normalizeName,
   removeMessageCount,
-} from './senders';
-import { foldQuery } from './textSearch';
-import { containsPhrase } from './wordBoundaries';
+} from '../senders';
+import { foldQuery } from '../textSearch';
+import { containsPhrase } from '../wordBoundaries';
 
 const NAME_PUNCTUATION = /[.\u2010-\u2015-]/g;
 const EMOJI = /[\u2190-\u2bff\u{1f000}-\u{1faff}]/gu;
@@ -129,7 +129,7 @@ export function resolveContactNames(person, contacts) {
 /**
  * Returns the sender of a message or an email, or null if `record` has none.
  *
- * @param {import('./types').NotificationRecord} record
+ * @param {import('../types').NotificationRecord} record
  * @returns {?Person}
  */
 export function getRecordPerson({ category, senderName, senderNumber, title }) {

@@ -3,7 +3,7 @@
  * was hidden and is now collected no longer counts, as in Reports.
  *
  * @param {import('./focus').Focus} focus
- * @param {import('./types').CaptureChanges & {isBackfill: boolean}} changes
+ * @param {import('../types').CaptureChanges & {isBackfill: boolean}} changes
  */
 export function countCapture(focus, changes) {
   const { action, records, newEvents, eventChanges, isBackfill } = changes;

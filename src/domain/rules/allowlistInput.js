@@ -1,6 +1,6 @@
+import { isPhoneNumber, normalizeName } from '../senders';
+import { foldQuery } from '../textSearch';
 import { isSamePerson } from './allowlistPeople';
-import { isPhoneNumber, normalizeName } from './senders';
-import { foldQuery } from './textSearch';
 
 const MAX_ITEM_COUNT = 200;
 const MAX_ITEM_LENGTH = 60;

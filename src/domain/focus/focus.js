@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './durations';
+import { MINUTE_MS } from '../durations';
 import {
   findNextPeriod,
   findPeriodAt,

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { getAppId } from './apps';
-import { DAY_MS, HOUR_MS } from './durations';
+import { getAppId } from '../apps';
+import { DAY_MS, HOUR_MS } from '../durations';
 
 export const HOURS_PER_DAY = 24;
 

@@ -1,6 +1,6 @@
+import { formatCount } from '../formatCount';
+import { formatList } from '../formatList';
 import { getPersonLabel } from './allowlistPeople';
-import { formatCount } from './formatCount';
-import { formatList } from './formatList';
 
 const MAX_NAME_COUNT = 3;
 

@@ -1,6 +1,6 @@
+import { formatCount, formatNumber } from '../formatCount';
+import { formatTimeOfDay } from '../formatTime';
 import { HOURS_PER_DAY } from './eventTally';
-import { formatCount, formatNumber } from './formatCount';
-import { formatTimeOfDay } from './formatTime';
 import { ACTIONS } from './reports';
 
 /** Returns "15 notifications: 12 collected, 3 allowed" for an app of a report. */

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
-import { DAY_MS, DAYS_PER_WEEK, MINUTES_PER_DAY } from './durations';
-import { getDayNumber, getLocalTime } from './localTime';
-import { memoizeByReference } from './memoizeByReference';
+import { DAY_MS, DAYS_PER_WEEK, MINUTES_PER_DAY } from '../durations';
+import { getDayNumber, getLocalTime } from '../localTime';
+import { memoizeByReference } from '../memoizeByReference';
 
 /**
  * @typedef {object} Schedule

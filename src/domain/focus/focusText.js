@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
-import { DAY_MS, MINUTES_PER_HOUR } from './durations';
-import { formatList } from './formatList';
+import { DAY_MS, MINUTES_PER_HOUR } from '../durations';
+import { formatList } from '../formatList';
 import {
   formatClockTime,
   formatMinutes,
   formatTimeOfDay,
   formatUpcomingTime,
-} from './formatTime';
+} from '../formatTime';
 import { findNextPeriod, getMinuteCount, isOvernight } from './schedules';
 
 export const FOCUS_MODE_LABELS = {

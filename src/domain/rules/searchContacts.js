@@ -1,12 +1,12 @@
-import { extractDigits } from './digits';
-import { memoizeByReference } from './memoizeByReference';
+import { extractDigits } from '../digits';
+import { memoizeByReference } from '../memoizeByReference';
 import {
   findContactsByNumber,
   getContactIndex,
   isPhoneNumber,
   normalizeName,
-} from './senders';
-import { buildSearchableText, parseQuery } from './textSearch';
+} from '../senders';
+import { buildSearchableText, parseQuery } from '../textSearch';
 
 // Each account on the phone can have its own copy of a contact.
 const mergeContactsByName = memoizeByReference(contacts => {

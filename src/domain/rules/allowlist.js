@@ -1,12 +1,12 @@
+import { memoizeByReference } from '../memoizeByReference';
+import { parseSender } from '../senders';
+import { foldQuery, foldText } from '../textSearch';
+import { containsPhrase } from '../wordBoundaries';
 import {
   containsListedName,
   equalsListedName,
   isNumberListed,
 } from './allowlistPeople';
-import { memoizeByReference } from './memoizeByReference';
-import { parseSender } from './senders';
-import { foldQuery, foldText } from './textSearch';
-import { containsPhrase } from './wordBoundaries';
 
 /**
  * What the screens call "Always let through".

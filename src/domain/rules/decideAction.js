@@ -1,7 +1,7 @@
+import { isGroupChat } from '../capture/classifyPost';
+import { MINUTE_MS } from '../durations';
+import { hasSignInCode } from '../signIn/hasSignInCode';
 import { hasListedPerson, hasListedWord } from './allowlist';
-import { isGroupChat } from './capture/classifyPost';
-import { MINUTE_MS } from './durations';
-import { hasSignInCode } from './signIn/hasSignInCode';
 
 const RECENT_MESSAGE_WINDOW_MS = 5 * MINUTE_MS;
 const REMINDER_CATEGORIES = ['reminder', 'event'];
@@ -20,7 +20,7 @@ const filterCurrentEntries = (post, entries, isGroup) =>
       (!isGroup && post.postedAt - entry.postedAt <= RECENT_MESSAGE_WINDOW_MS),
   );
 
-/** @returns {import('./types').PostKind|undefined} */
+/** @returns {import('../types').PostKind|undefined} */
 function getPostKind(content) {
   if (hasSignInCode(content)) {
     return 'code';
@@ -62,9 +62,9 @@ function findRuleReason(post, { allowlist, ruleMode, focusMode }) {
 /**
  * Applies the order in docs/rules.md to a post that is not exempt.
  *
- * @param {import('./types').Capture} capture
+ * @param {import('../types').Capture} capture
  * @param {{allowlist: import('./allowlist').Allowlist, ruleMode: string, focusMode: string}} policy
- * @returns {import('./types').Decision}
+ * @returns {import('../types').Decision}
  */
 export function decideAction({ post, entries, isBackfill }, policy) {
   const { allowlist, ruleMode, focusMode } = policy;

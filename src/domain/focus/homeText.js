@@ -1,4 +1,12 @@
-import { DAY_MS, MINUTE_MS } from './durations';
+import { DAY_MS, MINUTE_MS } from '../durations';
+import { formatNumber } from '../formatCount';
+import { formatList } from '../formatList';
+import {
+  formatClockTime,
+  formatMinutes,
+  formatPastTime,
+  formatUpcomingTime,
+} from '../formatTime';
 import { findFollowingPeriod } from './focus';
 import {
   FOCUS_MODE_LABELS,
@@ -6,14 +14,6 @@ import {
   formatScheduleNames,
   NOT_COLLECTING_TITLE,
 } from './focusText';
-import { formatNumber } from './formatCount';
-import { formatList } from './formatList';
-import {
-  formatClockTime,
-  formatMinutes,
-  formatPastTime,
-  formatUpcomingTime,
-} from './formatTime';
 import { listRunningSchedules } from './schedules';
 
 const MAX_CONTACT_NAME_COUNT = 3;
