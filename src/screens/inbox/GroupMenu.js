@@ -1,8 +1,8 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import AppRuleSection from '../../components/notifications/AppRuleSection';
-import RowAvatar from '../../components/notifications/RowAvatar';
+import AppRuleSection from '../../components/notifications/menu/AppRuleSection';
+import RowAvatar from '../../components/notifications/row/RowAvatar';
 import Menu from '../../components/overlays/Menu';
 import { formatAppLabel } from '../../domain/apps';
 import {

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import GestureHint from '../../components/notifications/GestureHint';
-import NotificationList from '../../components/notifications/NotificationList';
+import NotificationList from '../../components/notifications/list/NotificationList';
 import UnreadScreen from '../../components/notifications/UnreadScreen';
 import CaughtUp from './CaughtUp';
 import EarlierHeader from './EarlierHeader';
+import GestureHint from './GestureHint';
 import GroupHeader from './GroupHeader';
 import GroupMenu from './GroupMenu';
 import InboxEmptyState from './InboxEmptyState';

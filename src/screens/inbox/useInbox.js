@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import useListActions from '../../components/notifications/useListActions';
-import useListState from '../../components/notifications/useListState';
+import useListActions from '../../components/notifications/list/useListActions';
+import useListState from '../../components/notifications/list/useListState';
 import { formatAppLabel } from '../../domain/apps';
 import { formatNumber } from '../../domain/formatCount';
 import { filterGroups } from '../../domain/inbox/filterGroups';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import SegmentedControl from '../../components/controls/SegmentedControl';
-import NotificationList from '../../components/notifications/NotificationList';
+import NotificationList from '../../components/notifications/list/NotificationList';
 import UnreadScreen from '../../components/notifications/UnreadScreen';
 import { formatNumber } from '../../domain/formatCount';
 import ContactsBanner from './ContactsBanner';

@@ -1,8 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import useListActions from '../../components/notifications/useListActions';
-import useListState from '../../components/notifications/useListState';
+import useListActions from '../../components/notifications/list/useListActions';
+import useListState from '../../components/notifications/list/useListState';
 import { formatNumber } from '../../domain/formatCount';
 import { sumCounts } from '../../domain/inbox/listGroups';
 import { getTextGroupId } from '../../domain/inbox/rowGroups';

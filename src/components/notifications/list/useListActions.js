@@ -5,9 +5,9 @@ import {
   markAllRead,
   markRecords,
   openRow,
-} from '../../application/inbox';
-import { addPage, createExpansion } from '../../domain/inbox/rowExpansion';
-import { getRecords, getUnreadRecords } from '../../domain/inbox/rows';
+} from '../../../application/inbox';
+import { addPage, createExpansion } from '../../../domain/inbox/rowExpansion';
+import { getRecords, getUnreadRecords } from '../../../domain/inbox/rows';
 import { DOUBLE_TAP_TIMEOUT_MS } from './useListState';
 
 const setEntry = (map, key, value) => new Map(map).set(key, value);

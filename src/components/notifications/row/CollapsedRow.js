@@ -1,9 +1,9 @@
 import { Fragment, memo, useMemo } from 'react';
-import { formatDayAndTime } from '../../domain/inbox/recordText';
-import { createRowPreview } from '../../domain/inbox/rowPreview';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import useIs24Hour from '../../hooks/useIs24Hour';
-import AppText from '../typography/AppText';
+import { formatDayAndTime } from '../../../domain/inbox/recordText';
+import { createRowPreview } from '../../../domain/inbox/rowPreview';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import useIs24Hour from '../../../hooks/useIs24Hour';
+import AppText from '../../typography/AppText';
 import ExpandButton from './ExpandButton';
 import RowHeader from './RowHeader';
 import RowPressable from './RowPressable';

@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { Fragment, memo } from 'react';
-import { formatDay, getRecordPrefix } from '../../domain/inbox/recordText';
+import { formatDay, getRecordPrefix } from '../../../domain/inbox/recordText';
 import ExpandedRecord from './ExpandedRecord';
 import RecordDivider from './RecordDivider';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import CardSlice from '../layout/CardSlice';
+import CardSlice from '../../layout/CardSlice';
 import AnimatedHeight from './AnimatedHeight';
 
 /**

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { getRecordTitle } from '../../domain/inbox/recordText';
-import AppIcon from '../apps/AppIcon';
-import WorkBadge from '../apps/WorkBadge';
-import Avatar from './Avatar';
+import { getRecordTitle } from '../../../domain/inbox/recordText';
+import AppIcon from '../../apps/AppIcon';
+import WorkBadge from '../../apps/WorkBadge';
+import Avatar from '../Avatar';
 import { AVATAR_SIZE } from './rowMetrics';
 
 /** The app's icon or, with `showsSender`, the avatar of the conversation. */

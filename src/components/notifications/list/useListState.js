@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { createListGroupsSelector } from '../../store/selectors/listGroups';
+import { createListGroupsSelector } from '../../../store/selectors/listGroups';
 import useIdleReturnTime from './useIdleReturnTime';
 
 // Android's double-tap timeout. It exceeds the duration of the animation.

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { MINUTE_MS } from '../../domain/durations';
-import useServices from '../../hooks/useServices';
+import { MINUTE_MS } from '../../../domain/durations';
+import useServices from '../../../hooks/useServices';
 
 const IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 

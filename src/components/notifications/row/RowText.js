@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import AppText from '../typography/AppText';
+import AppText from '../../typography/AppText';
 import HighlightedText from './HighlightedText';
 
 const TEXT_PROPS_BY_KIND = {

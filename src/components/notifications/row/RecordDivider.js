@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import Divider from '../layout/Divider';
-import AppText from '../typography/AppText';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import Divider from '../../layout/Divider';
+import AppText from '../../typography/AppText';
 
 /** A labelled line between the records of an expanded row. */
 const RecordDivider = ({ label, isHighlighted = false }) => {

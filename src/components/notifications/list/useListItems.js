@@ -3,7 +3,7 @@ import {
   createListItems,
   insertRemovedItems,
   markCardBounds,
-} from '../../domain/inbox/listItems';
+} from '../../../domain/inbox/listItems';
 
 const ROW_PAGE_SIZE = 40;
 

@@ -3,7 +3,7 @@ import { memo, useLayoutEffect, useRef, useState } from 'react';
 import Swipeable, {
   SwipeDirection,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import createThemedStyles from '../../hooks/createThemedStyles';
+import createThemedStyles from '../../../hooks/createThemedStyles';
 import getReadToggle from './getReadToggle';
 import SwipeAction, { SWIPE_ACTION_WIDTH } from './SwipeAction';
 

@@ -3,7 +3,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../../hooks/useTheme';
 import { TEXT_INSET } from './rowMetrics';
 
 const CARD_BORDER_WIDTH = 1;

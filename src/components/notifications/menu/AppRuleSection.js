@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatAppLabel } from '../../domain/apps';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import RuleModeControl from '../apps/RuleModeControl';
-import SectionTitle from '../typography/SectionTitle';
+import { formatAppLabel } from '../../../domain/apps';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import RuleModeControl from '../../apps/RuleModeControl';
+import SectionTitle from '../../typography/SectionTitle';
 
 /** The part of a menu that sets the rule of `app`. */
 const AppRuleSection = ({ app }) => (

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Pressable } from 'react-native-gesture-handler';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import Touchable from '../controls/Touchable';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import Touchable from '../../controls/Touchable';
 import getReadToggle from './getReadToggle';
 import { MIN_ROW_HEIGHT, ROW_PADDING, TEXT_INSET } from './rowMetrics';
 

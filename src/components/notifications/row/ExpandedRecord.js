@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatClockTime } from '../../domain/formatTime';
-import { splitSubject } from '../../domain/inbox/recordText';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import useIs24Hour from '../../hooks/useIs24Hour';
-import AppText from '../typography/AppText';
+import { formatClockTime } from '../../../domain/formatTime';
+import { splitSubject } from '../../../domain/inbox/recordText';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import useIs24Hour from '../../../hooks/useIs24Hour';
+import AppText from '../../typography/AppText';
 import RowText from './RowText';
 
 /** The whole text of `record`, with its clock time. */

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatElapsedTime } from '../../domain/formatTime';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../typography/AppText';
+import { formatElapsedTime } from '../../../domain/formatTime';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import AppText from '../../typography/AppText';
 import HighlightedText from './HighlightedText';
 import RowText from './RowText';
 

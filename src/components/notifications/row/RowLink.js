@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Pressable } from 'react-native-gesture-handler';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import Touchable from '../controls/Touchable';
-import AppText from '../typography/AppText';
-import Icon from '../typography/Icon';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import Touchable from '../../controls/Touchable';
+import AppText from '../../typography/AppText';
+import Icon from '../../typography/Icon';
 
 const RowLink = ({ label, icon, style, ...touchableProps }) => (
   <Touchable

@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { formatAppLabel } from '../../domain/apps';
+import { formatAppLabel } from '../../../domain/apps';
 import {
   formatDayAndTime,
   getRecordTitle,
-} from '../../domain/inbox/recordText';
-import useIs24Hour from '../../hooks/useIs24Hour';
-import Menu from '../overlays/Menu';
+} from '../../../domain/inbox/recordText';
+import useIs24Hour from '../../../hooks/useIs24Hour';
+import Menu from '../../overlays/Menu';
+import RowAvatar from '../row/RowAvatar';
 import AppRuleSection from './AppRuleSection';
-import RowAvatar from './RowAvatar';
 import useRowMenuItems from './useRowMenuItems';
 
 const RowMenu = ({ row, actions, words, isExpanded, now, showsSender }) => {

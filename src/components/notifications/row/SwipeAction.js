@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import AppText from '../typography/AppText';
-import Icon from '../typography/Icon';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import AppText from '../../typography/AppText';
+import Icon from '../../typography/Icon';
 
 export const SWIPE_ACTION_WIDTH = 88;
 

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import {
   deferralEnded,
   deferralStarted,
-} from '../../store/deferredRecordsSlice';
+} from '../../../store/deferredRecordsSlice';
 import useRecentTouch from './useRecentTouch';
 
 const TOP_TOLERANCE = 8;

@@ -1,7 +1,7 @@
 import { Fragment, memo } from 'react';
 import { Text } from 'react-native';
-import { findMatchRanges } from '../../domain/textSearch';
-import createThemedStyles from '../../hooks/createThemedStyles';
+import { findMatchRanges } from '../../../domain/textSearch';
+import createThemedStyles from '../../../hooks/createThemedStyles';
 
 /** `text` with the matches of `words` marked. It must be inside a `Text`. */
 const HighlightedText = ({ text, words }) => {

@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import Touchable from '../controls/Touchable';
-import AppText from '../typography/AppText';
-import Icon from '../typography/Icon';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import Touchable from '../../controls/Touchable';
+import AppText from '../../typography/AppText';
+import Icon from '../../typography/Icon';
 import { ROW_PADDING } from './rowMetrics';
 
 /** The pill in a collapsed row's bottom corner. `label` can be null. */

@@ -3,10 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'react-redux';
+import IconButton from '../../components/controls/IconButton';
+import AppText from '../../components/typography/AppText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import { gestureHintSeen } from '../../store/settingsSlice';
-import IconButton from '../controls/IconButton';
-import AppText from '../typography/AppText';
 
 /** Explains the swipes, until the user dismisses it or first leaves the screen. */
 const GestureHint = () => {

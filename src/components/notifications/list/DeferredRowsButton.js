@@ -1,9 +1,9 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo } from 'react';
-import { formatNumber } from '../../domain/formatCount';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import Button from '../controls/Button';
-import FadeInView from '../layout/FadeInView';
+import { formatNumber } from '../../../domain/formatCount';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import Button from '../../controls/Button';
+import FadeInView from '../../layout/FadeInView';
 
 /** Floats over a list in which `rowCount` rows have deferred records. */
 const DeferredRowsButton = ({ rowCount, onPress }) => {

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { formatNumber } from '../../domain/formatCount';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import Button from '../controls/Button';
-import SectionTitle from '../typography/SectionTitle';
+import { formatNumber } from '../../../domain/formatCount';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import Button from '../../controls/Button';
+import SectionTitle from '../../typography/SectionTitle';
 
 /**
  * Draws a `ListItem` that is not a row. `components` maps the screen's own item

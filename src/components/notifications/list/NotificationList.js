@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { View } from 'react-native';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import useNow from '../../hooks/useNow';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import useNow from '../../../hooks/useNow';
+import RowMenu from '../menu/RowMenu';
+import NotificationRow from '../row/NotificationRow';
 import CellContainer from './CellContainer';
 import DeferredRowsButton from './DeferredRowsButton';
 import ListCell from './ListCell';
-import NotificationRow from './NotificationRow';
-import RowMenu from './RowMenu';
 import SectionItem from './SectionItem';
 import useListItems from './useListItems';
 import useListScroll from './useListScroll';

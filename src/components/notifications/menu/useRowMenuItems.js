@@ -3,13 +3,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import { useDispatch, useSelector } from 'react-redux';
-import { allowSender, copyRowText } from '../../application/inbox';
-import { formatRecordCount } from '../../domain/inbox/recordCounts';
-import { createRowPreview } from '../../domain/inbox/rowPreview';
-import { getRecordPerson } from '../../domain/rules/allowlistPeople';
-import { selectIsSenderAllowed } from '../../store/selectors/rules';
-import getReadToggle from './getReadToggle';
-import useTextMetrics from './useTextMetrics';
+import { allowSender, copyRowText } from '../../../application/inbox';
+import { formatRecordCount } from '../../../domain/inbox/recordCounts';
+import { createRowPreview } from '../../../domain/inbox/rowPreview';
+import { getRecordPerson } from '../../../domain/rules/allowlistPeople';
+import { selectIsSenderAllowed } from '../../../store/selectors/rules';
+import getReadToggle from '../row/getReadToggle';
+import useTextMetrics from '../row/useTextMetrics';
 
 /** Returns the `items` of the `Menu` of `row`. */
 export default function useRowMenuItems({ row, actions, words, isExpanded }) {

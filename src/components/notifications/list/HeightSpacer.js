@@ -4,7 +4,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { TRANSITION } from '../../theme';
+import { TRANSITION } from '../../../theme';
 
 /**
  * An empty view that animates from `initialHeight` to `height`. `withTiming`

@@ -2,9 +2,9 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
-import { getRecordTitle } from '../../domain/inbox/recordText';
-import Touchable from '../controls/Touchable';
-import Icon from '../typography/Icon';
+import { getRecordTitle } from '../../../domain/inbox/recordText';
+import Touchable from '../../controls/Touchable';
+import Icon from '../../typography/Icon';
 import RowAvatar from './RowAvatar';
 import { MIN_ROW_HEIGHT, TEXT_INSET } from './rowMetrics';
 
