@@ -1,5 +1,5 @@
-import { getEndAfter } from '../domain/focus/focus';
 import { STOP_FOCUS_ACTION } from '../domain/focus/focusNotifications';
+import { getEndAfter } from '../domain/focus/focusState';
 import { getNextLocalTime } from '../domain/localTime';
 import {
   focusChecked,

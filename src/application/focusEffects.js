@@ -1,5 +1,8 @@
 import { DAY_MS } from '../domain/durations';
-import { getModeEndTime, getNextChangeTime } from '../domain/focus/focus';
+import {
+  getModeEndTime,
+  getNextChangeTime,
+} from '../domain/focus/effectiveFocus';
 import {
   buildEndNotification,
   buildIndicator,

@@ -31,7 +31,7 @@ export const formatPastTime = (time, now, is24Hour) =>
     : `${format(time, 'd MMM')}, ${formatClockTime(time, is24Hour)}`;
 
 /** Returns "" on the date of `now`, then "tomorrow", "Monday" or "next Monday". */
-export function formatUpcomingDay(time, now) {
+function formatUpcomingDay(time, now) {
   const dayCount = differenceInCalendarDays(time, now);
   if (dayCount <= 1) {
     return dayCount === 1 ? 'tomorrow' : '';

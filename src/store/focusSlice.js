@@ -3,10 +3,10 @@ import {
   changeFocusEnd,
   changeFocusMode,
   changeSchedules,
-  getEffectiveFocus,
-  INITIAL_FOCUS,
-} from '../domain/focus/focus';
+} from '../domain/focus/changeFocus';
+import { getEffectiveFocus } from '../domain/focus/effectiveFocus';
 import { countCapture } from '../domain/focus/focusCounts';
+import { INITIAL_FOCUS } from '../domain/focus/focusState';
 import { updateSchedule } from '../domain/focus/schedules';
 import { postCaptured } from './sharedActions';
 

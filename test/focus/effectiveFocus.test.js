@@ -4,12 +4,16 @@ import {
   changeFocusEnd,
   changeFocusMode,
   changeSchedules,
-  FOCUS_MODES,
+} from '../../src/domain/focus/changeFocus';
+import {
   getEffectiveFocus,
-  getEndAfter,
   getNextChangeTime,
+} from '../../src/domain/focus/effectiveFocus';
+import {
+  FOCUS_MODES,
+  getEndAfter,
   INITIAL_FOCUS,
-} from '../../src/domain/focus/focus';
+} from '../../src/domain/focus/focusState';
 import { updateSchedule } from '../../src/domain/focus/schedules';
 import { focusSchema } from '../../src/store/persistence/schemas/focusSchema';
 import { createFocusModel } from './createFocusModel';
@@ -99,20 +103,20 @@ const describeFocus = ({ mode, isScheduled, startedAt }) =>
 
 /**
  * Compares two states with the model each minute: `stored` is written only by
- * the user's changes, and `alarmed` also at the times of `getNextChangeTime`.
+ * the user's changes, and `storedAtAlarms` also at the times of `getNextChangeTime`.
  */
 function runScenario(startTime, schedules, steps) {
   const model = createFocusModel(schedules, startTime);
   let now = startTime;
   let stored = changeSchedules(INITIAL_FOCUS, schedules, now);
-  let alarmed = stored;
+  let storedAtAlarms = stored;
   let startedAt = null;
 
   function compareStates() {
     const mode = model.getMode();
     startedAt = mode === 'off' ? null : startedAt ?? now;
     const expected = describeState(mode, model.isManual(), startedAt);
-    for (const focus of [getEffectiveFocus(stored, now), alarmed]) {
+    for (const focus of [getEffectiveFocus(stored, now), storedAtAlarms]) {
       // `expect` is too slow to call for every minute.
       if (describeFocus(focus) !== expected) {
         expect([new Date(now), describeFocus(focus)]).toEqual([
@@ -126,16 +130,16 @@ function runScenario(startTime, schedules, steps) {
   compareStates();
   for (const { change, minuteCount } of steps) {
     stored = JSON.parse(JSON.stringify(applyChange(stored, change, now)));
-    alarmed = applyChange(alarmed, change, now);
+    storedAtAlarms = applyChange(storedAtAlarms, change, now);
     applyModelChange(model, change, schedules.length, now);
     expect(focusSchema.isValid(stored)).toBe(true);
     compareStates();
     for (let count = 0; count < minuteCount; count += 1) {
-      const alarmTime = getNextChangeTime(alarmed, now);
+      const alarmTime = getNextChangeTime(storedAtAlarms, now);
       now += MINUTE_MS;
       model.advanceMinute(now);
       if (now === alarmTime) {
-        alarmed = getEffectiveFocus(alarmed, now);
+        storedAtAlarms = getEffectiveFocus(storedAtAlarms, now);
       }
       compareStates();
     }

@@ -28,7 +28,7 @@ it.each([
   ['Hide All does not inherit no end', [COLLECT, NO_END, HIDE], '15:00'],
   ['Hide All keeps a sooner end', [COLLECT, FOR_25_MIN, HIDE], '14:25'],
   ['Hide All does not keep a later end', [COLLECT, UNTIL_18, HIDE], '15:00'],
-  ['Hide All takes no end if the user says so', [HIDE, NO_END], null],
+  ['Hide All has no end if the user chooses that', [HIDE, NO_END], null],
   ['Collect All drops the default hour', [HIDE, COLLECT], null],
   ['Collect All keeps a chosen end', [HIDE, FOR_25_MIN, COLLECT], '14:25'],
   [
@@ -37,11 +37,15 @@ it.each([
     '18:00',
   ],
   [
-    'a timer does not reach the next period',
+    'a timer does not carry over to the next period',
     [COLLECT, FOR_25_MIN, OFF, COLLECT],
     null,
   ],
-  ['no end does not reach the next period', [HIDE, NO_END, OFF, HIDE], '15:00'],
+  [
+    'no end does not carry over to the next period',
+    [HIDE, NO_END, OFF, HIDE],
+    '15:00',
+  ],
   ['an end chosen while focus is off is ignored', [FOR_25_MIN, COLLECT], null],
   [
     'a past time means tomorrow',
@@ -84,7 +88,7 @@ it('hides until the timer ends, with the app closed and restarted', async () => 
 });
 
 describe('when the clock moves back', () => {
-  it('ends a timer that has not started by that clock, for good', async () => {
+  it('ends a timer whose start is now in the future, and does not resume it', async () => {
     const app = await startWithActions(HIDE, FOR_25_MIN);
     await app.advanceTime(-DAY_MS);
     await app.postAfterDelay(10 * HOUR_MS, { text: 'One' });

@@ -1,4 +1,5 @@
-import { getEffectiveFocus, INITIAL_FOCUS } from '../../src/domain/focus/focus';
+import { getEffectiveFocus } from '../../src/domain/focus/effectiveFocus';
+import { INITIAL_FOCUS } from '../../src/domain/focus/focusState';
 import { focusSchema } from '../../src/store/persistence/schemas/focusSchema';
 import version1 from '../fixtures/storage/version1.json';
 

@@ -140,7 +140,7 @@ describe('the tile', () => {
   });
 });
 
-describe('both', () => {
+describe('the indicator and the tile', () => {
   const getTexts = app => [app.getIndicator().title, app.getTile().subtitle];
   const ERROR_TEXTS = ['Nothing is being collected', 'Not collecting'];
 

@@ -2,7 +2,7 @@
  * Applies one capture to the counts of the effective `focus`. An event that
  * was hidden and is now collected no longer counts, as in Reports.
  *
- * @param {import('./focus').Focus} focus
+ * @param {import('./focusState').Focus} focus
  * @param {import('../types').CaptureChanges & {isBackfill: boolean}} changes
  */
 export function countCapture(focus, changes) {

@@ -1,7 +1,7 @@
 import { formatAppLabel } from '../apps';
 import { formatNumber } from '../formatCount';
 import { formatList } from '../formatList';
-import { findFollowingPeriod, getModeEndTime } from './focus';
+import { findFollowingPeriod, getModeEndTime } from './effectiveFocus';
 import {
   FOCUS_MODE_LABELS,
   formatEnd,

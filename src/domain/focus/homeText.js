@@ -7,7 +7,7 @@ import {
   formatPastTime,
   formatUpcomingTime,
 } from '../formatTime';
-import { findFollowingPeriod } from './focus';
+import { findFollowingPeriod } from './effectiveFocus';
 import {
   FOCUS_MODE_LABELS,
   formatEnd,

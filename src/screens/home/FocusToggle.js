@@ -5,7 +5,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { FOCUS_MODES } from '../../domain/focus/focus';
+import { FOCUS_MODES } from '../../domain/focus/focusState';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import { TRANSITION } from '../../theme';
 import FocusOption from './FocusOption';

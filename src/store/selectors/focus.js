@@ -1,4 +1,4 @@
-import { getEffectiveFocus } from '../../domain/focus/focus';
+import { getEffectiveFocus } from '../../domain/focus/effectiveFocus';
 import { selectIsInboxFull } from './inbox';
 
 export const selectEffectiveFocus = (state, now) =>

@@ -3,7 +3,7 @@ import {
   MINUTE_MS,
   MINUTES_PER_DAY,
 } from '../../../domain/durations';
-import { FOCUS_MODES, INITIAL_FOCUS } from '../../../domain/focus/focus';
+import { FOCUS_MODES, INITIAL_FOCUS } from '../../../domain/focus/focusState';
 import { isListOf, isNumber, isOptionalNumber, isString } from './validators';
 
 const isIndexBelow = (value, limit) =>
