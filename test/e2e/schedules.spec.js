@@ -151,7 +151,7 @@ for (const [colorScheme, width] of [
   test.describe(`${colorScheme}, ${width} dp`, () => {
     test.use({ colorScheme, viewport: { width, height: 760 } });
 
-    test('axe finds nothing serious in the list and the editor', async ({
+    test('the list and the editor pass axe, and a day is a 44 dp target', async ({
       app,
       checkScreen,
       openApp,
@@ -160,6 +160,9 @@ for (const [colorScheme, width] of [
       await app.getByTestId('open-schedules').click();
       await app.getByTestId('schedule-switch-work').click();
       await checkScreen('schedules');
+      const card = app.getByTestId('schedule-work');
+      const dayBox = await getDay(card, 'Sunday').boundingBox();
+      expect(Math.min(dayBox.width, dayBox.height)).toBeGreaterThanOrEqual(44);
       await app.getByTestId('schedule-edit-sleep').click();
       await app.getByLabel('End', { exact: true }).fill('22:30');
       await checkScreen('schedule-editor');

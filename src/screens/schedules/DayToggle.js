@@ -6,7 +6,9 @@ import createThemedStyles from '../../hooks/createThemedStyles';
 import useTheme from '../../hooks/useTheme';
 import { TONES } from '../../theme';
 
-const DayToggle = ({ name, isSelected, tone, onPress }) => {
+export const TARGET_WIDTH = 44;
+
+const DayToggle = ({ name, shortName, isSelected, tone, onPress, style }) => {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
@@ -16,7 +18,7 @@ const DayToggle = ({ name, isSelected, tone, onPress }) => {
       aria-label={name}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <View
         style={[
@@ -27,9 +29,9 @@ const DayToggle = ({ name, isSelected, tone, onPress }) => {
         <AppText
           variant={isSelected ? 'captionStrong' : 'caption'}
           color={isSelected ? foreground : 'muted'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={1.4}
         >
-          {name[0]}
+          {shortName}
         </AppText>
       </View>
     </Touchable>
@@ -39,17 +41,15 @@ const DayToggle = ({ name, isSelected, tone, onPress }) => {
 const useStyles = createThemedStyles(({ radius }) => ({
   // Seven targets of the default minimum width do not fit in a card.
   target: {
-    flex: 1,
-    minWidth: 0,
+    minWidth: TARGET_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
   },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: '88%',
-    maxWidth: 40,
-    aspectRatio: 1,
+    width: 40,
+    height: 40,
     borderRadius: radius.pill,
   },
 }));
