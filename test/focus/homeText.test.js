@@ -1,11 +1,15 @@
 import { setFocusDuration, setFocusMode } from '../../src/application/focus';
-import { addSchedule } from '../../src/application/schedules';
+import {
+  addSchedule,
+  setScheduleEnabled,
+} from '../../src/application/schedules';
 import { formatNextSchedule } from '../../src/domain/focus/focusText';
 import {
   describeFocus,
   formatContactNames,
   formatFocusSummary,
 } from '../../src/domain/focus/homeText';
+import { selectCaptureError } from '../../src/store/selectors/focus';
 import { createDraft, parseTime, startFocusApp } from './support';
 
 it.each([
@@ -63,7 +67,7 @@ it.each([
   [
     '10:00',
     [setFocusMode('hide_all')],
-    ['Hiding', '1 h', 'left, until 11:00, then Collect All'],
+    ['Hiding', '1 h', 'left, until 11:00, then Work'],
   ],
   [
     '08:45',
@@ -73,7 +77,13 @@ it.each([
   [
     '14:00',
     [setFocusMode('collect_all')],
-    ['Collecting', 'Just started', 'since 14:00'],
+    ['Collecting', 'Focus is on', 'until you stop it'],
+  ],
+  ['14:00', [], ['Focus is off', 'Work starts tomorrow at 09:00']],
+  [
+    '10:00',
+    [setScheduleEnabled('work', false)],
+    ['Focus is off', 'Choose Collect All to start'],
   ],
 ])('describes the focus card at %s', async (time, thunks, expectedLines) => {
   const app = await startFocusApp(time, ['work']);
@@ -86,4 +96,20 @@ it.each([
     is24Hour: true,
   };
   expect(Object.values(describeFocus(status))).toEqual(expectedLines);
+});
+
+it('announces no schedule while focus and access are off', async () => {
+  const app = await startFocusApp('08:00', ['work']);
+  await app.simulator.setForeground(true);
+  await app.simulator.setAccessGranted(false);
+  const { detail } = describeFocus({
+    focus: app.getFocus(),
+    captureError: selectCaptureError(app.getState()),
+    now: parseTime('08:00'),
+  });
+  expect(detail).toBe('Nothing is being collected');
+  expect(app.getTile()).toEqual({
+    isActive: false,
+    subtitle: 'Not collecting',
+  });
 });

@@ -11,6 +11,7 @@ import { findFollowingPeriod } from './effectiveFocus';
 import {
   FOCUS_MODE_LABELS,
   formatEnd,
+  formatNextSchedule,
   formatScheduleNames,
   NOT_COLLECTING_TITLE,
 } from './focusText';
@@ -18,6 +19,7 @@ import { listRunningSchedules } from './schedules';
 
 const MAX_CONTACT_NAME_COUNT = 3;
 const SUMMARY_LIFETIME_MS = DAY_MS / 2;
+const START_HINT = 'Choose Collect All to start';
 
 const joinParts = parts => parts.filter(Boolean).join(' · ');
 
@@ -31,11 +33,6 @@ const countClockMinutes = (startTime, endTime) =>
 export const formatTimeLeft = (endsAt, now) =>
   formatMinutes(Math.max(1, countClockMinutes(now, endsAt)));
 
-function formatTimeSince(startTime, now) {
-  const minuteCount = Math.floor((now - startTime) / MINUTE_MS);
-  return minuteCount > 0 ? formatMinutes(minuteCount) : 'Just started';
-}
-
 const formatRunningNames = (schedules, time) =>
   formatScheduleNames(
     listRunningSchedules(schedules, time).map(({ name }) => name),
@@ -48,20 +45,32 @@ const formatOverline = ({ mode, hiddenCount, isScheduled, schedules }, now) =>
       : ['Collecting', isScheduled && formatRunningNames(schedules, now)],
   );
 
-/** Returns what follows the end of `focus`: ", then Collect All" or ", then Work". */
-function formatContinuation(focus) {
-  const { mode, endsAt, schedules } = focus;
-  if (!findFollowingPeriod(focus)) {
-    return '';
-  }
-  return mode === 'hide_all'
-    ? `, then ${FOCUS_MODE_LABELS.collect_all}`
-    : `, then ${formatRunningNames(schedules, endsAt)}`;
+/** Returns ", then Work" if a schedule takes over at the end of `focus`. */
+const formatContinuation = focus =>
+  findFollowingPeriod(focus)
+    ? `, then ${formatRunningNames(focus.schedules, focus.endsAt)}`
+    : '';
+
+function describeElapsedTime({ mode, since, startedAt }, now, is24Hour) {
+  const startTime = (mode === 'hide_all' ? since : startedAt) ?? now;
+  const minuteCount = Math.floor((now - startTime) / MINUTE_MS);
+  return minuteCount > 0
+    ? {
+        headline: formatMinutes(minuteCount),
+        detail: `since ${formatPastTime(startTime, now, is24Hour)}`,
+      }
+    : { headline: 'Focus is on', detail: `until ${formatEnd(null)}` };
 }
 
-/** Returns the focus card's `{overline, headline, detail}` while `focus` is on. */
+/** Returns the focus card's `{headline, detail}`, with `overline` while it is active. */
 export function describeFocus({ focus, captureError, now, is24Hour }) {
-  const { mode, endsAt, since, startedAt } = focus;
+  const { mode, endsAt, schedules } = focus;
+  if (mode === 'off') {
+    const detail = captureError
+      ? NOT_COLLECTING_TITLE
+      : formatNextSchedule(schedules, now, is24Hour) ?? START_HINT;
+    return { headline: 'Focus is off', detail };
+  }
   const endText = formatEnd(endsAt, now, is24Hour);
   if (captureError) {
     const detail = `${FOCUS_MODE_LABELS[mode]} is set until ${endText}`;
@@ -69,9 +78,7 @@ export function describeFocus({ focus, captureError, now, is24Hour }) {
   }
   const overline = formatOverline(focus, now);
   if (endsAt === null) {
-    const startTime = (mode === 'hide_all' ? since : startedAt) ?? now;
-    const detail = `since ${formatPastTime(startTime, now, is24Hour)}`;
-    return { overline, headline: formatTimeSince(startTime, now), detail };
+    return { overline, ...describeElapsedTime(focus, now, is24Hour) };
   }
   const detail = `left, until ${endText}${formatContinuation(focus)}`;
   return { overline, headline: formatTimeLeft(endsAt, now), detail };

@@ -9,7 +9,7 @@ const EndTimeChip = ({ label, isSelected, palette, ...touchableProps }) => {
   const styles = useStyles();
   const colorStyle = useAnimatedColors(
     isSelected ? palette.thumb : palette.track,
-    isSelected ? palette.thumbBorder : palette.track,
+    isSelected ? palette.text : palette.track,
   );
   return (
     <Touchable

@@ -24,6 +24,7 @@ const FocusCard = () => {
         mode={activeMode}
         palette={palette}
         percentLeft={percentLeft}
+        hasError={activeMode !== focus.mode}
       />
       <FocusToggle mode={focus.mode} palette={palette} onChange={selectMode} />
       {focus.mode !== 'off' && (

@@ -5,12 +5,15 @@ import AppText from '../../components/typography/AppText';
 import Icon from '../../components/typography/Icon';
 import { FOCUS_MODE_LABELS } from '../../domain/focus/focusText';
 import { FOCUS_MODE_OPTIONS } from './focusModes';
+import useCardLayout from './useCardLayout';
 
 // Above this scale, "Collect" is wider than a third of the toggle.
 const MAX_FONT_SCALE = 1.6;
 
 const FocusOption = ({ mode, isSelected, color, onSelect }) => {
-  const { icon, caption } = FOCUS_MODE_OPTIONS[mode];
+  const option = FOCUS_MODE_OPTIONS[mode];
+  const { isCompact } = useCardLayout();
+  const caption = (isCompact && option.shortCaption) || option.caption;
   const label = FOCUS_MODE_LABELS[mode];
   const textProps = {
     color,
@@ -26,7 +29,7 @@ const FocusOption = ({ mode, isSelected, color, onSelect }) => {
       onPress={() => onSelect(mode)}
       style={styles.option}
     >
-      <Icon icon={icon} color={color} size={22} style={styles.icon} />
+      <Icon icon={option.icon} color={color} size={22} style={styles.icon} />
       <AppText variant="strong" {...textProps}>
         {label}
       </AppText>

@@ -1,14 +1,12 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/typography/AppText';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import TimerRing from './TimerRing';
+import useCardLayout from './useCardLayout';
 
 // The height of three lines, reserved in every mode so that the toggle does not move.
 const TEXT_HEIGHT = 78;
-// Window widths divided by the font scale.
-const MIN_FULL_SIZE_WIDTH = 360;
-const MIN_RING_WIDTH = 300;
 
 const FocusStatus = ({
   mode,
@@ -17,12 +15,12 @@ const FocusStatus = ({
   headline,
   detail,
   percentLeft,
+  hasError,
 }) => {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale, isCompact, hasRing } = useCardLayout();
   const { text, mutedText } = palette;
-  const isFullSize = width / fontScale >= MIN_FULL_SIZE_WIDTH;
-  const timeVariant = isFullSize ? 'display' : 'title';
+  const variant = overline && !isCompact ? 'display' : 'title';
   return (
     <View style={[styles.row, { minHeight: TEXT_HEIGHT * fontScale }]}>
       <View accessible testID="focus-status" style={styles.text}>
@@ -31,7 +29,7 @@ const FocusStatus = ({
             {overline}
           </AppText>
         )}
-        <AppText variant={overline ? timeVariant : 'heading'} color={text}>
+        <AppText variant={hasError ? 'subheading' : variant} color={text}>
           {headline}
         </AppText>
         {detail && (
@@ -40,12 +38,12 @@ const FocusStatus = ({
           </AppText>
         )}
       </View>
-      {width / fontScale >= MIN_RING_WIDTH && (
+      {hasRing && (
         <TimerRing
           mode={mode}
           palette={palette}
           percent={percentLeft}
-          size={isFullSize ? 74 : 56}
+          size={isCompact ? 56 : 74}
         />
       )}
     </View>

@@ -4,7 +4,11 @@ import Inbox from 'lucide-react-native/icons/inbox';
 
 export const FOCUS_MODE_OPTIONS = {
   off: { icon: Bell, caption: 'As usual' },
-  collect_all: { icon: Inbox, caption: 'Saved for later' },
+  collect_all: {
+    icon: Inbox,
+    caption: 'Saved for later',
+    shortCaption: 'For later',
+  },
   hide_all: { icon: EyeOff, caption: 'Not saved' },
 };
 
@@ -17,7 +21,7 @@ const FOCUS_PALETTES = {
     thumb: 'card',
     thumbBorder: 'border',
     text: 'text',
-    mutedText: 'muted',
+    mutedText: 'secondary',
     thumbText: 'text',
   },
   collect_all: {

@@ -7,14 +7,8 @@ import { formatEndTime } from '../../domain/focus/focusText';
 import { describeFocus } from '../../domain/focus/homeText';
 import useEffectiveFocus from '../../hooks/useEffectiveFocus';
 import useIs24Hour from '../../hooks/useIs24Hour';
-import useNextScheduleText from '../../hooks/useNextScheduleText';
 import useServices from '../../hooks/useServices';
-import {
-  selectCaptureError,
-  selectHasUsedFocus,
-} from '../../store/selectors/focus';
-
-const FIRST_USE_HINT = 'Choose Collect All to start';
+import { selectCaptureError } from '../../store/selectors/focus';
 
 function getPercentLeft({ mode, timerStartedAt, endsAt }, now) {
   if (endsAt === null) {
@@ -29,8 +23,6 @@ export default function useFocus() {
   const { focus, now } = useEffectiveFocus(SECOND_MS);
   const captureError = useSelector(selectCaptureError);
   const is24Hour = useIs24Hour();
-  const nextScheduleText = useNextScheduleText();
-  const hint = useSelector(selectHasUsedFocus) ? null : FIRST_USE_HINT;
 
   const selectMode = useCallback(
     mode => {
@@ -44,10 +36,7 @@ export default function useFocus() {
     focus,
     // With a capture error, notifications behave as if focus were off.
     activeMode: captureError ? 'off' : focus.mode,
-    description:
-      focus.mode === 'off'
-        ? { headline: 'Focus is off', detail: nextScheduleText ?? hint }
-        : describeFocus({ focus, captureError, now, is24Hour }),
+    description: describeFocus({ focus, captureError, now, is24Hour }),
     percentLeft: captureError ? 0 : getPercentLeft(focus, now),
     endText: focus.endsAt && formatEndTime(focus.endsAt, now, is24Hour),
     selectMode,

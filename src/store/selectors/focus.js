@@ -16,17 +16,13 @@ export const selectHasAccess = state =>
   !isAccessError(state.device.accessStatus);
 
 /**
- * Returns why notifications stay in the status bar although focus is on, or
- * null: an `accessStatus` other than `connected`, `save_failed` or `inbox_full`.
+ * Returns why nothing can be collected, or null: an `accessStatus` other than
+ * `connected`, `save_failed` or `inbox_full`.
  */
 export function selectCaptureError(
   state,
   accessStatus = state.device.accessStatus,
 ) {
-  const { mode } = state.focus;
-  if (mode === 'off') {
-    return null;
-  }
   if (isAccessError(accessStatus)) {
     return accessStatus;
   }
@@ -34,13 +30,14 @@ export function selectCaptureError(
   if (hasSaveFailed || isSaveStalled) {
     return 'save_failed';
   }
-  return mode === 'collect_all' && selectIsInboxFull(state)
+  // Hide All stores no record, so a full inbox does not stop it.
+  return state.focus.mode !== 'hide_all' && selectIsInboxFull(state)
     ? 'inbox_full'
     : null;
 }
 
 /** A period that the tile started has not set `hasUsedFocus`, but has a summary. */
-export const selectHasUsedFocus = ({ focus, settings }) =>
+const selectHasUsedFocus = ({ focus, settings }) =>
   settings.hasUsedFocus || focus.summary !== null;
 
 export const selectNeedsPermissionNotice = state =>
