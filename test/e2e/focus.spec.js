@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../src/domain/durations';
+import { advanceTo } from './support/advanceTo';
 import { expect, getButton, test } from './support/notificationScreens';
 
 const getDisplayedTitles = async simulator =>
@@ -31,6 +32,7 @@ test('Hide All says what it does not save, and what it collected', async ({
 
 test('a timer counts down across a restart and a second tap, and ends with a summary', async ({
   app,
+  page,
   restartApp,
   simulator,
   startCollecting,
@@ -43,12 +45,12 @@ test('a timer counts down across a restart and a second tap, and ends with a sum
   await app.getByTestId('focus-hide_all').click();
   await simulator.postNotification({ title: 'Hidden' });
 
-  await simulator.advanceTime(20 * MINUTE_MS);
+  await advanceTo(page, '2027-01-07T14:55');
   await restartApp();
   await app.getByTestId('focus-duration-25').click();
   await expect(status.getByText('5 min', { exact: true })).toBeVisible();
 
-  await simulator.advanceTime(5 * MINUTE_MS);
+  await advanceTo(page, '2027-01-07T15:01');
   await expect(app.getByTestId('focus-off')).toBeChecked();
   await expect(app.getByTestId('focus-summary')).toHaveText(
     'Focus ended 15:00 · 1 h · 1 not saved',

@@ -1,5 +1,5 @@
 import { APPS } from '../../dev/data/apps';
-import { HOUR_MS } from '../../src/domain/durations';
+import { advanceTo } from './support/advanceTo';
 import { expect, getButton, test } from './support/notificationScreens';
 
 const WORKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
@@ -9,6 +9,7 @@ const getDay = (scope, name) => scope.getByRole('checkbox', { name });
 test('a whole scheduled day runs by itself', async ({
   app,
   openApp,
+  page,
   restartApp,
   rows,
   simulator,
@@ -28,7 +29,7 @@ test('a whole scheduled day runs by itself', async ({
   await test.step('Work starts with the app closed', async () => {
     await simulator.postNotification({ ...postbox, title: 'Agenda' });
     await simulator.setForeground(false);
-    await simulator.advanceTime(2 * HOUR_MS);
+    await advanceTo(page, '2027-01-11T10:00');
     await simulator.postNotification({ ...chatter, title: 'Lunch?' });
     expect(await simulator.getActiveNotifications()).toEqual([]);
     await restartApp();
@@ -37,7 +38,7 @@ test('a whole scheduled day runs by itself', async ({
 
   await test.step('one notification opens what is waiting', async () => {
     await simulator.setForeground(false);
-    await simulator.advanceTime(3 * HOUR_MS);
+    await advanceTo(page, '2027-01-11T13:00');
     expect(await getAlertBodies()).toEqual([
       '2 unread from Chatter and Postbox',
     ]);
@@ -56,10 +57,10 @@ test('a whole scheduled day runs by itself', async ({
   });
 
   await test.step('Sleep collects across midnight', async () => {
-    await simulator.advanceTime(12 * HOUR_MS);
+    await advanceTo(page, '2027-01-12T01:00');
     await expect(status).toHaveText('Collecting · Sleep6 hleft, until 07:00');
     await simulator.postNotification({ ...chatter, title: 'Awake?' });
-    await simulator.advanceTime(7 * HOUR_MS);
+    await advanceTo(page, '2027-01-12T08:00');
     await expect(status).toContainText('Work starts at 09:00');
     expect((await getAlertBodies()).slice(1)).toEqual([
       '1 unread from Chatter',
