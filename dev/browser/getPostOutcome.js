@@ -14,6 +14,15 @@ const REASON_TEXTS = {
   unstorable: 'it cannot be stored',
 };
 
+function getExemptReason({ progress, progressMax }, { settings }) {
+  if (!settings.hasCompletedOnboarding) {
+    return 'Onboarding is not finished';
+  }
+  return progress < progressMax
+    ? 'it is still in progress'
+    : 'this kind is never collected';
+}
+
 /**
  * Reads from the app's state what it did with `payload`. Returns
  * `{action, reason, isRepost}`; `action` is an event's, or `untouched`.
@@ -22,10 +31,7 @@ export function getPostOutcome({ store, services }, payload) {
   const state = store.getState();
   const post = readEligiblePost(payload, state, services);
   if (post === null) {
-    const reason = state.settings.hasCompletedOnboarding
-      ? 'this kind is never collected'
-      : 'Onboarding is not finished';
-    return { action: 'untouched', reason };
+    return { action: 'untouched', reason: getExemptReason(payload, state) };
   }
   const lookups = selectCaptureLookups(state);
   const entry = identifyEntries(post, extractEntries(post), lookups).at(-1);

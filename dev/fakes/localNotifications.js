@@ -1,3 +1,5 @@
+import { assertGreaterThan } from '../simulator/assertions';
+
 const omitById = (notifications, id) =>
   notifications.filter(notification => notification.id !== id);
 
@@ -53,24 +55,28 @@ export function createFakeLocalNotifications(phone) {
     displayNotification: async (notification, { isSilent = false } = {}) =>
       displayLocalNotification(phone, notification, isSilent),
 
-    displayOngoing: async (notification, { action, timeoutMs }) =>
+    async displayOngoing(notification, { action, timeoutMs }) {
+      assertGreaterThan('timeoutMs', timeoutMs, 0);
       displayLocalNotification(phone, {
         ...notification,
         isOngoing: true,
         action,
-        expiresAt: timeoutMs === null ? null : phone.getTime() + timeoutMs,
-      }),
+        expiresAt: phone.getTime() + timeoutMs,
+      });
+    },
 
     isDisplayed: async id => isDisplayed(phone, id),
 
     dismiss: async id => removeLocalNotification(phone, id),
 
-    scheduleDaily: async (notification, firesAt, { isRepeating = true } = {}) =>
+    async scheduleDaily(notification, firesAt, { isRepeating = true } = {}) {
+      assertGreaterThan('firesAt', firesAt, phone.getTime());
       scheduleLocalNotification(phone, {
         ...notification,
         firesAt,
         isRepeating,
-      }),
+      });
+    },
 
     getScheduledTime: async id =>
       state.scheduledNotifications.find(trigger => trigger.id === id)

@@ -16,6 +16,14 @@ export function assertGranted(phone, name) {
   }
 }
 
+export function assertGreaterThan(parameterName, value, bound) {
+  if (!(value > bound)) {
+    throw new RangeError(
+      `${parameterName} must be greater than ${bound}, received ${value}`,
+    );
+  }
+}
+
 export function assertOneOf(parameterName, value, allowedValues) {
   if (!allowedValues.includes(value)) {
     const expected = allowedValues.join(', ');

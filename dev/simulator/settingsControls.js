@@ -16,14 +16,25 @@ export function createSettingsControls(phone) {
       assertOneOf('status', status, PERMISSION_STATUSES);
       const requests = phone.permissionRequests;
       phone.permissionRequests = requests.filter(item => item.name !== name);
-      phone.updateState({
+      const isRevoked = name === 'notifications' && status !== 'granted';
+      updateState({
         permissions: { ...state.permissions, [name]: status },
+        // Android removes the app's notifications with their permission.
+        ...(isRevoked && { localNotifications: [] }),
       });
       requests
         .filter(request => request.name === name)
         .forEach(request => request.resolve(status));
     },
   };
+
+  function setLocation(location) {
+    if (![location?.lat, location?.lon].every(Number.isFinite)) {
+      const received = JSON.stringify(location);
+      throw new TypeError(`location must be {lat, lon}, received ${received}`);
+    }
+    return updateState({ location });
+  }
 
   const addForegroundEvent =
     setter =>
@@ -38,7 +49,7 @@ export function createSettingsControls(phone) {
     setContacts: addForegroundEvent(contacts => updateState({ contacts })),
     set24Hour: addForegroundEvent(is24Hour => updateState({ is24Hour })),
     setMapsKey: addForegroundEvent(hasMapsKey => updateState({ hasMapsKey })),
-    setLocation: addForegroundEvent(location => updateState({ location })),
+    setLocation: addForegroundEvent(setLocation),
 
     setForeground: addForegroundEvent(isForeground => {
       phone.isForeground = isForeground;

@@ -73,7 +73,7 @@ const displayOngoing = (notification, { action, timeoutMs }) =>
     importance: AndroidImportance.LOW,
     defaults: [AndroidDefaults.LIGHTS],
     actions: [{ title: action.label, pressAction: { id: action.id } }],
-    timeoutAfter: timeoutMs ?? undefined,
+    timeoutAfter: timeoutMs,
   });
 
 async function isDisplayed(id) {

@@ -38,6 +38,41 @@ it.each(['android', 'ios'])(
   },
 );
 
+describe.each([
+  ['adapter', () => loadDeviceServices().services],
+  [
+    'fake',
+    () => {
+      const { simulator, createServices } = createSimulator();
+      simulator.setForeground(false);
+      return createServices();
+    },
+  ],
+])('with the app closed, the %s', (_, loadServices) => {
+  const notification = { id: 'focus', title: 'On', body: 'Text', url: 'url' };
+
+  it('runs a job', async () => {
+    const { appState, backgroundJob } = loadServices();
+    expect(appState.isForeground()).toBe(false);
+    expect(await backgroundJob.runJob(async () => 'result')).toBe('result');
+  });
+
+  it('rejects a trigger in the past', async () => {
+    const { scheduleDaily } = loadServices().localNotifications;
+    await expect(scheduleDaily(notification, Date.now() - 1)).rejects.toThrow(
+      /timestamp|firesAt/,
+    );
+  });
+
+  it('rejects a timeout of 0', async () => {
+    const { displayOngoing } = loadServices().localNotifications;
+    const options = { action: { id: 'stop', label: 'Stop' }, timeoutMs: 0 };
+    await expect(displayOngoing(notification, options)).rejects.toThrow(
+      /timeout/,
+    );
+  });
+});
+
 describe.each(Object.entries(MODULE_FILES))(
   'the %s adapter',
   (serviceName, fileName) => {

@@ -54,13 +54,22 @@ test('a trigger advances but shows nothing without the permission', async () => 
 test.each([
   [HOUR_MS, 0],
   [HOUR_MS + 1, 1],
-  [null, 1],
 ])('timeoutMs %p leaves %i ongoing after an hour', async (timeoutMs, count) => {
   await localNotifications.displayOngoing({ id: 'focus' }, { timeoutMs });
 
   await simulator.advanceTime(HOUR_MS);
 
   expect(getDisplayed()).toHaveLength(count);
+});
+
+test('revoking the permission removes the displayed notifications', async () => {
+  await localNotifications.displayNotification(DIGEST);
+
+  await simulator.setPermission('contacts', 'denied');
+  expect(getDisplayed()).toEqual([DIGEST]);
+  await simulator.setPermission('notifications', 'denied');
+
+  expect(getDisplayed()).toEqual([]);
 });
 
 test('a closed app gets the daily job and no foreground event', async () => {

@@ -44,6 +44,20 @@ test('a misspelled fault or permission is rejected', async () => {
   );
 });
 
+test.each([null, { latitude: 60, longitude: 25 }, { lat: '60', lon: 25 }])(
+  'the location %j is rejected and not stored',
+  async location => {
+    const { simulator } = createSimulator();
+    const snapshot = simulator.getSnapshot();
+
+    await expect(simulator.setLocation(location)).rejects.toThrow(
+      'location must be {lat, lon}',
+    );
+
+    expect(simulator.getSnapshot()).toEqual(snapshot);
+  },
+);
+
 test.each([
   ['android', 'denied'],
   ['ios', 'blocked'],
