@@ -7,6 +7,7 @@ const getDisplayedTitles = async simulator =>
 
 test('Hide All says what it does not save, and what it collected', async ({
   app,
+  expectWarning,
   openApp,
   simulator,
 }) => {
@@ -28,6 +29,11 @@ test('Hide All says what it does not save, and what it collected', async ({
     'Hiding · 1 not saved',
   );
   expect((await simulator.getOutputs()).hapticCount).toBe(1);
+
+  expectWarning('commit failed');
+  await simulator.setFault('storageWrite', true);
+  await simulator.postNotification({ text: 'Stays in the status bar' });
+  await expect(app.getByTestId('focus-backfill')).toHaveCount(0);
 });
 
 test('a timer counts down across a restart and a second tap, and ends with a summary', async ({

@@ -30,7 +30,7 @@ const FocusCard = () => {
       {focus.mode !== 'off' && (
         <EndTimeChips focus={focus} endText={endText} palette={palette} />
       )}
-      {focus.backfillCount > 0 && (
+      {activeMode === 'hide_all' && focus.backfillCount > 0 && (
         <AppText
           role="status"
           aria-live="polite"
