@@ -17,15 +17,18 @@ import { requestPermission } from './permissions';
 export const requestFocusPermission =
   () =>
   async (dispatch, getState, { appState }) => {
-    // Android can show the prompt only above an activity.
-    if (!getState().settings.hasUsedFocus && appState.isForeground()) {
+    if (getState().settings.hasUsedFocus) {
+      return;
+    }
+    // The prompt needs an activity. After a tile press, Home offers it instead.
+    if (appState.isForeground()) {
       await dispatchAndLogFailure(
         dispatch,
         'requestPermission',
         requestPermission('notifications'),
       );
-      dispatch(focusFirstUsed());
     }
+    dispatch(focusFirstUsed());
   };
 
 export const setFocusMode =

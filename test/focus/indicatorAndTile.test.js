@@ -1,6 +1,7 @@
 import { deleteAllData } from '../../src/application/deleteAllData';
 import { setFocusDuration, setFocusMode } from '../../src/application/focus';
 import { DAY_MS } from '../../src/domain/durations';
+import { selectNeedsPermissionNotice } from '../../src/store/selectors/focus';
 import { recordWarnings } from '../support/recordWarnings';
 import { startFocusApp } from './support';
 
@@ -112,6 +113,14 @@ describe('the tile', () => {
       expect(app.getTile()).toEqual(expectedTile);
     },
   );
+
+  it('makes Home report a missing notification permission', async () => {
+    const app = await startFocusApp();
+    await app.simulator.setPermission('notifications', 'denied');
+    await app.simulator.pressTile();
+    await app.simulator.setForeground(true);
+    expect(selectNeedsPermissionNotice(app.getState())).toBe(true);
+  });
 
   it('names Hide All, and switches it off', async () => {
     const app = await startInMode('hide_all');

@@ -36,11 +36,7 @@ export function selectCaptureError(
     : null;
 }
 
-/** A period that the tile started has not set `hasUsedFocus`, but has a summary. */
-const selectHasUsedFocus = ({ focus, settings }) =>
-  settings.hasUsedFocus || focus.summary !== null;
-
 export const selectNeedsPermissionNotice = state =>
-  selectHasUsedFocus(state) &&
+  state.settings.hasUsedFocus &&
   !state.settings.hasDismissedPermissionNotice &&
   ['denied', 'blocked'].includes(state.device.permissions.notifications);
