@@ -5,9 +5,9 @@ const TRANSITION_MS = 500;
 
 async function findViolations(page) {
   const builder = new AxeBuilder({ page }).include('[data-testid="phone-app"]');
-  return (await builder.analyze()).violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  return (await builder.analyze()).violations.map(
+    ({ id, nodes }) => `${id}: ${nodes[0].html}`,
+  );
 }
 
 /** Runs axe, and saves the screenshot `name` in `test-results`. */
