@@ -1,2 +1,0 @@
-export { changeFocusMode } from './changeFocus';
-export { INITIAL_FOCUS } from './focusState';
