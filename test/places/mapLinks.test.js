@@ -9,6 +9,7 @@ import { parsePlaceQuery } from '../../src/domain/places/parsePlaceQuery';
 
 const GOOGLE = 'https://www.google.com/maps';
 const APPLE = 'https://maps.apple.com';
+const CONSENT = 'https://consent.google.com/m?continue=';
 const OSM = 'https://www.openstreetmap.org';
 
 describe('building a link', () => {
@@ -94,6 +95,23 @@ describe('reading a link', () => {
     [`${OSM}/search?query=Pier#map=19/51.5/-0.25`, 'Pier'],
     [`${OSM}/node/1#map=19/51.5/-0.25&layers=N`, null],
     [`${OSM}/directions?route=40.1%2C2.1%3B51.5%2C-0.25#map=5/45/1`, null],
+    [`${OSM}/directions?from=40.1,2.1&to=51.5%2C-0.25#map=5/45/1`, null],
+    [`${OSM}?mlat=51.5&mlon=-0.25`, null],
+    [`${OSM}/export/embed.html?bbox=-1,51,0,52&marker=51.5%2C-0.25`, null],
+    [`${GOOGLE}/dir/Home/'51.5,-0.25'/am=t/data=!4m2`, null],
+    ['https://maps.google.com/maps?ll=51.5,-0.25&z=17', null],
+    [
+      `${CONSENT}${GOOGLE}/place/Caf%25C3%25A9%2BBlue/%4051.5,-0.25,17z&gl=GB`,
+      'Café Blue',
+    ],
+    [CONSENT + encodeURIComponent(`${GOOGLE}?q=51.5,-0.25&entry=gps`), null],
+    [`${APPLE}/?ll=51.5,-0.25&q=Dropped%20Pin&t=m`, null],
+    [
+      `${APPLE}/place?coordinate=51.5,-0.25&name=Marked%20Location&address=1%20Quay`,
+      '1 Quay',
+    ],
+    ['maps://?ll=51.5,-0.25&q=Pier', 'Pier'],
+    ['comgooglemaps://?q=51.5,-0.25', null],
     ['https://waze.com/ul?ll=51.5%2C-0.25&navigate=yes', null],
     [`Meet here (${GOOGLE}?q=51.5,-0.25), at 7`, null],
     [` <${APPLE}/?ll=51.5,-0.25>\n`, null],
@@ -120,12 +138,23 @@ describe('reading a link', () => {
     `${GOOGLE}/place/Blue+Door/data=!4m2!3m1!1s0x48:0x1`,
     `${GOOGLE}/search/Blue+Door/@51.4,-0.3,11z`,
     `${GOOGLE}/dir/40.1,2.1/Blue+Door/@51.4,-0.3,11z`,
+    `${GOOGLE}/dir/Home/Blue+Door/@51.4,-0.3,11z/data=!1m5!2m2!1d2.1!2d40.1!1m0!3e0`,
+    'https://maps.google.com/maps?q=Blue+Door&ll=51.4,-0.3&spn=0.2,0.5',
     `${APPLE}/?q=Blue%20Door&sll=51.4,-0.3`,
+    `${APPLE}/?address=Blue%20Door`,
   ])('finds only a name in %s', text => {
     expect(parsePlaceQuery(text)).toEqual({ name: 'Blue Door' });
   });
 
+  it('keeps the address of a place that has no coordinates', () => {
+    expect(parsePlaceQuery(`${APPLE}/?address=1+Quay,+Leeds&q=Pier`)).toEqual({
+      name: 'Pier, 1 Quay, Leeds',
+    });
+  });
+
   it.each([
+    [`${APPLE}/p/Xy12`, /short link/],
+    ['https://maps.yandex.ru/?ll=37.62,55.75', /find coordinates in this link/],
     ['https://maps.app.goo.gl/Xy12?g_st=ic', /short link has no coordinates/],
     ['maps.app.goo.gl/Xy12', /short link/],
     ['https://goo.gl/maps/Xy12', /short link/],

@@ -1,14 +1,19 @@
 import { parseCoordinates } from './coordinates';
+import { joinParts } from './formatPlace';
 
 const NUMBER = '[-+]?\\d+(?:\\.\\d+)?';
 
 const GEO_POINT = new RegExp(`^geo: ?(${NUMBER}), ?(${NUMBER})`, 'i');
+const GOOGLE_HOST = /^(?:https?:\/\/)?[\w.]*google\./i;
 // A Google link can hold several places. The last is the selected one.
 const GOOGLE_PLACE = new RegExp(`^.*!3d(${NUMBER})!4d(${NUMBER})`);
-const GOOGLE_DESTINATION = new RegExp(`^.*!2m2!1d(${NUMBER})!2d(${NUMBER})`);
+// "!1m" starts another waypoint, which need not have coordinates.
+const GOOGLE_DESTINATION = new RegExp(
+  `!2m2!1d(${NUMBER})!2d(${NUMBER})(?![\\d.]|.*!1m)`,
+);
 const GOOGLE_VIEWPORT = new RegExp(`/@(${NUMBER}),(${NUMBER})`);
 const GOOGLE_PATH =
-  /\/maps\/(place|search|dir)\/(.*?)(?:\/?@[-\d.]+,|\/?data=|[?#]|$)/;
+  /\/maps\/(place|search|dir)\/(.*?)(?:\/?@[-\d.]+,|\/?\b(?:am|data)=|[?#]|$)/;
 const OSM_VIEWPORT = new RegExp(`[#&]map=[\\d.]+/(${NUMBER})/(${NUMBER})`);
 const OSM_SHORT_CODE = /(?:osm|openstreetmap)\.org\/go\/([\w~@]+)/i;
 const OSM_CODE_DIGITS =
@@ -16,6 +21,10 @@ const OSM_CODE_DIGITS =
 
 // "51.5,-0.1 (Label)", or "Label@51.5,-0.1".
 const LABELLED_POINT = /^(?:loc:|(.*)@(?=[-\d.]+,))?([^(]+?) ?(?:\((.*)\))?$/;
+
+// Apple Maps gives these names to a point that is not a place.
+const PLACEHOLDER_NAME =
+  /^(?:place_id:.*|dropped pin|(?:marked|my|current) location)$/i;
 
 const UNENCODED_PERCENT = /%(?![\da-f]{2})/gi;
 
@@ -25,10 +34,11 @@ const NAME_PARAMETERS = [
   'query',
   'destination',
   'daddr',
+  'to',
   'address',
 ];
-const POINT_PARAMETERS = ['coordinate', 'll', 'pin'];
-const VIEWPORT_PARAMETERS = ['center', 'viewpoint', 'sll'];
+const POINT_PARAMETERS = ['coordinate', 'pin', 'marker'];
+const VIEWPORT_PARAMETERS = ['ll', 'center', 'viewpoint', 'sll'];
 
 /** Returns '' for an incomplete UTF-8 sequence, as in a truncated link. */
 function decodeText(text = '') {
@@ -45,8 +55,9 @@ function decodeText(text = '') {
 const readParameter = (url, name) =>
   decodeText(new RegExp(`[?&](?:amp;)?${name}=([^&#]*)`).exec(url)?.[1]);
 
-// A URL has no decimal commas, so "60,25" is a point.
-const parsePoint = text => parseCoordinates(text.replace(',', ', '));
+// A URL has no decimal commas, so "60,25" is a point. A Google route can quote it.
+const parsePoint = text =>
+  parseCoordinates(text.replace(/^'(.*)'$/, '$1').replace(',', ', '));
 
 function matchPoint(pattern, text) {
   const match = pattern.exec(text);
@@ -103,6 +114,14 @@ function readOsmShortCode(url) {
   return { lat: 180 * readFraction(1) - 90, lon: 360 * readFraction(0) - 180 };
 }
 
+/** Without coordinates, only the address distinguishes the branches of a chain. */
+function appendAddress(name, url) {
+  const address = readParameter(url, 'address');
+  return address.includes(name)
+    ? address
+    : name && joinParts([name, address], ', ');
+}
+
 /**
  * Reads the `Place` of a geo:, Google, Apple or OpenStreetMap URL, with no range
  * check. Its `name`, its coordinates or both can be null.
@@ -110,13 +129,15 @@ function readOsmShortCode(url) {
 export function parseMapUrl(url) {
   const terms = readTerms(url);
   const name =
-    terms.find(term => term.name && !term.name.startsWith('place_id:'))?.name ??
+    terms.find(term => term.name && !PLACEHOLDER_NAME.test(term.name))?.name ??
     null;
   const marker =
     matchPoint(GOOGLE_PLACE, url) ??
     terms.find(term => term.point)?.point ??
     readGoogleDestination(url) ??
     readPoint(url, POINT_PARAMETERS) ??
+    // In a Google link `ll` is the viewport, and elsewhere it is the pin.
+    (GOOGLE_HOST.test(url) ? null : readPoint(url, ['ll'])) ??
     readSplitPoint(url, 'mlat', 'mlon') ??
     readSplitPoint(url, 'lat', 'lon') ??
     readGeoPoint(url);
@@ -130,5 +151,7 @@ export function parseMapUrl(url) {
     (isViewportOnPlace
       ? matchPoint(GOOGLE_VIEWPORT, url) ?? readPoint(url, VIEWPORT_PARAMETERS)
       : null);
-  return { name, lat: null, lon: null, ...point };
+  return point
+    ? { name, ...point }
+    : { name: appendAddress(name, url), lat: null, lon: null };
 }

@@ -6,18 +6,29 @@ import {
 import { isBlank, normalizeLine } from './inputText';
 import { parseMapUrl } from './parseMapUrl';
 
-const MAP_HOSTS =
-  '(?:www\\.)?(?:google\\.[a-z.]+/maps|maps\\.[a-z.]+[/?]|(?:osm|openstreetmap)\\.org/|waze\\.com/|osmand\\.net/|goo\\.gl/)';
+// Other hosts can order their coordinates differently: Yandex puts longitude first.
+const MAP_HOSTS = [
+  'google\\.[a-z.]+/maps',
+  'maps\\.(?:google\\.[a-z.]+|apple(?:\\.com)?)[/?]',
+  '(?:maps\\.app\\.)?goo\\.gl/',
+  '(?:osm|openstreetmap)\\.org[/?#]',
+  'waze\\.com/',
+  'osmand\\.net/',
+].join('|');
+const MAP_SCHEMES = 'geo:(?=[-+\\d?])|(?:comgoogle)?maps://';
 // A label in parentheses can contain unencoded spaces.
 const MAP_URL = new RegExp(
-  `(?:https?://|\\b)(?:geo:(?=[-+\\d])|${MAP_HOSTS})(?:\\([^()]*\\)|[^\\s<>)])*`,
+  `(?:https?://|\\b)(?:${MAP_SCHEMES}|(?:www\\.)?(?:${MAP_HOSTS}))(?:\\([^()]*\\)|[^\\s<>)])*`,
   'gi',
 );
 const ANY_URL = /https?:\/\/\S*/gi;
 const SHORT_URL =
-  /\b(?:goo\.gl|g\.co|g\.page|share\.google|maps\.apple|bit\.ly|tinyurl\.com)\//i;
+  /\b(?:goo\.gl|g\.co|g\.page|share\.google|maps\.apple(?:\.com\/p)?|bit\.ly|tinyurl\.com)\//i;
 // A typed geo: URL, whose query can have unencoded spaces.
 const UNENCODED_GEO_URL = /^geo:\S+[?&]q=[^\s&,]+( [^\s&]+)+$/;
+// In Europe, a browser opens a short Google link at a consent page.
+const CONSENT_URL = /https:\/\/consent\.google\.\S+?[?&]continue=([^\s&]+)\S*/;
+const ENCODED_ASCII = /%[2-7][\da-f]/gi;
 const TRAILING_PUNCTUATION = /[.,;!?"”]+$/;
 
 // The place in the text of `formatMeetUpText`. A single-line input replaces the
@@ -30,6 +41,11 @@ const LINK_ERRORS = {
   other:
     'Couldn’t find coordinates in this link. Type the name of the place instead.',
 };
+
+const unwrapConsentUrl = text =>
+  text.replace(CONSENT_URL, (_, url) =>
+    url.replace(ENCODED_ASCII, decodeURIComponent).replaceAll(' ', '+'),
+  );
 
 function findMapUrls(text) {
   const isUnencoded =
@@ -65,7 +81,7 @@ function parseLinkedText(text, mapUrls) {
  * otherwise `{error}`. Text beside an unreadable link gives `error` and `name`.
  */
 export function parsePlaceQuery(text) {
-  const mapUrls = findMapUrls(text.trim());
+  const mapUrls = findMapUrls(unwrapConsentUrl(text.trim()));
   if (mapUrls.length > 0 || text.search(ANY_URL) !== -1) {
     return parseLinkedText(text, mapUrls);
   }
