@@ -70,6 +70,9 @@ await runCommand(async () => {
   }
   const area = describeArea({ areaName, featureLists, restrooms, landmarks });
   console.log(`Area name: ${area.name}`);
+  if (!areaName) {
+    console.log('The app shows this name. To change it, add --area-name NAME.');
+  }
 
   const outputs = {
     'restrooms.json': serializeRecords(restrooms),

@@ -76,6 +76,14 @@ function findCenter(restrooms, landmarks) {
   );
 }
 
+/** Joins the main city of each file. Returns null if a file has none. */
+function getRegionName(featureLists) {
+  const names = featureLists.map(features => findCityNames(features)[0]);
+  return names.every(Boolean)
+    ? new Intl.ListFormat('en-GB').format(new Set(names))
+    : null;
+}
+
 /** Builds area.json. `featureLists` holds the features of each input file. */
 export function describeArea({ areaName, featureLists, restrooms, landmarks }) {
   const features = featureLists.flat();
@@ -83,13 +91,14 @@ export function describeArea({ areaName, featureLists, restrooms, landmarks }) {
   const localityNames = features
     .filter(({ tags }) => LOCALITY.test(tags.place))
     .flatMap(({ tags }) => [tags.name, tags['name:en']].filter(Boolean));
+  const regionName = getRegionName(featureLists);
   const name =
-    areaName ?? (cityNames[0] ? `part of ${cityNames[0]}` : 'the mapped area');
+    areaName ?? (regionName ? `part of ${regionName}` : 'the mapped area');
   const center = findCenter(restrooms, landmarks);
   return {
     name,
     center: {
-      name: center.name ?? `the middle of ${name}`,
+      name: center.name ?? `the middle of ${areaName ?? 'the mapped area'}`,
       lat: center.lat,
       lon: center.lon,
     },

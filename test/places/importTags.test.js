@@ -117,6 +117,18 @@ describe('area.json', () => {
     });
   });
 
+  it('defaults to the city of each file, and says how to change that', () => {
+    const { stdout } = runImporter(
+      writeExport([{ ...TOILETS, 'addr:city': 'Leeds' }]),
+      writeExport([{ ...TOILETS, 'addr:city': 'Otley' }], 11),
+    );
+    expect(stdout).toContain('add --area-name');
+    expect(readOutput('area.json')).toMatchObject({
+      name: 'part of Leeds and Otley',
+      center: { name: 'the middle of the mapped area' },
+    });
+  });
+
   it('rejects a blank name', () => {
     expect(
       runImporter(writeExport([TOILETS]), '--area-name', ' '),
