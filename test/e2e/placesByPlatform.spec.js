@@ -137,6 +137,11 @@ https://www.google.com/maps/search/?api=1&query=60.1716%2C24.9443`);
         `${londonSearchUrl}public%20restroom`,
       ]);
 
+      await app.getByTestId('restroom-search').fill('Pizza Hut');
+      await expect(app.getByTestId('place-result').first()).toContainText(
+        'km away',
+      );
+      await app.getByTestId('restroom-search').clear();
       await getButton(app, 'Browse central Helsinki').click();
       await expect(app.getByTestId('restroom-row')).toHaveCount(16);
       await getButton(app, 'Use my location').click();
@@ -156,6 +161,10 @@ https://www.google.com/maps/search/?api=1&query=60.1716%2C24.9443`);
       await checkScreen('restrooms-blocked');
       await app.getByTestId('restroom-maps-search').click();
 
+      await app.getByTestId('restroom-search').fill('Pizza Hut');
+      await expect(app.getByTestId('place-result').first()).toContainText(
+        'Restaurant · central Helsinki',
+      );
       await app.getByTestId('restroom-search').fill('Alexanderplatz');
       await expect(
         app.getByText('Search knows central Helsinki'),

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { getDistance } from 'geolib';
+import { addLandmarkNames } from '../../src/domain/places/addLandmarkNames';
 import {
   findNearbyLandmark,
   findNearbyRestrooms,
@@ -130,6 +131,28 @@ describe('findNearbyLandmark', () => {
 
   it('returns null when none is near', () => {
     expect(findNearbyLandmark([kiosk], movePoint(400))).toBeNull();
+  });
+});
+
+describe('addLandmarkNames', () => {
+  it.each([
+    [[0], ['Park']],
+    [
+      [120, 300],
+      ['Park (east)', 'Park (west)'],
+    ],
+    [
+      [0, 120, 240],
+      ['Park (north)', 'Park (southeast)', 'Park (southwest)'],
+    ],
+  ])('names restrooms at the bearings %j as %j', (bearings, expected) => {
+    const restrooms = addLandmarkNames(
+      bearings.map(bearing =>
+        createRestroom(`r-${bearing}`, movePoint(50, bearing)),
+      ),
+      [{ name: 'Park', ...CENTER }],
+    );
+    expect(restrooms.map(restroom => restroom.landmarkName)).toEqual(expected);
   });
 });
 

@@ -189,7 +189,7 @@ describe('with the bundled data', () => {
       findRestrooms({ place: { lat: 60.17134, lon: 24.9407 } }),
     );
     expect(getCache().items.filter(item => item.distanceM < 20)).toMatchObject([
-      { wheelchair: 'yes', landmarkName: 'Helsingin päärautatieasema' },
+      { wheelchair: 'yes', landmarkName: 'Helsingin päärautatieasema (west)' },
     ]);
   });
 });

@@ -1,4 +1,5 @@
 import { memoizeByReference } from '../../domain/memoizeByReference';
+import { addLandmarkNames } from '../../domain/places/addLandmarkNames';
 import {
   LANDMARK_RADIUS_M,
   filterByBounds,
@@ -23,13 +24,7 @@ export function createRestroomSource({ area, loadRestrooms, loadLandmarks }) {
         center,
         (restrooms.at(-1)?.distanceM ?? 0) + LANDMARK_RADIUS_M,
       );
-      return restrooms.map(restroom => {
-        const name = findNearbyLandmark(landmarks, restroom)?.name ?? null;
-        return {
-          ...restroom,
-          landmarkName: name === restroom.name ? null : name,
-        };
-      });
+      return addLandmarkNames(restrooms, landmarks);
     },
 
     findLandmark: async (lat, lon) =>

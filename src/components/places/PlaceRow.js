@@ -5,18 +5,22 @@ import {
   formatPlaceName,
   summarizePlace,
 } from '../../domain/places/formatPlace';
+import useServices from '../../hooks/useServices';
 import ListRow from '../layout/ListRow';
 
 /** A search result. It shows its distance if it is far from the point `origin`. */
-const PlaceRow = ({ place, origin, onSelect }) => (
-  <ListRow
-    testID="place-result"
-    icon={place.isEarlier ? History : MapPin}
-    title={formatPlaceName(place)}
-    subtitle={summarizePlace(place, origin)}
-    trailing={null}
-    onPress={() => onSelect(place)}
-  />
-);
+const PlaceRow = ({ place, origin, onSelect }) => {
+  const { area } = useServices().restroomSource;
+  return (
+    <ListRow
+      testID="place-result"
+      icon={place.isEarlier ? History : MapPin}
+      title={formatPlaceName(place)}
+      subtitle={summarizePlace(place, origin, area.name)}
+      trailing={null}
+      onPress={() => onSelect(place)}
+    />
+  );
+};
 
 export default memo(PlaceRow);

@@ -12,10 +12,12 @@ export const joinParts = (parts, separator = ' · ') =>
 
 export const formatPlaceName = place => place.name ?? formatCoordinates(place);
 
-export const summarizePlace = (place, origin) =>
+/** With no `origin` the user can be anywhere, so a bundled place names its area. */
+export const summarizePlace = (place, origin, areaName) =>
   joinParts([
     place.isEarlier ? 'Earlier plan' : place.kind,
     hasCoordinates(place) ? place.address : 'No pin',
+    !origin && place.prominence && areaName,
     isRemote(place, origin) &&
       `${formatDistance(getDistance(origin, place))} away`,
   ]);

@@ -11,6 +11,7 @@
  * @property {?number} lon
  * @property {string} [kind]
  * @property {string} [address]
+ * @property {number} [prominence] Only a place of the bundled data has it.
  * @property {true} [isEarlier] It is the place of a saved Meet Up.
  */
 

@@ -11,7 +11,9 @@ import { formatPlaceName } from '../../domain/places/formatPlace';
 import { isBlank } from '../../domain/places/inputText';
 import usePlaceSearch from '../../hooks/usePlaceSearch';
 
-const RestroomSearch = ({ query, onChangeQuery, onSelect, onSearchMaps }) => {
+const RestroomSearch = ({ viewModel }) => {
+  const { query, setQuery, searchOrigin, selectPlace, searchMapsNear } =
+    viewModel;
   const { namedPlace, error, isPending, ...search } = usePlaceSearch(query);
   const places = search.places.filter(hasCoordinates);
   const origin = namedPlace ?? places[0] ?? null;
@@ -22,8 +24,10 @@ const RestroomSearch = ({ query, onChangeQuery, onSelect, onSearchMaps }) => {
         placeholder="Search for a place"
         value={query}
         isInvalid={Boolean(error)}
-        onChangeText={onChangeQuery}
-        onSubmitEditing={() => places[0] && !isPending && onSelect(places[0])}
+        onChangeText={setQuery}
+        onSubmitEditing={() =>
+          places[0] && !isPending && selectPlace(places[0])
+        }
       />
       <FieldError message={error} />
       {!isBlank(query) && (
@@ -33,7 +37,8 @@ const RestroomSearch = ({ query, onChangeQuery, onSelect, onSearchMaps }) => {
               <PlaceRow
                 key={`${place.name} ${place.lat} ${place.lon}`}
                 place={place}
-                onSelect={onSelect}
+                origin={searchOrigin}
+                onSelect={selectPlace}
               />
             ))}
             <ListRow
@@ -44,7 +49,7 @@ const RestroomSearch = ({ query, onChangeQuery, onSelect, onSearchMaps }) => {
                 origin ? `“${formatPlaceName(origin)}”` : 'you'
               }`}
               trailing={null}
-              onPress={() => onSearchMaps(origin)}
+              onPress={() => searchMapsNear(origin)}
             />
           </RowGroup>
           <SearchHint />

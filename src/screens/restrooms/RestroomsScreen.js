@@ -27,12 +27,7 @@ const RestroomsScreen = () => {
         )
       }
     >
-      <RestroomSearch
-        query={viewModel.query}
-        onChangeQuery={viewModel.setQuery}
-        onSelect={viewModel.selectPlace}
-        onSearchMaps={viewModel.searchMapsNear}
-      />
+      <RestroomSearch viewModel={viewModel} />
       {!viewModel.isSearching && (
         <>
           {place && (

@@ -12,7 +12,7 @@ export const getMapsSearchAction = viewModel => ({
   testID: 'restroom-maps-search',
   icon: ExternalLink,
   label: 'Search in your maps app',
-  onPress: viewModel.searchMaps,
+  onPress: () => viewModel.searchMapsNear(viewModel.searchOrigin),
 });
 
 /**
@@ -54,7 +54,7 @@ export function getStatusContent(viewModel) {
     outside_area: {
       icon: MapIcon,
       title: 'We have no data for this area',
-      message: `${coverage} Your maps app can find them here.`,
+      message: `${coverage} Elsewhere, use your maps app.`,
       canBrowse: true,
     },
     none_in_range: {

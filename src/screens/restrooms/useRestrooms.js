@@ -48,6 +48,7 @@ export default function useRestrooms() {
     status,
     results,
     openedRestroom,
+    searchOrigin,
     distanceOrigin: results ?? (searchOrigin && { center: searchOrigin }),
     subtitle: formatResultSummary({ status, results }, useNow(), useIs24Hour()),
     setQuery,
@@ -63,7 +64,6 @@ export default function useRestrooms() {
       await dispatch(requestPermissionOrOpenSettings('location'));
       await startLookup();
     },
-    searchMaps: () => dispatch(searchMapsForRestrooms(searchOrigin)),
     searchMapsNear: origin => dispatch(searchMapsForRestrooms(origin)),
     openSheet: setOpenedRestroom,
     closeSheet: () => setOpenedRestroom(null),
