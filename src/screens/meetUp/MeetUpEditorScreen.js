@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import DiscardGuard from '../../components/forms/DiscardGuard';
 import Screen from '../../components/layout/Screen';
-import FriendsCard from './FriendsCard';
-import PlaceCard from './PlaceCard';
-import SaveFooter from './SaveFooter';
-import TitleCard from './TitleCard';
-import useMeetUpEditor from './useMeetUpEditor';
+import FriendsCard from './editor/FriendsCard';
+import PlaceCard from './editor/PlaceCard';
+import SaveFooter from './editor/SaveFooter';
+import TitleCard from './editor/TitleCard';
+import useMeetUpEditor from './editor/useMeetUpEditor';
 
 const MeetUpEditorScreen = ({ route }) => {
   const meetUpId = route.params?.meetUpId;

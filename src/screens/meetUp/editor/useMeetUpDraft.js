@@ -1,8 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { findNameSource } from '../../application/places/findPlaces';
-import { createDraft, isDraftChanged } from '../../domain/meetUp/meetUpDraft';
-import { hasCoordinates } from '../../domain/places/coordinates';
+import { findNameSource } from '../../../application/places/findPlaces';
+import {
+  createDraft,
+  isDraftChanged,
+} from '../../../domain/meetUp/meetUpDraft';
+import { hasCoordinates } from '../../../domain/places/coordinates';
 import usePlacePicker from './usePlacePicker';
 
 export default function useMeetUpDraft(meetUp, now) {

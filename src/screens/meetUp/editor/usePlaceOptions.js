@@ -1,5 +1,5 @@
-import { listPlaceOptions } from '../../domain/meetUp/listPlaceOptions';
-import usePlaceSearch from '../../hooks/usePlaceSearch';
+import { listPlaceOptions } from '../../../domain/meetUp/listPlaceOptions';
+import usePlaceSearch from '../../../hooks/usePlaceSearch';
 
 /** Returns the choices for the search text. `submitSearch` selects the first. */
 export default function usePlaceOptions({ draft, picker }) {

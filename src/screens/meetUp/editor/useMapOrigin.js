@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { locateUser } from '../../application/places/locateUser';
-import { findLastPin } from '../../domain/meetUp/earlierPlaces';
-import { selectMeetUps } from '../../store/meetUpsSlice';
+import { locateUser } from '../../../application/places/locateUser';
+import { findLastPin } from '../../../domain/meetUp/earlierPlaces';
+import { selectMeetUps } from '../../../store/meetUpsSlice';
 
 /**
  * Returns `{position, origin}`. `position` is the user's, if the permission is

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { saveMeetUp } from '../../application/meetUp/changeMeetUps';
+import { saveMeetUp } from '../../../application/meetUp/changeMeetUps';
 import {
   getMeetUpFields,
   startsInPast,
   validateDraft,
-} from '../../domain/meetUp/meetUpDraft';
-import useNow from '../../hooks/useNow';
-import { selectMeetUp } from '../../store/meetUpsSlice';
+} from '../../../domain/meetUp/meetUpDraft';
+import useNow from '../../../hooks/useNow';
+import { selectMeetUp } from '../../../store/meetUpsSlice';
+import { useFormScroll } from '../useScrollToView';
 import useMeetUpDraft from './useMeetUpDraft';
-import { useFormScroll } from './useScrollToView';
 
 /** Edits the Meet Up with `meetUpId`, or a new one if that is undefined. */
 export default function useMeetUpEditor(meetUpId) {

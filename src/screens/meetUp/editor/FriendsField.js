@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import Chip from '../../components/controls/Chip';
-import TextField from '../../components/forms/TextField';
-import { getFriends } from '../../domain/meetUp/meetUpDraft';
-import { getFriendsError } from '../../domain/meetUp/validateMeetUp';
-import createThemedStyles from '../../hooks/createThemedStyles';
+import Chip from '../../../components/controls/Chip';
+import TextField from '../../../components/forms/TextField';
+import { getFriends } from '../../../domain/meetUp/meetUpDraft';
+import { getFriendsError } from '../../../domain/meetUp/validateMeetUp';
+import createThemedStyles from '../../../hooks/createThemedStyles';
 
 const FriendsField = ({ form: { draft, changeDraft, getInputProps } }) => {
   const styles = useStyles();

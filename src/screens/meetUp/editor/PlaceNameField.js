@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
-import TextField from '../../components/forms/TextField';
+import TextField from '../../../components/forms/TextField';
 
 const PlaceNameField = ({ form: { draft, changeDraft }, error }) => (
   <TextField

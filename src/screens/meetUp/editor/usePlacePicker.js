@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { findLandmarkName } from '../../application/places/findPlaces';
-import { applyQueryAsName } from '../../domain/meetUp/meetUpDraft';
+import { findLandmarkName } from '../../../application/places/findPlaces';
+import { applyQueryAsName } from '../../../domain/meetUp/meetUpDraft';
 import {
   applyPin,
   applyPlace,
   removePin,
-} from '../../domain/meetUp/meetUpPlace';
-import { hasCoordinates } from '../../domain/places/coordinates';
-import useServices from '../../hooks/useServices';
-import useCurrentLocation from './useCurrentLocation';
+} from '../../../domain/meetUp/meetUpPlace';
+import { hasCoordinates } from '../../../domain/places/coordinates';
+import useServices from '../../../hooks/useServices';
+import useCurrentLocation from '../useCurrentLocation';
 import useMapOrigin from './useMapOrigin';
 
 // With no origin the user can be anywhere, so the map opens zoomed out.

@@ -1,8 +1,8 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { memo } from 'react';
-import Divider from '../../components/layout/Divider';
-import ListRow from '../../components/layout/ListRow';
-import PlaceRow from '../../components/places/PlaceRow';
+import Divider from '../../../components/layout/Divider';
+import ListRow from '../../../components/layout/ListRow';
+import PlaceRow from '../../../components/places/PlaceRow';
 
 const PlaceOption = ({ place, isTypedName, picker }) => (
   <>

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import FormField from '../../components/forms/FormField';
-import TextField from '../../components/forms/TextField';
-import Card from '../../components/layout/Card';
-import AppText from '../../components/typography/AppText';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import useServices from '../../hooks/useServices';
+import FormField from '../../../components/forms/FormField';
+import TextField from '../../../components/forms/TextField';
+import Card from '../../../components/layout/Card';
+import AppText from '../../../components/typography/AppText';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import useServices from '../../../hooks/useServices';
 
 const TitleCard = ({ form, isInPast }) => {
   const { DateTimeField } = useServices();

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Button from '../../components/controls/Button';
-import AppText from '../../components/typography/AppText';
-import { hasPlace } from '../../domain/meetUp/meetUpDraft';
+import Button from '../../../components/controls/Button';
+import AppText from '../../../components/typography/AppText';
+import { hasPlace } from '../../../domain/meetUp/meetUpDraft';
 import {
   formatCoordinates,
   hasCoordinates,
-} from '../../domain/places/coordinates';
-import { joinParts } from '../../domain/places/formatPlace';
-import createThemedStyles from '../../hooks/createThemedStyles';
+} from '../../../domain/places/coordinates';
+import { joinParts } from '../../../domain/places/formatPlace';
+import createThemedStyles from '../../../hooks/createThemedStyles';
 
 function formatPinStatus(draft, isMapShown) {
   if (hasCoordinates(draft)) {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import RemovableChips from '../../components/controls/RemovableChips';
-import TextField from '../../components/forms/TextField';
-import Card from '../../components/layout/Card';
+import RemovableChips from '../../../components/controls/RemovableChips';
+import TextField from '../../../components/forms/TextField';
+import Card from '../../../components/layout/Card';
 import FriendsField from './FriendsField';
 
 // The chips are below the input, so that adding one does not move it behind the keyboard.

@@ -1,10 +1,10 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Divider from '../../components/layout/Divider';
-import ListRow from '../../components/layout/ListRow';
-import createThemedStyles from '../../hooks/createThemedStyles';
-import LocationRow from './LocationRow';
+import Divider from '../../../components/layout/Divider';
+import ListRow from '../../../components/layout/ListRow';
+import createThemedStyles from '../../../hooks/createThemedStyles';
+import LocationRow from '../LocationRow';
 import PlaceOption from './PlaceOption';
 
 /** The search results, followed by the other ways to choose a place. */

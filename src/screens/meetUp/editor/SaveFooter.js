@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Button from '../../components/controls/Button';
-import FieldError from '../../components/forms/FieldError';
-import createThemedStyles from '../../hooks/createThemedStyles';
+import Button from '../../../components/controls/Button';
+import FieldError from '../../../components/forms/FieldError';
+import createThemedStyles from '../../../hooks/createThemedStyles';
 
 const SaveFooter = ({ status, isLocating, onSave }) => (
   <View style={useStyles().footer}>
