@@ -110,17 +110,20 @@ test('the choices of the second panel apply to the first focus', async ({
   ]);
 });
 
-test('a swipe shows the next panel, and Back the previous one', async ({
+test('on a small phone, a short swipe shows the whole next panel, and Back the previous one', async ({
   app,
   page,
 }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await app.getByText('Clear your status bar').hover();
+  await page.mouse.move(200, 200);
   await page.mouse.down();
-  await page.mouse.move(20, 200, { steps: 8 });
+  await page.mouse.move(164, 200, { steps: 4 });
   await page.mouse.up();
   await expect(app.getByRole('heading')).toHaveText(
     'What should still reach you?',
   );
+  await expect(app.getByText('Do Not Disturb')).toBeInViewport({ ratio: 1 });
   await getButton(app, 'Back').click();
   await expect(app.getByRole('heading')).toHaveText('Clear your status bar');
 });

@@ -21,7 +21,7 @@ const AllowlistRows = ({ children }) => {
       <SwitchRow
         icon={KeyRound}
         title="Sign-in codes"
-        subtitle="And requests to approve a sign-in"
+        subtitle="And approval requests"
         testID="allow-codes"
         {...getSwitchProps('allowsCodes')}
       />

@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 import AllowlistRows from '../../components/allowlist/AllowlistRows';
 import PeoplePicker from '../../components/allowlist/PeoplePicker';
 import ListRow from '../../components/layout/ListRow';
-import AppText from '../../components/typography/AppText';
 import { formatPeople } from '../../domain/rules/formatAllowlist';
 import OnboardingPanel from './OnboardingPanel';
 
@@ -18,6 +17,7 @@ const AllowlistPanel = () => {
       iconBackground="allowedFill"
       title="What should still reach you?"
       message="These stay in your status bar. You can change them in Rules."
+      footnote="Sounds, vibration, calls and alarms are left to your phone. For full quiet, turn on Do Not Disturb too."
     >
       <AllowlistRows>
         <ListRow
@@ -30,10 +30,6 @@ const AllowlistPanel = () => {
           testID="open-people-picker"
         />
       </AllowlistRows>
-      <AppText variant="caption" color="muted">
-        Sounds, vibration, calls and alarms are left to your phone. For full
-        quiet, turn on Do Not Disturb too.
-      </AppText>
       {isPickerOpen && <PeoplePicker onClose={() => setIsPickerOpen(false)} />}
     </OnboardingPanel>
   );

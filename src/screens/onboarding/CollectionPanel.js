@@ -1,5 +1,4 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -29,13 +28,6 @@ const CollectionPanel = () => (
       title="Chat"
       text="See you at the gate"
       status={COLLECTED}
-    />
-    <SampleNotification
-      icon={Calendar}
-      color="allowedFill"
-      title="Calendar"
-      text="Seminar in 10 min"
-      status={ALLOWED}
     />
     <SampleNotification
       icon={Landmark}

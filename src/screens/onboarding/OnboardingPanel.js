@@ -6,23 +6,27 @@ import Icon from '../../components/typography/Icon';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import useTheme from '../../hooks/useTheme';
 
-// On a shorter screen the icon would push the content out of view.
-const MIN_ICON_SCREEN_HEIGHT = 700;
+const COMPACT_SCREEN_HEIGHT = 700;
 
-/** `iconBackground` is a colour of the theme. */
+/**
+ * `iconBackground` is a colour of the theme. So that `children` and `footnote`
+ * stay in view, a compact screen omits the icon, and `message` too if
+ * there is a `footnote`.
+ */
 const OnboardingPanel = ({
   icon,
   iconBackground = 'primary',
   title,
   message,
+  footnote,
   children,
 }) => {
-  const { height } = useSafeAreaFrame();
+  const isCompact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
   const backgroundColor = useTheme().colors[iconBackground];
   const styles = useStyles();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-      {height >= MIN_ICON_SCREEN_HEIGHT && (
+      {!isCompact && (
         <Icon
           icon={icon}
           color="onPrimary"
@@ -34,11 +38,18 @@ const OnboardingPanel = ({
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText variant="label" color="secondary" style={styles.message}>
-          {message}
-        </AppText>
+        {!(isCompact && footnote) && (
+          <AppText variant="label" color="secondary" style={styles.message}>
+            {message}
+          </AppText>
+        )}
       </View>
       {children}
+      {footnote && (
+        <AppText variant="caption" color="muted">
+          {footnote}
+        </AppText>
+      )}
     </ScrollView>
   );
 };

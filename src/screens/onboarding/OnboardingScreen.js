@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   screen: { flex: 1 },
   page: { flex: 1, userSelect: 'none' },
   warning: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  footer: { gap: spacing.lg, padding: spacing.lg },
+  footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
 }));
 
 export default memo(OnboardingScreen);

@@ -11,10 +11,14 @@ export default function usePager(pageCount) {
       setPageIndex(index =>
         Math.min(Math.max(index + offset, 0), pageCount - 1),
       );
+    // PanResponder resets `dx` when it grants, so the release has no direction.
+    let swipeOffset = 0;
     const { panHandlers } = PanResponder.create({
-      onMoveShouldSetPanResponder: (_, { dx, dy }) =>
-        Math.abs(dx) > Math.max(MIN_SWIPE_DISTANCE, 2 * Math.abs(dy)),
-      onPanResponderRelease: (_, { dx }) => movePageIndex(-Math.sign(dx)),
+      onMoveShouldSetPanResponder(_, { dx, dy }) {
+        swipeOffset = -Math.sign(dx);
+        return Math.abs(dx) > Math.max(MIN_SWIPE_DISTANCE, 2 * Math.abs(dy));
+      },
+      onPanResponderRelease: () => movePageIndex(swipeOffset),
     });
     return {
       panHandlers,
