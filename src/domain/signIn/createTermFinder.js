@@ -2,44 +2,23 @@ import { foldText } from '../textSearch';
 import { isWordBoundary } from '../wordBoundaries';
 import TERMS_BY_LANGUAGE from './terms.json';
 
-const NON_LATIN_LETTER = /[\u0370-\u1fff\u3040-\ud7ff]/;
-const FIRST_LETTERS = /^[a-z]{1,3}/;
-const FIRST_LETTERS_OF_WORDS = /\b[a-z]{1,3}/g;
-const LATIN_KEY = 'latin';
-const NON_LATIN_KEY = 'nonLatin';
+// A term is indexed by its first key, so a text is searched for few terms.
+const INDEX_KEYS = /^\*(?=[a-z])|\b[a-z\d]{1,3}|[^\0-~]/g;
+const WILDCARD = '*';
 
-const indexesByType = new Map();
+// Most posts need two types, so each type is indexed on first use.
+const indexesByType = {};
 
-const parseTerm = term => ({
-  stem: term.replaceAll('*', ''),
-  allowsPrefix: term.startsWith('*'),
-  allowsSuffix: term.endsWith('*'),
-});
-
-/**
- * Groups the terms of `type` by a key that any text with that term has: its
- * first letters if it starts a Latin word, and otherwise its script.
- */
 function indexTerms(type) {
   const lists = Object.values(TERMS_BY_LANGUAGE).map(terms => terms[type]);
   const termsByKey = new Map();
   for (const term of foldText(lists.filter(Boolean).join(', ')).split(', ')) {
-    const key = NON_LATIN_LETTER.test(term)
-      ? NON_LATIN_KEY
-      : term.match(FIRST_LETTERS)?.[0] ?? LATIN_KEY;
+    const [key] = term.match(INDEX_KEYS);
     const terms = termsByKey.get(key) ?? [];
-    terms.push(parseTerm(term));
+    terms.push({ term, stem: term.replaceAll(WILDCARD, '') });
     termsByKey.set(key, terms);
   }
   return termsByKey;
-}
-
-// Most posts need two types, so the others are not indexed at start-up.
-function getTermIndex(type) {
-  if (!indexesByType.has(type)) {
-    indexesByType.set(type, indexTerms(type));
-  }
-  return indexesByType.get(type);
 }
 
 /** Returns the nearest word boundary in the direction of `step`, 1 or -1. */
@@ -52,15 +31,15 @@ function findWordBoundary(text, startIndex, step) {
 }
 
 /** Returns the ranges of the whole words in which `term` matches. */
-function findRanges(text, { stem, allowsPrefix, allowsSuffix }) {
+function findRanges(text, { term, stem }) {
   const ranges = [];
   let index = text.indexOf(stem);
   while (index !== -1) {
     const start = findWordBoundary(text, index, -1);
     const end = findWordBoundary(text, index + stem.length, 1);
     if (
-      (allowsPrefix || start === index) &&
-      (allowsSuffix || end === index + stem.length)
+      (start === index || term.startsWith(WILDCARD)) &&
+      (end === index + stem.length || term.endsWith(WILDCARD))
     ) {
       ranges.push({ start, end });
     }
@@ -75,21 +54,13 @@ function findRanges(text, { stem, allowsPrefix, allowsSuffix }) {
  * at an end that has `*`.
  */
 export function createTermFinder(foldedText) {
-  const keys = [
-    LATIN_KEY,
-    ...new Set(foldedText.match(FIRST_LETTERS_OF_WORDS)),
-  ];
-  if (NON_LATIN_LETTER.test(foldedText)) {
-    keys.push(NON_LATIN_KEY);
-  }
+  const keys = new Set(foldedText.match(INDEX_KEYS)).add(WILDCARD);
   return type => {
-    const termsByKey = getTermIndex(type);
+    const termsByKey = (indexesByType[type] ??= indexTerms(type));
     const ranges = [];
-    const addRanges = term => {
-      if (foldedText.includes(term.stem)) {
-        ranges.push(...findRanges(foldedText, term));
-      }
-    };
+    const addRanges = entry =>
+      foldedText.includes(entry.stem) &&
+      ranges.push(...findRanges(foldedText, entry));
     keys.forEach(key => termsByKey.get(key)?.forEach(addRanges));
     return ranges;
   };

@@ -33,7 +33,7 @@ export const WORD_SHAPE_SCORE = -2;
 
 /** The first matching pattern gives the score; with no match it is no token. */
 const SHAPE_SCORES = [
-  [/^(?:19|20)\d\d$|^[1-9]\d00$|^\d{2,5}000$/, -1], // A year, a time or a round amount.
+  [/^(?:19\d|20[0-3])\d$|^[1-9]\d00$|^\d{2,5}000$/, -1], // A year, a time or a round amount.
   [/^\d{6}$/, 1],
   [/^\d{4,10}$/, 0],
   [/^\d{3}$/, -2],
