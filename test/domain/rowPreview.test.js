@@ -1,40 +1,10 @@
-import { DAY_MS } from '../../src/domain/durations';
-import { getInitials } from '../../src/domain/getInitials';
 import { estimateLineCount } from '../../src/domain/inbox/estimateLineCount';
-import { getExcerpt } from '../../src/domain/inbox/getExcerpt';
-import {
-  formatClipboardText,
-  formatDayAndTime,
-  joinPrefix,
-} from '../../src/domain/inbox/recordText';
-import {
-  addPage,
-  createExpansion,
-  getExpandedRecords,
-} from '../../src/domain/inbox/rowExpansion';
+import { joinPrefix } from '../../src/domain/inbox/recordText';
 import { createRowPreview } from '../../src/domain/inbox/rowPreview';
-import { createRow } from '../../src/domain/inbox/rows';
 import { parseQuery } from '../../src/domain/textSearch';
-import { createArray, createRecord } from '../support/createItems';
-import { START_TIME } from '../support/startApp';
+import { createChatRow, createTestRow, MESSAGE } from '../support/createRows';
 
 const LINE_WIDTH_EM = 20;
-const MESSAGE = { isMessage: true, title: 'Mira', senderName: 'Mira' };
-
-const createTestRow = (...fieldsList) =>
-  createRow(
-    'row',
-    0,
-    fieldsList.map((fields, index) => createRecord(index, fields)),
-  );
-
-const createChatRow = (readCount, unreadCount) =>
-  createTestRow(
-    ...createArray(readCount + unreadCount, index => ({
-      ...MESSAGE,
-      isRead: index < readCount,
-    })),
-  );
 
 function describePreview(row, query = '') {
   const { title, texts, toggle } = createRowPreview(
@@ -86,12 +56,12 @@ describe('a collapsed row', () => {
       { texts: ['Lease', 'See the draft'], toggle: null },
     ],
     [
-      'the subjects of several unread mails',
+      'only the newest of several unread mails',
       ['A', 'B', 'C', 'D'].map(subject => ({
         category: 'email',
         text: `${subject}\nBody`,
       })),
-      { texts: ['B', 'C', 'D', 'Body'], toggle: '4 new' },
+      { texts: ['D', 'Body'], toggle: '4 new' },
     ],
     [
       'the subText',
@@ -151,6 +121,15 @@ describe('a collapsed row', () => {
     ]);
   });
 
+  it.each([
+    ['message', 3, MESSAGE],
+    ['notification', 2, {}],
+  ])('gives the %s beside a count %i lines', (_, lineLimit, fields) => {
+    const row = createTestRow(fields, fields);
+    const { texts } = createRowPreview(row, [], LINE_WIDTH_EM);
+    expect(texts.at(-1).lineLimit).toBe(lineLimit);
+  });
+
   it('shows search matches newest first, and counts those past the limit', () => {
     expect(describePreview(createChatRow(2, 0), 'text').texts).toEqual([
       'Text 1',
@@ -162,81 +141,6 @@ describe('a collapsed row', () => {
   });
 });
 
-describe('an expanded row', () => {
-  const countRecords = (row, expansion) => {
-    const { earlierRecords, newRecords, hiddenEarlierCount, hiddenNewCount } =
-      getExpandedRecords(row, expansion);
-    return [
-      hiddenEarlierCount,
-      earlierRecords.length,
-      newRecords.length,
-      hiddenNewCount,
-    ];
-  };
-
-  it('shows the unread records, then pages in both directions', () => {
-    const row = createChatRow(25, 210);
-    const expansion = createExpansion(row, false);
-    expect(countRecords(row, expansion)).toEqual([25, 0, 200, 10]);
-    expect(countRecords(row, addPage(expansion, 'earlierLimit'))).toEqual([
-      5, 20, 200, 10,
-    ]);
-    expect(countRecords(row, addPage(expansion, 'newLimit'))).toEqual([
-      25, 0, 210, 0,
-    ]);
-  });
-
-  it('shows read records at once if none is unread', () => {
-    const row = createChatRow(25, 0);
-    expect(countRecords(row, createExpansion(row, false))).toEqual([
-      5, 20, 0, 0,
-    ]);
-  });
-});
-
-describe('getExcerpt', () => {
-  const filler = 'before '.repeat(40);
-
-  it.each([
-    [
-      'a short text whole, on one line',
-      'Gate changed\nto B4',
-      'b4',
-      /^Gate changed to B4$/,
-    ],
-    [
-      'the words before a late match',
-      `${filler}Élodie ${filler}`,
-      'elodie',
-      /^…(before ){3}Élodie.{30,50}…$/,
-    ],
-    [
-      'a part for each distant word',
-      `gloves ${filler}bag`,
-      'bag gloves',
-      /^gloves .{50,70} … (before ){3}bag$/,
-    ],
-    [
-      'all of a long match',
-      `${'x'.repeat(100)} end`,
-      'x'.repeat(100),
-      /^x{100}…$/,
-    ],
-    [
-      'only whole emoji',
-      `${'😀'.repeat(60)}x${'😀'.repeat(60)}`,
-      'x',
-      /^…😀+x😀+…$/u,
-    ],
-  ])('returns %s', (_, text, query, expected) => {
-    expect(getExcerpt(text, parseQuery(query))).toMatch(expected);
-  });
-
-  it('returns null without a match', () => {
-    expect(getExcerpt('Gate', parseQuery('mira'))).toBeNull();
-  });
-});
-
 it.each([
   ['', 1],
   ['aaaa aaaa', 1],
@@ -245,40 +149,4 @@ it.each([
   [`a ${'a'.repeat(18)}`, 3],
 ])('estimates that %j takes %i lines of 10 em', (text, expected) => {
   expect(estimateLineCount(text, 10)).toBe(expected);
-});
-
-it.each([
-  ['the unread messages', createChatRow(1, 2), 'Text 1\nText 2'],
-  ['the newest read message', createChatRow(3, 0), 'Text 2'],
-  ['a title that has no text', createTestRow({ text: '' }), 'Title'],
-  [
-    'the senders in a group',
-    createTestRow(
-      { ...MESSAGE, title: 'Choir' },
-      { ...MESSAGE, title: 'Choir', senderName: 'Omar' },
-    ),
-    'Mira: Text 0\nOmar: Text 1',
-  ],
-])('copies %s', (_, row, expected) => {
-  expect(formatClipboardText(row, false)).toBe(expected);
-});
-
-it.each([
-  [0, true, 'Today, 14:00'],
-  [1, false, 'Yesterday, 2:00 PM'],
-  [28, true, '10 Dec, 14:00'],
-])('formats a time %i days ago', (dayCount, is24Hour, expected) => {
-  const now = new Date(START_TIME).setHours(14);
-  expect(formatDayAndTime(now - dayCount * DAY_MS, now, is24Hour)).toBe(
-    expected,
-  );
-});
-
-it.each([
-  ['noor al haddad', 'NA'],
-  ['Олена Бойко', 'ОБ'],
-  ['🎉 (Party)', 'P'],
-  ['+358 40 123', ''],
-])('gives %j the initials %j', (name, expected) => {
-  expect(getInitials(name, 2)).toBe(expected);
 });

@@ -64,15 +64,14 @@ const getBodyLineLimit = (subject, body, lineWidthEm) =>
     ? 1
     : LINE_LIMIT;
 
-function createRecordTexts(record, row, { words, lineWidthEm, isSubjectOnly }) {
+function createRecordTexts(record, row, words, lineWidthEm) {
   const prefix = getRecordPrefix(record, row);
   const { subject, body } = splitSubject(record);
-  const hasBody = (body || prefix) && !(subject && isSubjectOnly);
   const bodyLineLimit = getBodyLineLimit(subject, body, lineWidthEm);
   const isDated = words.length > 0;
   return [
     subject && createText('subject', subject, 1, words),
-    hasBody && createText('body', body, bodyLineLimit, words, prefix),
+    (body || prefix) && createText('body', body, bodyLineLimit, words, prefix),
     isSubTextShown(record, words) &&
       createText('subText', record.subText, 1, words),
   ]
@@ -89,8 +88,7 @@ function createRecordTexts(record, row, { words, lineWidthEm, isSubjectOnly }) {
 /** Returns the records that a collapsed row shows when there is no search. */
 function getPreviewRecords(row) {
   const newRecords = getNewRecords(row);
-  const isThread = row.record.isMessage || row.record.category === 'email';
-  if (isThread && newRecords.some(record => record.text !== '')) {
+  if (row.record.isMessage && newRecords.some(record => record.text !== '')) {
     return newRecords.slice(-MAX_MESSAGE_COUNT);
   }
   return [findNewestTextRecord(row)];
@@ -138,12 +136,8 @@ export function createRowPreview(row, words, lineWidthEm) {
     LINE_LIMIT,
     words,
   );
-  const texts = records.flatMap((record, index) =>
-    createRecordTexts(record, row, {
-      words,
-      lineWidthEm,
-      isSubjectOnly: !isSearch && index < records.length - 1,
-    }),
+  const texts = records.flatMap(record =>
+    createRecordTexts(record, row, words, lineWidthEm),
   );
   const hasHiddenText = () =>
     records.some(record => record.subText && !isSubTextShown(record, words)) ||
@@ -153,7 +147,11 @@ export function createRowPreview(row, words, lineWidthEm) {
     createCountToggle(row, isSearch) ??
     (hasHiddenText() ? UNLABELLED_TOGGLE : null);
   const lastText = texts[texts.length - 1];
-  if (toggle?.label && lastText?.lineLimit === LINE_LIMIT) {
+  if (
+    row.record.isMessage &&
+    toggle?.label &&
+    lastText?.lineLimit === LINE_LIMIT
+  ) {
     // The extra line compensates for the width that the toggle takes.
     lastText.lineLimit += 1;
   }
