@@ -8,8 +8,10 @@ import { AVATAR_COLORS } from '../../theme';
 import AppText from '../typography/AppText';
 import Icon from '../typography/Icon';
 
-const getColor = name =>
-  AVATAR_COLORS[parseInt(hashValues([name]), 36) % AVATAR_COLORS.length];
+function getColor(name) {
+  const hash = parseInt(hashValues([name.toUpperCase()]), 36);
+  return AVATAR_COLORS[hash % AVATAR_COLORS.length];
+}
 
 /** A decorative circle with the initials of `name`, in a colour derived from it. */
 const Avatar = ({ name, isGroup = false, size = 36, style }) => {

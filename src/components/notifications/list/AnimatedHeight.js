@@ -30,7 +30,7 @@ export default function AnimatedHeight({
   }
 
   return (
-    <View style={styles.container}>
+    <View style={!isIdle && styles.clipped}>
       {hasSpacer && (
         <HeightSpacer
           initialHeight={contentHeight.current}
@@ -48,6 +48,6 @@ export default function AnimatedHeight({
 }
 
 const styles = StyleSheet.create({
-  container: { overflow: 'hidden' },
+  clipped: { overflow: 'hidden' },
   outOfFlow: { position: 'absolute', top: 0, start: 0, end: 0 },
 });

@@ -12,7 +12,11 @@ export default function ListCell({ item, transition, children }) {
     <View aria-hidden={isRemoved} style={transition && styles.inactive}>
       <AnimatedHeight itemKey={key} isRemoved={isCardRemoved}>
         {section.rows ? (
-          <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
+          <CardSlice
+            isFirst={item.isFirst}
+            isLast={item.isLast}
+            style={!item.isFirst && styles.overlap}
+          >
             <AnimatedHeight
               itemKey={key}
               isAnimating={row && row.id === transition?.rowId}
@@ -29,4 +33,8 @@ export default function ListCell({ item, transition, children }) {
   );
 }
 
-const styles = StyleSheet.create({ inactive: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  inactive: { pointerEvents: 'none' },
+  // FlashList rounds cell heights, which can leave a gap of 1 px in a card.
+  overlap: { marginTop: -1, paddingTop: 1 },
+});

@@ -36,6 +36,7 @@ const CollapsedRow = ({ row, actions, now, words }) => {
             <RowText
               {...text}
               words={words}
+              isUnread={row.isUnread}
               style={[
                 index > 0 && isRecordStart && styles.nextRecord,
                 index === texts.length - 1 && !postedAt && toggleInset,

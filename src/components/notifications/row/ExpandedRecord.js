@@ -12,15 +12,16 @@ const ExpandedRecord = ({ record, prefix, words, testID }) => {
   const styles = useStyles();
   const is24Hour = useIs24Hour();
   const { subject, body } = splitSubject(record);
+  const textProps = { words, isUnread: !record.isRead };
   return (
     <View accessible testID={testID} style={styles.record}>
       <View style={styles.texts}>
         {subject ? (
-          <RowText kind="subject" text={subject} words={words} />
+          <RowText kind="subject" text={subject} {...textProps} />
         ) : null}
-        <RowText kind="body" prefix={prefix} text={body} words={words} />
+        <RowText kind="body" prefix={prefix} text={body} {...textProps} />
         {record.subText ? (
-          <RowText kind="subText" text={record.subText} words={words} />
+          <RowText kind="subText" text={record.subText} {...textProps} />
         ) : null}
       </View>
       <AppText variant="small" color="muted" style={styles.time}>

@@ -10,14 +10,13 @@ import RowText from './RowText';
 const RowHeader = ({ row, title, now, words }) => {
   const styles = useStyles();
   const { record, isUnread, pinnedRecords, hasDeferredRecords } = row;
-  // A pinned row keeps its font weight, so that its header does not rewrap.
-  const readStyle = pinnedRecords ? styles.pinnedTitle : styles.readTitle;
   return (
     <View style={styles.header}>
       <RowText
         {...title}
         words={words}
-        style={[styles.title, !isUnread && readStyle]}
+        isUnread={isUnread}
+        style={styles.title}
       />
       <View
         style={[styles.source, (isUnread || pinnedRecords) && styles.dotInset]}
@@ -60,8 +59,6 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     columnGap: spacing.sm,
   },
   title: { flexGrow: 1000, maxWidth: '100%' },
-  readTitle: { fontWeight: '400' },
-  pinnedTitle: { color: colors.muted },
   source: {
     flexGrow: 1,
     flexDirection: 'row',

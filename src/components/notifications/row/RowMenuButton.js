@@ -1,38 +1,37 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { getRecordTitle } from '../../../domain/inbox/recordText';
+import createThemedStyles from '../../../hooks/createThemedStyles';
 import Touchable from '../../controls/Touchable';
 import Icon from '../../typography/Icon';
 import RowAvatar from './RowAvatar';
-import { MIN_ROW_HEIGHT, TEXT_INSET } from './rowMetrics';
+import { ROW_PADDING } from './rowMetrics';
 
-/** A row's avatar, which opens its menu. */
+/** A row's avatar and the ellipsis below it, which open its menu. */
 const RowMenuButton = ({ row, showsSender, onPress }) => (
   <Touchable
     component={Pressable}
     accessibilityLabel={`Menu for ${getRecordTitle(row.record)}`}
     testID="row-menu-button"
     onPress={() => onPress(row)}
-    style={styles.button}
+    style={useStyles().button}
   >
-    <Icon icon={EllipsisVertical} size={14} />
     <RowAvatar row={row} showsSender={showsSender} />
+    <Icon icon={Ellipsis} size={16} />
   </Touchable>
 );
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ spacing }) => ({
   button: {
     position: 'absolute',
     top: 0,
     start: 0,
-    flexDirection: 'row',
     alignItems: 'center',
-    width: TEXT_INSET,
-    height: MIN_ROW_HEIGHT,
-    paddingStart: 2,
+    paddingTop: ROW_PADDING,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.md,
   },
-});
+}));
 
 export default memo(RowMenuButton);

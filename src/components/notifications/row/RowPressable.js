@@ -3,7 +3,7 @@ import { Pressable } from 'react-native-gesture-handler';
 import createThemedStyles from '../../../hooks/createThemedStyles';
 import Touchable from '../../controls/Touchable';
 import getReadToggle from './getReadToggle';
-import { MIN_ROW_HEIGHT, ROW_PADDING, TEXT_INSET } from './rowMetrics';
+import { ROW_PADDING, TEXT_INSET } from './rowMetrics';
 
 /** The part of `row` that opens its source, with the swipes as accessibility actions. */
 const RowPressable = ({ row, actions, children }) => (
@@ -25,7 +25,7 @@ const RowPressable = ({ row, actions, children }) => (
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: {
-    minHeight: MIN_ROW_HEIGHT,
+    minHeight: 64,
     paddingStart: TEXT_INSET,
     paddingEnd: spacing.lg,
     paddingVertical: ROW_PADDING,

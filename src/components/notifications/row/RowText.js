@@ -10,10 +10,14 @@ const TEXT_PROPS_BY_KIND = {
   subText: { variant: 'caption', color: 'muted' },
 };
 
-/** One text of a row; see `PreviewText`. */
-const RowText = ({ kind, prefix, text, lineLimit, words, style }) => (
+/**
+ * One text of a row; see `PreviewText`. Outside a search, a read text is muted.
+ * Its font weight is unchanged, so marking a row read does not rewrap it.
+ */
+const RowText = ({ kind, prefix, text, lineLimit, words, isUnread, style }) => (
   <AppText
     {...TEXT_PROPS_BY_KIND[kind]}
+    {...(!isUnread && words.length === 0 && { color: 'muted' })}
     numberOfLines={lineLimit}
     style={[kind === 'subject' && styles.emphasis, style]}
   >
