@@ -19,6 +19,14 @@ async function clearApp(app, appLabel) {
   await getButton(app, /^Clear app/).click();
 }
 
+/** Discards timers of 4 s or more. Pausing the clock would also stop animations. */
+const disableSnackbarTimeouts = page =>
+  page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs >= 4000 ? 0 : setTimeout(callback, delayMs, ...args);
+  });
+
 test.beforeEach(({ startCollecting }) => startCollecting('inbox'));
 
 test('a tap opens the thread, and the app after a restart', async ({
@@ -56,11 +64,14 @@ test('a row of an uninstalled app expands, and the failure message expires', asy
 
 test('a double tap under "Unread only" opens one row once', async ({
   app,
+  page,
   rows,
   simulator,
 }) => {
   await postTitles(simulator, ['A', 'B']);
   await app.getByRole('checkbox', { name: 'Unread only' }).click();
+  // On a slow machine, the first tap's render exceeds the double-tap timeout.
+  await page.clock.setFixedTime(Date.now());
   await rows.filter({ hasText: /^B/ }).dblclick();
   await expect(getUnreadMark(rows)).toHaveCount(1);
   await expectTitles(rows, ['B', 'A']);
@@ -90,11 +101,13 @@ test('a swipe deletes without opening or reordering, and Undo restores', async (
 
 test('one Undo restores a deleted row and a cleared app, after another message', async ({
   app,
+  page,
   rows,
   simulator,
 }) => {
   await postTitles(simulator, ['Kept', 'Swiped'], APPS.parcel);
   await postTitles(simulator, ['A', 'B']);
+  await disableSnackbarTimeouts(page);
   await swipeRow(rows.filter({ hasText: 'Swiped' }), 'left');
   await expectTitles(rows, ['B', 'A', 'Kept']);
   await clearApp(app, 'Postbox');

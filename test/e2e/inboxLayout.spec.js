@@ -24,6 +24,17 @@ const hasClippedText = row =>
     ),
   );
 
+/** Resolves after the browser's next frame. */
+const getVisibleRatio = row =>
+  row.evaluate(
+    element =>
+      new Promise(resolve =>
+        new window.IntersectionObserver(([entry]) =>
+          resolve(entry.intersectionRatio),
+        ).observe(element),
+      ),
+  );
+
 test('the demo opens on five whole unread rows, and no read row', async ({
   app,
   openApp,
@@ -97,17 +108,11 @@ for (const [reducedMotion, isAnimated] of [
       await page.mouse.down();
       await page.mouse.up();
       for (let frameIndex = 0; frameIndex < 7; frameIndex += 1) {
-        await page.waitForTimeout(50);
+        // Layout events need a rendered frame, which the paused clock does not cause.
+        await getVisibleRatio(rows);
         await page.clock.runFor(16);
       }
-      const ratio = await rows.evaluate(
-        element =>
-          new Promise(resolve =>
-            new window.IntersectionObserver(([entry]) =>
-              resolve(entry.intersectionRatio),
-            ).observe(element),
-          ),
-      );
+      const ratio = await getVisibleRatio(rows);
       await page.clock.resume();
       return ratio;
     }
