@@ -108,9 +108,12 @@ describe('deferred records', () => {
   const records = createRecords([CHAT, { ...CHAT, key: '0' }, MAIL]);
   const deferredRecords = records.slice(1);
 
-  it('are in no row or group', () => {
+  it('are in their own groups, and in no drawn row', () => {
     expect(selectGroups(records, { deferredRecords })).toMatchObject({
-      deferredRowCount: 2,
+      deferredGroups: [
+        { id: 'mail', rows: [{ records: [records[2]] }] },
+        { id: 'chat', rows: [{ records: [records[1]] }] },
+      ],
       groups: [{ rows: [{ records: [records[0]], hasDeferredRecords: true }] }],
     });
   });
@@ -118,8 +121,8 @@ describe('deferred records', () => {
   it('count in Texts only if they are messages', () => {
     expect(
       selectGroups(records, { deferredRecords, getGroupId: getTextGroupId })
-        .deferredRowCount,
-    ).toBe(1);
+        .deferredGroups,
+    ).toMatchObject([{ id: 'unknown:direct', unreadCount: 1 }]);
   });
 });
 

@@ -6,6 +6,7 @@ import {
   getButton,
   getUnreadMark,
   postMessages,
+  postTitles,
   scrollDownTo,
   swipeRow,
   test,
@@ -80,15 +81,20 @@ test('a new record is deferred until the touch ends', async ({
   await expectTitles(rows, ['Later', 'Earlier']);
 });
 
-test('a long result list reaches its end with few rows mounted', async ({
+test('a long result list mounts few rows, and counts only matching deferred ones', async ({
   app,
   page,
   rows,
+  simulator,
 }) => {
   await postNumberedRows(page, 100);
   await app.getByTestId('inbox-search').fill('row');
   await scrollDownTo(rows.filter({ hasText: 'Row 0.' }));
   expect(await rows.count()).toBeLessThan(60);
+
+  await postTitles(simulator, ['Other', 'Another', 'Row in Postbox']);
+  await postTitles(simulator, ['Row in Parcel'], APPS.parcel);
+  await expect(getButton(app, '2 just arrived')).toBeVisible();
 
   await app.getByTestId('inbox-search').fill('text');
   await expect(rows.filter({ hasText: 'Row 99.' })).toBeInViewport();
@@ -147,4 +153,21 @@ test('collapsing a long chat from its end keeps its row in view', async ({
   await getButton(row, 'Show less').click();
   await expect(getButton(row, '45 new')).toBeVisible();
   await expect(row).toBeInViewport({ ratio: 1 });
+});
+
+test('Texts counts a deferred row in its own segment', async ({
+  app,
+  page,
+  simulator,
+}) => {
+  await simulator.setContacts([{ displayName: 'Mira', phoneNumbers: [] }]);
+  await postNumberedRows(page, 20);
+  await app.getByTestId('tab-texts').click();
+  await app.getByTestId('texts-unknown').click();
+  await scrollDownTo(app.getByTestId('text-row').filter({ hasText: 'Row 0.' }));
+
+  await postMessages(simulator, 'Stranger', ['Hello']);
+  await postMessages(simulator, 'Mira', ['Hello']);
+  await expect(app.getByTestId('texts-contacts')).toHaveText('Contacts · 1');
+  await expect(getButton(app, '1 just arrived')).toBeVisible();
 });

@@ -21,6 +21,7 @@ const NO_ROWS = [];
 // A new deferred record replaces its stored row, so the row is the cache key.
 const drawnRowsByStoredRow = new WeakMap();
 
+/** Returns `storedRow` without `deferredRecords`, or null if it has no other record. */
 function getDrawnRow(storedRow, deferredRecords) {
   if (!drawnRowsByStoredRow.has(storedRow)) {
     const row = updateRow(storedRow, deferredRecords, []);
@@ -32,24 +33,13 @@ function getDrawnRow(storedRow, deferredRecords) {
   return drawnRowsByStoredRow.get(storedRow);
 }
 
-/** Maps the id of each row with deferred records to that row without them, or null. */
-function removeDeferredRecords(rowsById, deferredRecords) {
-  const drawnRowsById = new Map();
-  groupChanges(deferredRecords, [], getRowId).forEach(({ removed }, id) => {
-    if (rowsById.has(id)) {
-      drawnRowsById.set(id, getDrawnRow(rowsById.get(id), removed));
-    }
-  });
-  return drawnRowsById;
-}
-
 /**
- * Returns `groups` without `deferredRecords`, and the number of rows that have
- * one. `pinnedRecordsById` maps the id of each row that the user has read on
- * this screen to the records that were unread. Such a pinned row keeps its
- * position and its content.
+ * Returns `groups` without `deferredRecords`. `deferredGroups` has the rows of
+ * those records, each with only its deferred ones. `pinnedRecordsById` maps the
+ * id of each row that the user has read on this screen to the records that were
+ * unread. Such a pinned row keeps its position and its content.
  *
- * @returns {{groups: ListGroup[], deferredRowCount: number}}
+ * @returns {{groups: ListGroup[], deferredGroups: ListGroup[]}}
  */
 export function createListGroups({
   groups,
@@ -58,14 +48,22 @@ export function createListGroups({
   deferredRecords,
   pinnedRecordsById,
 }) {
-  const drawnRowsById = removeDeferredRecords(rowsById, deferredRecords);
-  const storedRows = Array.from(drawnRowsById.keys(), id => rowsById.get(id));
+  const drawnRowsById = new Map();
+  const deferredRows = [];
+  groupChanges([], deferredRecords, getRowId).forEach(({ added }, id) => {
+    const row = rowsById.get(id);
+    if (row) {
+      drawnRowsById.set(id, getDrawnRow(row, added));
+      deferredRows.push({ ...row, records: added, unreadRecords: added });
+    }
+  });
   const drawnGroups = updateGroups(
     groups,
-    storedRows,
+    deferredRows.map(row => rowsById.get(row.id)),
     Array.from(drawnRowsById.values()).filter(Boolean),
     getGroupId,
   );
+  const deferredGroups = updateGroups([], [], deferredRows, getGroupId);
   const pinnedRows = Array.from(pinnedRecordsById.keys(), id =>
     (drawnRowsById.has(id) ? drawnRowsById : rowsById).get(id),
   ).filter(row => row && !row.isUnread);
@@ -93,9 +91,12 @@ export function createListGroups({
 
   return {
     groups: drawnGroups.map(createListGroup),
-    deferredRowCount: storedRows.filter(getGroupId).length,
+    deferredGroups: deferredGroups.map(createListGroup),
   };
 }
 
 export const sumCounts = (items, getCount) =>
   items.reduce((sum, item) => sum + getCount(item), 0);
+
+export const countUnreadRows = groups =>
+  sumCounts(groups, group => group.unreadCount);

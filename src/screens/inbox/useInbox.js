@@ -1,19 +1,14 @@
-import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import useListActions from '../../components/notifications/list/useListActions';
 import useListState from '../../components/notifications/list/useListState';
 import { formatAppLabel } from '../../domain/apps';
 import { formatNumber } from '../../domain/formatCount';
-import { filterGroups } from '../../domain/inbox/filterGroups';
-import {
-  createCatchUpSections,
-  createFilteredSections,
-} from '../../domain/inbox/inboxSections';
 import { sumCounts } from '../../domain/inbox/listGroups';
 import { formatMatchCount } from '../../domain/inbox/recordCounts';
 import { getAppGroupId, getGroupApp } from '../../domain/inbox/rowGroups';
 import { selectUnreadCount } from '../../store/selectors/inbox';
 import useInboxFilters from './useInboxFilters';
+import useInboxSections from './useInboxSections';
 import useSearchQuery from './useSearchQuery';
 
 function formatSubtitle({ groups, isSearch, appLabel, unreadCount }) {
@@ -25,14 +20,12 @@ function formatSubtitle({ groups, isSearch, appLabel, unreadCount }) {
 
 export default function useInbox() {
   const { filters, changeFilters, clearFilters } = useInboxFilters();
-  const { appId, isUnreadOnly } = filters;
+  const { appId } = filters;
   const { search, startWarmUp } = useSearchQuery(filters.query);
   const isSearch = search.words.length > 0;
   const list = useListState(getAppGroupId, filters);
   const actions = useListActions(list, isSearch);
   const totalUnreadCount = useSelector(selectUnreadCount);
-  const { deletedRows, pinnedRecordsById } = list;
-  const isEmpty = list.groups.length === 0;
 
   // Reset `filters.appId` when no group has that app.
   const selectedGroup = list.groups.find(group => group.id === appId);
@@ -42,30 +35,22 @@ export default function useInbox() {
   const appLabel = selectedGroup && formatAppLabel(getGroupApp(selectedGroup));
   const unreadCount = selectedGroup?.unreadCount ?? totalUnreadCount;
 
-  const matchingGroups = useMemo(
-    () =>
-      filterGroups(list.groups, { search, isUnreadOnly, pinnedRecordsById }),
-    [isUnreadOnly, list.groups, pinnedRecordsById, search],
-  );
-  const groups = useMemo(
-    () => matchingGroups.filter(group => appId === null || group.id === appId),
-    [appId, matchingGroups],
-  );
-  const sections = useMemo(
-    () =>
-      isSearch || isEmpty || appId !== null
-        ? createFilteredSections(groups, deletedRows)
-        : createCatchUpSections(groups, deletedRows),
-    [appId, deletedRows, groups, isEmpty, isSearch],
-  );
+  const { matchingGroups, groups, sections, deferredRowCount } =
+    useInboxSections(list, filters, search);
 
   return {
-    isEmpty,
+    isEmpty: list.groups.length === 0,
     isSearch,
     subtitle: formatSubtitle({ groups, isSearch, appLabel, unreadCount }),
     hasUnreadRows: groups.some(group => group.unreadCount > 0),
     hasNewRows: groups.some(group => group.newRows.length > 0),
-    listProps: { list, actions, sections, words: search.words },
+    listProps: {
+      list,
+      actions,
+      sections,
+      deferredRowCount,
+      words: search.words,
+    },
     filterProps: {
       filters,
       groups: matchingGroups,

@@ -4,20 +4,25 @@ import { useSelector } from 'react-redux';
 import useListActions from '../../components/notifications/list/useListActions';
 import useListState from '../../components/notifications/list/useListState';
 import { formatNumber } from '../../domain/formatCount';
-import { sumCounts } from '../../domain/inbox/listGroups';
+import { countUnreadRows, sumCounts } from '../../domain/inbox/listGroups';
 import { getTextGroupId } from '../../domain/inbox/rowGroups';
 import {
   createTextSections,
   getSegmentGroups,
 } from '../../domain/inbox/textSections';
+import { selectTextGroups } from '../../store/selectors/inbox';
 
 const SEGMENT_NAMES = { contacts: 'Contacts', unknown: 'Unknown' };
 
-const countUnreadRows = groups => sumCounts(groups, group => group.unreadCount);
+// Includes deferred rows, as the tab's badge does.
+const countStoredUnreadRows = rowGroups =>
+  sumCounts(rowGroups, group => group.unreadRows.length);
 
-const createSegmentOptions = groups =>
+const createSegmentOptions = rowGroups =>
   Object.entries(SEGMENT_NAMES).map(([value, name]) => {
-    const unreadCount = countUnreadRows(getSegmentGroups(groups, value));
+    const unreadCount = countStoredUnreadRows(
+      getSegmentGroups(rowGroups, value),
+    );
     return {
       value,
       label: unreadCount > 0 ? `${name} · ${formatNumber(unreadCount)}` : name,
@@ -37,6 +42,7 @@ export default function useTexts() {
   const segment =
     selection?.resetKey === resetKey ? selection.segment : defaultSegment;
 
+  const rowGroups = useSelector(selectTextGroups);
   const list = useListState(getTextGroupId, segment);
   const actions = useListActions(list);
   const groups = useMemo(
@@ -44,15 +50,18 @@ export default function useTexts() {
     [list.groups, segment],
   );
   const sections = useMemo(() => createTextSections(groups), [groups]);
+  const deferredRowCount = countUnreadRows(
+    getSegmentGroups(list.deferredGroups, segment),
+  );
 
   return {
-    listProps: { list, actions, sections },
-    unreadCount: countUnreadRows(list.groups),
+    listProps: { list, actions, sections, deferredRowCount },
+    unreadCount: countStoredUnreadRows(rowGroups),
     hasUnreadRows: countUnreadRows(groups) > 0,
     isPermissionMissing,
     isPermissionBlocked: permission === 'blocked',
     segment,
-    segmentOptions: createSegmentOptions(list.groups),
+    segmentOptions: createSegmentOptions(rowGroups),
     selectSegment: value => setSelection({ segment: value, resetKey }),
     markAllRead: () =>
       actions.markRowsRead(

@@ -28,6 +28,7 @@ const NotificationList = ({
   actions,
   sections,
   sectionComponents,
+  deferredRowCount,
   words = NO_WORDS,
   showsSender = false,
   header,
@@ -83,11 +84,8 @@ const NotificationList = ({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {list.deferredRowCount > 0 && (
-        <DeferredRowsButton
-          rowCount={list.deferredRowCount}
-          onPress={scrollToTop}
-        />
+      {deferredRowCount > 0 && (
+        <DeferredRowsButton rowCount={deferredRowCount} onPress={scrollToTop} />
       )}
       {menuRow && (
         <RowMenu

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { createListGroupsSelector } from '../../../store/selectors/listGroups';
 import useIdleReturnTime from './useIdleReturnTime';
 
@@ -18,6 +18,11 @@ const INITIAL_STATE = {
   // `{rowId}` while removed items, and the row `rowId`, animate their heights.
   transition: null,
 };
+
+const selectListSlices = ({ notifications, deferredRecords }) => ({
+  notifications,
+  deferredRecords,
+});
 
 /**
  * Holds the state of a `NotificationList` whose rows are grouped by `getGroupId`.
@@ -57,8 +62,10 @@ export default function useListState(getGroupId, filterKey) {
   const [selectListGroups] = useState(() =>
     createListGroupsSelector(getGroupId),
   );
-  const listGroups = useSelector(storeState =>
-    selectListGroups(storeState, state.pinnedRecordsById),
+  // Outside `useSelector`, a burst of captures is grouped once per render.
+  const listGroups = selectListGroups(
+    useSelector(selectListSlices, shallowEqual),
+    state.pinnedRecordsById,
   );
 
   return { ...state, ...listGroups, listRef, updateState };
