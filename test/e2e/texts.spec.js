@@ -65,6 +65,9 @@ test('without the permission every text is unknown until it is granted', async (
   await receiveTexts(simulator);
   await expectUnreadCounts(app, 0, 2);
   await expect(app.getByTestId('text-row')).toHaveCount(2);
+  await app.getByTestId('texts-contacts').click();
+  await expect(app.getByTestId('text-row')).toHaveCount(0);
+  await expect(app.getByText('No texts from contacts')).toHaveCount(0);
 
   await getButton(app, 'Allow contacts').click();
   await page.getByTestId('permission-granted').click();

@@ -15,7 +15,7 @@ export function describeTextCollection({
     return { message, canSetRule: false };
   }
   if (ruleMode === 'collect') {
-    const message = `${appLabel} is set to Collect, so new texts will be sorted as they arrive.`;
+    const message = `${appLabel} is set to Collect, so new texts are collected.`;
     return { message, canSetRule: false };
   }
   if (ruleMode === 'allow') {
@@ -23,8 +23,7 @@ export function describeTextCollection({
     return { message, canSetRule: true };
   }
   if (focusMode === 'collect_all') {
-    const message =
-      'Collect All is on, so new texts will be sorted as they arrive.';
+    const message = 'Collect All is on, so new texts are collected.';
     return { message, canSetRule: false };
   }
   const message =

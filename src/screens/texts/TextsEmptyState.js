@@ -5,10 +5,7 @@ import { setRuleMode } from '../../application/rules';
 import EmptyState from '../../components/feedback/EmptyState';
 import { describeTextCollection } from '../../domain/inbox/describeTextCollection';
 import useEffectiveFocus from '../../hooks/useEffectiveFocus';
-import {
-  selectCaptureError,
-  selectHasAccess,
-} from '../../store/selectors/focus';
+import { selectCaptureError } from '../../store/selectors/focus';
 import { selectRuleMode } from '../../store/selectors/rules';
 
 const TITLES = {
@@ -20,9 +17,7 @@ const TextsEmptyState = ({ segment }) => {
   const dispatch = useDispatch();
   const smsApp = useSelector(state => state.device.defaultSmsApp);
   const { message, canSetRule } = describeTextCollection({
-    canCollect: useSelector(
-      state => selectHasAccess(state) && selectCaptureError(state) === null,
-    ),
+    canCollect: useSelector(selectCaptureError) === null,
     focusMode: useEffectiveFocus().focus.mode,
     appLabel: smsApp?.appLabel ?? null,
     ruleMode: useSelector(state => smsApp && selectRuleMode(state, smsApp)),

@@ -9,6 +9,9 @@ import useTexts from './useTexts';
 
 const TextsScreen = () => {
   const texts = useTexts();
+  // No text can appear under Contacts, and the banner gives the reason.
+  const isSegmentUnavailable =
+    texts.isPermissionMissing && texts.segment === 'contacts';
   return (
     <UnreadScreen
       title="Texts"
@@ -32,7 +35,11 @@ const TextsScreen = () => {
             <ContactsBanner isBlocked={texts.isPermissionBlocked} />
           ) : null
         }
-        emptyState={<TextsEmptyState segment={texts.segment} />}
+        emptyState={
+          isSegmentUnavailable ? null : (
+            <TextsEmptyState segment={texts.segment} />
+          )
+        }
       />
     </UnreadScreen>
   );
