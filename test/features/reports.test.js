@@ -88,6 +88,16 @@ it('covers 25 hours on the day that the clocks go back', async () => {
   );
 });
 
+it('counts events that are out of order in their own hours', async () => {
+  const report = await buildReport(
+    [0, -1, HOUR_MS - 1, HOUR_MS, -DAY_MS].map(offsetMs => ({
+      postedAt: START_TIME - 2 * HOUR_MS + offsetMs,
+    })),
+    7,
+  );
+  expect(report.countsByHour.slice(11, 14)).toEqual([1, 3, 1]);
+});
+
 it('updates a selected report to the same result as a new process computes', async () => {
   const app = await startApp({ focusMode: null });
   const selectMonth = () =>

@@ -1,7 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import { getAppId } from '../apps';
-import { DAY_MS, HOUR_MS } from '../durations';
+import { HOUR_MS } from '../durations';
 
 export const HOURS_PER_DAY = 24;
 
@@ -20,58 +18,55 @@ export const HOURS_PER_DAY = 24;
 export const createTally = () => ({
   countsByHour: new Array(HOURS_PER_DAY).fill(0),
   talliesByAppId: new Map(),
-  getHour: createHourReader(),
 });
 
-/** Returns the `AppTally` of `app` in `tally`, adding it if it is missing. */
-function getAppTally({ talliesByAppId }, app) {
-  const appId = getAppId(app);
-  let appTally = talliesByAppId.get(appId);
-  if (appTally === undefined) {
-    appTally = {
-      packageName: app.packageName,
-      isWorkProfile: app.isWorkProfile === true,
-      collected: 0,
-      hidden: 0,
-      allowed: 0,
-      timeSensitiveCount: 0,
-      interruptionCount: 0,
-      timeSensitiveInterruptionCount: 0,
-    };
-    talliesByAppId.set(appId, appTally);
-  }
+function addAppTally(talliesByAppId, app) {
+  const appTally = {
+    packageName: app.packageName,
+    isWorkProfile: app.isWorkProfile === true,
+    collected: 0,
+    hidden: 0,
+    allowed: 0,
+    timeSensitiveCount: 0,
+    interruptionCount: 0,
+    timeSensitiveInterruptionCount: 0,
+  };
+  talliesByAppId.set(getAppId(app), appTally);
   return appTally;
 }
 
 /**
- * Returns `getHour(time)`. A `Date` per event is slow on Hermes, so it is used
- * only on days with a daylight saving transition.
+ * Adds `events` to `tally`, or subtracts them if `increment` is -1. A `Date` per
+ * event is slow on Hermes, so one is created only when the local hour changes.
  */
-function createHourReader() {
-  let dayStart = 0;
-  let dayEnd = 0;
-  return time => {
-    if (time < dayStart || time >= dayEnd) {
-      dayStart = startOfDay(time).getTime();
-      dayEnd = startOfDay(addDays(time, 1)).getTime();
+export function updateTally(
+  { countsByHour, talliesByAppId },
+  events,
+  increment,
+) {
+  let hour = 0;
+  let hourStart = 0;
+  let hourEnd = 0;
+  for (let index = 0; index < events.length; index += 1) {
+    const event = events[index];
+    const { action, kind, postedAt } = event;
+    if (postedAt < hourStart || postedAt >= hourEnd) {
+      const date = new Date(postedAt);
+      hour = date.getHours();
+      hourStart = date.setMinutes(0, 0, 0);
+      hourEnd = hourStart + HOUR_MS;
     }
-    return dayEnd - dayStart === DAY_MS
-      ? Math.floor((time - dayStart) / HOUR_MS)
-      : new Date(time).getHours();
-  };
-}
+    countsByHour[hour] += increment;
 
-/** Adds `events` to `tally`, or subtracts them if `increment` is -1. */
-export function updateTally(tally, events, increment) {
-  for (const event of events) {
-    const appTally = getAppTally(tally, event);
-    const timeSensitiveIncrement = event.kind === undefined ? 0 : increment;
-    tally.countsByHour[tally.getHour(event.postedAt)] += increment;
-    appTally[event.action] += increment;
-    appTally.timeSensitiveCount += timeSensitiveIncrement;
-    if (event.reason === 'focus_off') {
+    const appTally =
+      talliesByAppId.get(getAppId(event)) ?? addAppTally(talliesByAppId, event);
+    appTally[action] += increment;
+    if (kind) {
+      appTally.timeSensitiveCount += increment;
+    }
+    if (action === 'allowed' && event.reason === 'focus_off') {
       appTally.interruptionCount += increment;
-      appTally.timeSensitiveInterruptionCount += timeSensitiveIncrement;
+      appTally.timeSensitiveInterruptionCount += kind ? increment : 0;
     }
   }
 }
