@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,6 +15,8 @@ import StartupGate from './screens/startup/StartupGate';
 /** `runtime` is the result of `createRuntime`. */
 export default function App({ runtime }) {
   const { isDark } = useTheme();
+  // Above the error boundary, so that Retry does not reopen the launch URL.
+  const hasReadLaunchUrlRef = useRef(false);
   return (
     <GestureHandlerRootView style={useStyles().root}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
@@ -24,7 +27,7 @@ export default function App({ runtime }) {
               <StartupGate onRetry={runtime.retryLoad}>
                 <PortalHost>
                   <SnackbarHost>
-                    <RootNavigator />
+                    <RootNavigator hasReadLaunchUrlRef={hasReadLaunchUrlRef} />
                   </SnackbarHost>
                 </PortalHost>
               </StartupGate>

@@ -22,14 +22,14 @@ import useNavigationTheme from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator();
 
-const RootNavigator = () => {
+const RootNavigator = ({ hasReadLaunchUrlRef }) => {
   const { listener } = useServices();
   const hasCompletedOnboarding = useSelector(
     state => state.settings.hasCompletedOnboarding,
   );
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  useDeepLinks(navigationRef, isReady);
+  useDeepLinks(navigationRef, isReady, hasReadLaunchUrlRef);
 
   return (
     <NavigationContainer

@@ -12,7 +12,11 @@ const TABS_BY_URL = new Map([
  * Opens the tab that a link or a tapped notification names, once `isReady`.
  * Links are ignored during onboarding.
  */
-export default function useDeepLinks(navigationRef, isReady) {
+export default function useDeepLinks(
+  navigationRef,
+  isReady,
+  hasReadLaunchUrlRef,
+) {
   const { linking, listener, localNotifications } = useServices();
   const openTab = useOpenTab(navigationRef);
 
@@ -26,15 +30,26 @@ export default function useDeepLinks(navigationRef, isReady) {
         openTab(screen);
       }
     };
-    for (const source of [linking, localNotifications]) {
-      source
-        .getInitialUrl()
-        .then(openUrl, error => logFailure('getInitialUrl', error));
+    if (!hasReadLaunchUrlRef.current) {
+      hasReadLaunchUrlRef.current = true;
+      for (const source of [linking, localNotifications]) {
+        source
+          .getInitialUrl()
+          .then(openUrl, error => logFailure('getInitialUrl', error));
+      }
     }
     const unsubscribers = [
       linking.onUrl(openUrl),
       localNotifications.onOpened(openUrl),
     ];
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
-  }, [isReady, linking, listener, localNotifications, navigationRef, openTab]);
+  }, [
+    hasReadLaunchUrlRef,
+    isReady,
+    linking,
+    listener,
+    localNotifications,
+    navigationRef,
+    openTab,
+  ]);
 }
