@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import DateTimeField from '../../src/adapters/DateTimeField';
 import area from '../../src/assets/area.json';
 import restrooms from '../../src/assets/restrooms.json';
@@ -70,4 +71,20 @@ describe.each(OVERLAYS)('%s', (_, screenTestIds, openOverlay) => {
     expect(getOverlays()).toHaveLength(0);
     expect(screen.getByText('Draft attached')).toBeOnTheScreen();
   });
+});
+
+// actions-sheet adds a Back listener on each layout of its root, and removes
+// only the last one, after sliding out. They must all return false.
+it('navigates on Back after a sheet unmounted without sliding out', async () => {
+  const app = await renderApp();
+  await pressTestId('open-reports');
+  await pressTestId('report-app');
+  BackHandler.addEventListener.mockClear();
+  await fireEvent(getOverlays()[0].children[0], 'layout');
+  expect(BackHandler.addEventListener).toHaveBeenCalledTimes(1);
+
+  await pressButton('Done');
+  await app.pressBack();
+  await waitFor(() => expect(screen.queryByTestId('report-app')).toBeNull());
+  expect(screen.getByTestId('focus-card')).toBeOnTheScreen();
 });

@@ -30,6 +30,7 @@ const SheetPanel = ({ panelRef, onClose, children }) => {
     <ActionSheet
       ref={panelRef}
       isModal={false}
+      // ActionSheet's Back listener can outlive it, so Overlay handles Back.
       closeOnPressBack={false}
       gestureEnabled
       disableElevation
