@@ -72,7 +72,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     gap: spacing.sm,
   },
   stackedBody: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },
-  label: { flex: 3 },
+  // Not flex: Yoga adds minWidth to the flex basis, which narrows the bar.
+  label: { width: '41%' },
   stackedLabel: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -80,7 +81,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     columnGap: spacing.sm,
   },
   name: { flexShrink: 1 },
-  track: { flex: 4 },
+  track: { flex: 1 },
   count: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));
 

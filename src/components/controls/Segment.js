@@ -41,6 +41,7 @@ const Segment = ({ label, tone = 'primary', isSelected, onPress, testID }) => {
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   target: {
     flex: 1,
+    minWidth: 0,
     minHeight: 44,
     paddingHorizontal: 1,
     paddingVertical: spacing.xs,
