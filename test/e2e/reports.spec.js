@@ -108,6 +108,11 @@ test('a double tap on the suggestion collects one app, and Undo reverts it', asy
   await getButton(app, 'Undo').click();
   await expect(rows).toContainText(['Follow focus', 'Follow focus']);
   await expect(suggestion).toContainText('News interrupted you 7 times today');
+
+  await simulator.advanceTime(DAY_MS);
+  await postNotifications(simulator, 1, NEWS);
+  await expect(app.getByTestId('report-total')).toHaveText('14');
+  await expect(suggestion).toBeHidden();
 });
 
 test('a work-profile app has its own line and rule', async ({
@@ -129,11 +134,19 @@ test('a work-profile app has its own line and rule', async ({
   );
 });
 
-test('only the top ten apps are listed', async ({ app, openApp }) => {
+test('a full month lists ten apps, and its legend is one row at 320 dp', async ({
+  app,
+  openApp,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await openApp({ seed: 'typical' });
   await app.getByTestId('open-reports').click();
   await app.getByTestId('report-period-30').click();
   await expect(app.getByTestId('report-app')).toHaveCount(10);
+  const getTop = async action =>
+    (await app.getByTestId(`report-${action}`).boundingBox()).y;
+  expect(await getTop('allowed')).toBe(await getTop('collected'));
 });
 
 test('a rule sheet that closes at midnight stays closed in another period', async ({

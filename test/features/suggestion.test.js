@@ -122,6 +122,18 @@ it('collects only the suggested profile, and Undo restores the inherited rule', 
   expect(app.getState().rules).toEqual(rules);
 });
 
+it('lets a suggested work profile inherit the personal rule again on Undo', async () => {
+  const workApp = { ...NEWS, isWorkProfile: true };
+  await postNotifications(1, workApp);
+  const { rules } = app.getState();
+  await app.dispatch(acceptSuggestion(workApp));
+  expect(app.getState().snackbar.notice.message).toBe(
+    'Rule changed for News (work)',
+  );
+  await app.dispatch(undoNotice());
+  expect(app.getState().rules).toEqual(rules);
+});
+
 it.each([
   [0, 1],
   [2, 3],

@@ -1,19 +1,23 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/typography/AppText';
 import { formatNumber } from '../../domain/formatCount';
 import { ACTIONS } from '../../domain/reports/reports';
 import createThemedStyles from '../../hooks/createThemedStyles';
 
+// If width / fontScale is lower, the items form a column.
+const MIN_ROW_WIDTH = 300;
+
 /** `counts` has one count per action. */
 const ActionLegend = ({ counts, testIDPrefix }) => {
   const styles = useStyles();
+  const { fontScale, width } = useWindowDimensions();
   return (
-    <View style={styles.legend}>
+    <View style={width / fontScale >= MIN_ROW_WIDTH && styles.row}>
       {ACTIONS.map(action => (
         <View key={action} style={styles.item}>
           <View style={[styles.dot, styles[action]]} />
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption" color="secondary" style={styles.text}>
             <AppText
               variant="captionStrong"
               testID={`${testIDPrefix}-${action}`}
@@ -29,13 +33,14 @@ const ActionLegend = ({ counts, testIDPrefix }) => {
 };
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  legend: {
+  row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  // On overflow all items shrink, so every label wraps below its count.
+  item: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: 5 },
+  text: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   collected: { backgroundColor: colors.collected },
   hidden: { backgroundColor: colors.hidden },

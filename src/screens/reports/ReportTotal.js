@@ -40,7 +40,7 @@ const ReportTotal = ({ report, previousText }) => {
 };
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   total: {
     flex: 1,
     flexDirection: 'row',

@@ -46,8 +46,8 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   },
   text: { flex: 1 },
   appLabel: { fontWeight: '700' },
-  button: { paddingHorizontal: spacing.md },
-  check: { padding: spacing.md },
+  button: { minHeight: 44 },
+  check: { padding: 10 },
 }));
 
 export default memo(SuggestionCard);

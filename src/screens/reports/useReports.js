@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { acceptSuggestion } from '../../application/acceptSuggestion';
@@ -15,13 +16,14 @@ export default function useReports() {
   const now = useNow();
   const [dayCount, setDayCount] = useState(1);
   const [selectedAppId, setSelectedAppId] = useState(null);
-  const [acceptedApp, setAcceptedApp] = useState(null);
+  const [acceptance, setAcceptance] = useState(null);
   const report = useReport(dayCount, now);
   const recentApps = useReport(KIND_WINDOW_DAYS, now).apps;
   const uninstalledPackages = useSelector(
     state => state.device.uninstalledPackages,
   );
   const startedAt = useSelector(state => state.metadata.startedAt);
+  const recordedDayCount = countRecordedDays(dayCount, startedAt, now);
   const findApp = id => report.apps.find(app => app.appId === id);
 
   // Reset selectedAppId when the report no longer has that app, as at midnight.
@@ -31,7 +33,8 @@ export default function useReports() {
 
   // The card keeps the counts of acceptedApp, so a double tap cannot accept
   // another app, and Undo shows the suggestion again after the backfill.
-  const recordedDayCount = countRecordedDays(dayCount, startedAt, now);
+  const acceptedApp =
+    acceptance && isSameDay(acceptance.time, now) ? acceptance.app : null;
   const acceptedMode = findApp(acceptedApp?.appId)?.mode;
   const suggestedApp = ['collect', 'follow'].includes(acceptedMode)
     ? { ...acceptedApp, mode: acceptedMode }
@@ -52,10 +55,10 @@ export default function useReports() {
     selectApp: setSelectedAppId,
     selectPeriod(value) {
       setDayCount(value);
-      setAcceptedApp(null);
+      setAcceptance(null);
     },
     collectSuggestedApp() {
-      setAcceptedApp(suggestedApp);
+      setAcceptance({ app: suggestedApp, time: now });
       dispatch(acceptSuggestion(suggestedApp));
     },
   };
