@@ -43,7 +43,6 @@ export const TONES = {
   error: { foreground: 'error', background: 'errorTint' },
   primary: { foreground: 'onPrimary', background: 'primary' },
   collected: { foreground: 'onPrimary', background: 'primary' },
-  hidden: { foreground: 'onHidden', background: 'hiddenFill' },
   allowed: { foreground: 'onAllowed', background: 'allowedFill' },
   default: { foreground: 'text', background: 'border' },
 };
@@ -52,7 +51,7 @@ export const TONES = {
 export const TRANSITION = { duration: 180 };
 
 const scales = {
-  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
+  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
   radius: { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 },
   opacity: { pressed: 0.6, disabled: 0.4 },
   shadow: '0 6px 20px rgba(2, 6, 23, 0.3)',

@@ -38,43 +38,42 @@ const createInboxOptions = unreadCount => ({
 const Tab = createBottomTabNavigator();
 
 const TabNavigator = () => {
-  const { listener } = useServices();
+  const hasListener = useServices().listener !== null;
   const unreadCount = useSelector(selectUnreadCount);
-  const notificationTabs = [
-    ['Home', HomeScreen, createOptions('Home', House, 'tab-home')],
-    ['Inbox', InboxScreen, createInboxOptions(unreadCount)],
-    [
-      'Texts',
-      TextsScreen,
-      createOptions('Texts', MessageSquareText, 'tab-texts'),
-    ],
-  ];
-  const tabs = [
-    ...(listener === null ? [] : notificationTabs),
-    [
-      'MeetUps',
-      MeetUpListScreen,
-      createOptions('Meet Up', CalendarHeart, 'tab-meet-up'),
-    ],
-    [
-      'Restrooms',
-      RestroomsScreen,
-      createOptions('Restrooms', Toilet, 'tab-restrooms'),
-    ],
-  ];
   return (
     <Tab.Navigator
       screenLayout={renderScreenLayout}
-      screenOptions={useTabOptions(tabs.length)}
+      screenOptions={useTabOptions(hasListener ? 5 : 2)}
     >
-      {tabs.map(([name, component, options]) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={options}
-        />
-      ))}
+      {hasListener && (
+        <>
+          <Tab.Screen
+            name="Home"
+            component={HomeScreen}
+            options={createOptions('Home', House, 'tab-home')}
+          />
+          <Tab.Screen
+            name="Inbox"
+            component={InboxScreen}
+            options={createInboxOptions(unreadCount)}
+          />
+          <Tab.Screen
+            name="Texts"
+            component={TextsScreen}
+            options={createOptions('Texts', MessageSquareText, 'tab-texts')}
+          />
+        </>
+      )}
+      <Tab.Screen
+        name="MeetUps"
+        component={MeetUpListScreen}
+        options={createOptions('Meet Up', CalendarHeart, 'tab-meet-up')}
+      />
+      <Tab.Screen
+        name="Restrooms"
+        component={RestroomsScreen}
+        options={createOptions('Restrooms', Toilet, 'tab-restrooms')}
+      />
     </Tab.Navigator>
   );
 };

@@ -10,7 +10,7 @@ for (const [colorScheme, width] of [
   ['dark', 320],
   ['light', 430],
 ]) {
-  test.describe(`${colorScheme}, ${width} dp: axe finds no serious violation in`, () => {
+  test.describe(`${colorScheme}, ${width} dp: axe finds no violation in`, () => {
     test.use({ colorScheme, viewport: { width, height: 760 } });
     test.slow();
 

@@ -7,8 +7,8 @@ import Segment from './Segment';
  * Each option is `{value, label, tone, testID}`, where `tone` is its key of
  * `TONES` while selected. `label` is the accessible name.
  */
-const SegmentedControl = ({ label, options, value, onChange, style }) => (
-  <View role="radiogroup" aria-label={label} style={[useStyles().track, style]}>
+const SegmentedControl = ({ label, options, value, onChange }) => (
+  <View role="radiogroup" aria-label={label} style={useStyles().track}>
     {options.map(option => (
       <Segment
         key={option.value}

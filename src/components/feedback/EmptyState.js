@@ -14,14 +14,13 @@ const EmptyState = ({
   title,
   message,
   actions = [],
-  style,
   testID,
 }) => {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
   return (
-    <View testID={testID} style={[styles.container, style]}>
+    <View testID={testID} style={styles.container}>
       <Icon
         icon={icon}
         color={foreground}

@@ -4,8 +4,8 @@ import createThemedStyles from '../../hooks/createThemedStyles';
 import useTheme from '../../hooks/useTheme';
 import AppText from '../typography/AppText';
 
-const LoadingState = ({ label, style }) => (
-  <View style={[useStyles().container, style]}>
+const LoadingState = ({ label }) => (
+  <View style={useStyles().container}>
     <ActivityIndicator
       aria-label={label}
       size="large"

@@ -6,14 +6,14 @@ import { TONES } from '../../theme';
 import AppText from '../typography/AppText';
 
 /** A status label. `tone` is a key of `TONES`. */
-const Pill = ({ label, tone = 'info', style, ...viewProps }) => {
+const Pill = ({ label, tone = 'info', testID }) => {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
   return (
     <View
-      style={[styles.pill, { backgroundColor: colors[background] }, style]}
-      {...viewProps}
+      style={[styles.pill, { backgroundColor: colors[background] }]}
+      testID={testID}
     >
       <AppText variant="badge" color={foreground}>
         {label}

@@ -15,7 +15,6 @@ const DiscardGuard = ({ hasChanges }) => {
         message="What you entered here hasn’t been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
-        isDestructive
         onConfirm={() => navigation.dispatch(leaveAction)}
         onCancel={() => setLeaveAction(null)}
       />

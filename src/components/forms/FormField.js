@@ -5,8 +5,8 @@ import AppText from '../typography/AppText';
 import FieldError from './FieldError';
 
 /** Shows `label` above a control and `error` below it. */
-const FormField = ({ label, error, style, children, ...viewProps }) => (
-  <View style={[useStyles().field, style]} {...viewProps}>
+const FormField = ({ label, error, style, children }) => (
+  <View style={[useStyles().field, style]}>
     <AppText variant="overline" color="muted">
       {label}
     </AppText>

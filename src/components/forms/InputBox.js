@@ -11,7 +11,6 @@ const InputBox = ({
   isInvalid,
   style,
   onFocus,
-  onBlur,
   ...inputProps
 }) => {
   const { colors } = useTheme();
@@ -33,10 +32,7 @@ const InputBox = ({
           setIsFocused(true);
           onFocus?.(event);
         }}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multiline]}
         {...inputProps}
       />

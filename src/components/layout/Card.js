@@ -2,15 +2,15 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import createThemedStyles from '../../hooks/createThemedStyles';
 import Touchable from '../controls/Touchable';
-import CardHeader from './CardHeader';
+import SectionTitle from '../typography/SectionTitle';
 
-/** `accessory` is an element at the end of the title row. With `onPress` the card is a button. */
-const Card = ({ title, accessory, style, children, ...containerProps }) => {
+/** With `onPress` the card is a button. */
+const Card = ({ title, style, children, ...containerProps }) => {
   const styles = useStyles();
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container style={[styles.card, style]} {...containerProps}>
-      {title ? <CardHeader title={title}>{accessory}</CardHeader> : null}
+      {title ? <SectionTitle title={title} /> : null}
       {children}
     </Container>
   );

@@ -6,20 +6,18 @@ import FadeInView from '../layout/FadeInView';
 import AppText from '../typography/AppText';
 import Overlay from './Overlay';
 
-/** Asks for confirmation for as long as it is mounted. */
+/** Asks to confirm a destructive action, for as long as it is mounted. */
 const Dialog = ({
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
-  isDestructive = false,
   onConfirm,
   onCancel,
-  testID,
 }) => {
   const styles = useStyles();
   return (
-    <Overlay label={title} onClose={onCancel} testID={testID}>
+    <Overlay label={title} onClose={onCancel}>
       <FadeInView style={StyleSheet.absoluteFill}>
         <Pressable
           role="button"
@@ -36,11 +34,7 @@ const Dialog = ({
           <AppText color="secondary">{message}</AppText>
           <View style={styles.actions}>
             <Button variant="link" label={cancelLabel} onPress={onCancel} />
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={onConfirm}
-            />
+            <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
           </View>
         </ScrollView>
       </FadeInView>

@@ -2,12 +2,12 @@ import { memo } from 'react';
 import AppText from './AppText';
 
 /** The small uppercase heading of a card or of a section of a screen. */
-const SectionTitle = ({ title, color = 'muted', style }) => (
+const SectionTitle = ({ title, style }) => (
   <AppText
     role="heading"
     aria-level={2}
     variant="overline"
-    color={color}
+    color="muted"
     style={style}
   >
     {title}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import CardHeader from '../../components/layout/CardHeader';
 import AppText from '../../components/typography/AppText';
+import SectionTitle from '../../components/typography/SectionTitle';
 import { formatNumber } from '../../domain/formatCount';
 import {
   formatHourCounts,
@@ -20,14 +20,15 @@ const HourlyChart = ({ report }) => {
   const { width, selectedHour, chartProps } = useHourSelection(report);
   return (
     <View style={styles.section}>
-      <CardHeader title="By hour">
+      <View style={styles.header}>
+        <SectionTitle title="By hour" />
         <AppText variant="caption" color="secondary" testID="report-hour">
           {formatHourRange(selectedHour, is24Hour)} ·{' '}
           <AppText variant="captionStrong">
             {formatNumber(countsByHour[selectedHour])}
           </AppText>
         </AppText>
-      </CardHeader>
+      </View>
       <View
         accessible
         role="img"
@@ -56,6 +57,13 @@ const HourlyChart = ({ report }) => {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   section: { gap: spacing.md, marginTop: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   // Makes `locationX` relative to the parent, not to a bar.
   chart: { pointerEvents: 'none' },
   bars: { height: CHART_HEIGHT + spacing.xs },

@@ -23,7 +23,6 @@ const DeleteDataRow = () => {
       />
       {isConfirming && (
         <Dialog
-          isDestructive
           title="Delete all data?"
           message="Your inbox, texts, reports, rules, schedules, Meet Ups and settings will be deleted. There is no backup, so this cannot be undone."
           confirmLabel="Delete"
