@@ -89,6 +89,27 @@ it('opens the Inbox for a digest tap that starts the process, and Home at the ne
   expect((await startActivity()).getByTestId('tab-home')).toBeSelected();
 });
 
+it('opens a launch link once per activity, and not again on Retry', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { Linking } = require('react-native');
+  const snackbar = require('../../src/store/snackbarSlice');
+  const dispatchAction = action =>
+    testingLibrary.act(() => runtime.store.dispatch(action));
+  Linking.getInitialURL.mockResolvedValue('afterbell://inbox');
+  const screen = await startActivity();
+  expect(screen.getByTestId('tab-inbox')).toBeSelected();
+
+  // React cannot render an object, and the snackbar is outside the navigator.
+  await dispatchAction(snackbar.snackbarShown({ message: {} }));
+  await dispatchAction(snackbar.noticeDismissed());
+  await pressElement(screen.getByRole('button', { name: 'Retry' }));
+  await changeAppState('active');
+  expect(screen.getByTestId('tab-home')).toBeSelected();
+
+  await screen.unmount();
+  expect((await startActivity()).getByTestId('tab-inbox')).toBeSelected();
+});
+
 it('offers App info after a refused rebind, until the listener connects', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { AfterbellListener, RNPermissions } = nativeModules;
