@@ -127,6 +127,10 @@ test('without the permission, the map opens at the last place, which search find
   await expect(app.getByTestId('place-result')).toHaveText([
     'Blue DoorEarlier plan',
   ]);
+  await getSearch(app).fill('Pizza Hut');
+  await expect(app.getByTestId('place-result').first()).toContainText(
+    'central Helsinki',
+  );
   await getSearch(app).fill('The corner');
   await getButton(app, 'Pick on the map').click();
   await tapPicker(app, 20);

@@ -18,7 +18,7 @@ const PlaceOption = ({ place, isTypedName, picker }) => (
     ) : (
       <PlaceRow
         place={place}
-        origin={picker.origin}
+        origin={picker.position}
         onSelect={picker.selectResult}
       />
     )}

@@ -58,6 +58,7 @@ export default function usePlacePicker(draft, setDraft) {
 
   return {
     origin,
+    position,
     hasMaps: appInfo.hasMaps,
     mapProps: appInfo.hasMaps &&
       (pin ?? viewport.center) && {
