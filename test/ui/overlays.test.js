@@ -4,7 +4,7 @@ import DateTimeField from '../../src/adapters/DateTimeField';
 import area from '../../src/assets/area.json';
 import restrooms from '../../src/assets/restrooms.json';
 import { createFakeRestroomSource } from '../fakes/restroomSource';
-import { pressTestId, renderApp } from './support/renderApp';
+import { pressTestId, renderApp, waitForTransition } from './support/renderApp';
 
 const pressButton = async name =>
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -69,6 +69,7 @@ describe.each(OVERLAYS)('%s', (_, screenTestIds, openOverlay) => {
   it('closes when a link opens the Inbox', async () => {
     await act(() => app.simulator.openLink('afterbell://inbox'));
     expect(getOverlays()).toHaveLength(0);
+    await waitForTransition();
     expect(screen.getByText('Draft attached')).toBeOnTheScreen();
   });
 });

@@ -42,8 +42,11 @@ export async function renderApp(options) {
   return app;
 }
 
+export const waitForTransition = () =>
+  act(() => new Promise(resolve => setTimeout(resolve, TRANSITION_MS)));
+
 /** Presses the first match, and waits for the navigator's transition timers. */
 export async function pressTestId(testId) {
   await fireEvent.press((await screen.findAllByTestId(testId))[0]);
-  await act(() => new Promise(resolve => setTimeout(resolve, TRANSITION_MS)));
+  await waitForTransition();
 }
