@@ -68,6 +68,11 @@ export const syncDigest =
     // Replacing a trigger whose alarm is late would skip that day's digest.
     const isLate = scheduledAt !== null && scheduledAt <= now;
     await updateDisplayedDigest(localNotifications, lastCount, isLate);
+    if (dueCount > 0 && dueAt <= clock.getTime()) {
+      // `dueAt` passed during that call, and `scheduleDaily` rejects a past time.
+      await dispatch(syncDigest());
+      return;
+    }
     await (dueCount === 0
       ? localNotifications.cancelScheduled(DIGEST_ID)
       : localNotifications.scheduleDaily(buildDigest(dueCount), dueAt, {

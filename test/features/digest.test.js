@@ -177,3 +177,15 @@ it.each([
     Date.parse(expected),
   );
 });
+
+it('schedules the next day if its time passes during an update', async () => {
+  const { clock, localNotifications } = app.runtime.services;
+  jest.spyOn(localNotifications, 'isDisplayed').mockImplementationOnce(() => {
+    jest.spyOn(clock, 'getTime').mockReturnValue(START_TIME + DIGEST_DELAY_MS);
+    return Promise.resolve(false);
+  });
+  await postRows(1);
+  expect(getOutput('scheduledNotifications')).toMatchObject([
+    { firesAt: START_TIME + DIGEST_DELAY_MS + DAY_MS },
+  ]);
+});

@@ -12,9 +12,6 @@ export const selectEnabledScheduleCount = state =>
 // The status is null until the listener has answered.
 const isAccessError = status => status !== null && status !== 'connected';
 
-export const selectHasAccess = state =>
-  !isAccessError(state.device.accessStatus);
-
 /**
  * Returns why nothing can be collected, or null: an `accessStatus` other than
  * `connected`, `save_failed` or `inbox_full`.
