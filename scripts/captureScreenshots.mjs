@@ -2,7 +2,7 @@ import { runWithPreview } from './lib/runWithPreview.mjs';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
 const TRANSITION_MS = 1000;
-const TIME = '2027-01-07T10:18:00Z';
+const TIME = '2027-01-07T10:18';
 
 // Each `testIds` is the sequence of taps from Home.
 const SCREENSHOTS = [

@@ -18,10 +18,8 @@ export async function runWithPreview(run) {
         viewport: PHONE_VIEWPORT,
         ...pageOptions,
       });
-      if (time) {
-        await page.clock.setFixedTime(time);
-      }
-      await page.goto(`${server.resolvedUrls.local[0]}?seed=${seed}`);
+      const query = new URLSearchParams({ seed, ...(time && { time }) });
+      await page.goto(`${server.resolvedUrls.local[0]}?${query}`);
       await page.getByTestId('tab-home').waitFor();
       return page;
     });
