@@ -15,3 +15,7 @@ export function formatList(items, maxCount = Infinity, noun) {
     ? `${parts.slice(0, -1).join(', ')} and ${parts[parts.length - 1]}`
     : parts.join('');
 }
+
+/** Joins the parts that are present. */
+export const joinParts = (parts, separator = ' · ') =>
+  parts.filter(Boolean).join(separator);

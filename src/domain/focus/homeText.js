@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../durations';
 import { formatNumber } from '../formatCount';
-import { formatList } from '../formatList';
+import { formatList, joinParts } from '../formatList';
 import {
   formatClockTime,
   formatMinutes,
@@ -20,8 +20,6 @@ import { listRunningSchedules } from './schedules';
 const MAX_CONTACT_NAME_COUNT = 3;
 const SUMMARY_LIFETIME_MS = DAY_MS / 2;
 const START_HINT = 'Choose Collect All to start';
-
-const joinParts = parts => parts.filter(Boolean).join(' · ');
 
 const formatHiddenCount = hiddenCount =>
   hiddenCount > 0 && `${formatNumber(hiddenCount)} not saved`;

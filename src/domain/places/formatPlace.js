@@ -1,14 +1,11 @@
 import { getDistance } from 'geolib';
+import { joinParts } from '../formatList';
 import { formatCoordinates, hasCoordinates } from './coordinates';
 import { isRemote } from './findNearby';
 import { formatDistance } from './formatDistance';
 
 /** The name of a pin that has no landmark nearby. */
 export const UNNAMED_PIN = 'Dropped pin';
-
-/** Joins the parts that are present. */
-export const joinParts = (parts, separator = ' · ') =>
-  parts.filter(Boolean).join(separator);
 
 export const formatPlaceName = place => place.name ?? formatCoordinates(place);
 

@@ -1,8 +1,9 @@
 import { getDistance } from 'geolib';
+import { joinParts } from '../formatList';
 import { formatPastTime, formatTimeOfDay } from '../formatTime';
 import { MAX_RESTROOM_COUNT, RESTROOM_RADIUS_M } from './findNearby';
 import { formatDistance, formatWalkingTime } from './formatDistance';
-import { formatVicinity, joinParts } from './formatPlace';
+import { formatVicinity } from './formatPlace';
 
 const FEE_LABELS = new Map([
   ['yes', 'Paid'],

@@ -1,5 +1,5 @@
+import { joinParts } from '../formatList';
 import { parseCoordinates } from './coordinates';
-import { joinParts } from './formatPlace';
 
 const NUMBER = '[-+]?\\d+(?:\\.\\d+)?';
 

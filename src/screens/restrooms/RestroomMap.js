@@ -1,8 +1,9 @@
 import Toilet from 'lucide-react-native/icons/toilet';
 import { memo } from 'react';
 import PlaceMap from '../../components/places/PlaceMap';
+import { joinParts } from '../../domain/formatList';
 import { formatDistance } from '../../domain/places/formatDistance';
-import { formatVicinity, joinParts } from '../../domain/places/formatPlace';
+import { formatVicinity } from '../../domain/places/formatPlace';
 import { formatRestroomName } from '../../domain/places/formatRestroom';
 
 // The viewport fits only the nearest restrooms, so that their pins do not overlap.

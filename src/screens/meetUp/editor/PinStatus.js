@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/controls/Button';
 import AppText from '../../../components/typography/AppText';
+import { joinParts } from '../../../domain/formatList';
 import { hasPlace } from '../../../domain/meetUp/meetUpDraft';
 import {
   formatCoordinates,
   hasCoordinates,
 } from '../../../domain/places/coordinates';
-import { joinParts } from '../../../domain/places/formatPlace';
 import createThemedStyles from '../../../hooks/createThemedStyles';
 
 function formatPinStatus(draft, isMapShown) {
